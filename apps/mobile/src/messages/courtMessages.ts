@@ -1,0 +1,7 @@
+import { MAX_COURT_COUNT, type CourtErrorValues } from "@classcourt/domain";
+
+import type { ErrorMessages } from "./ErrorMessages";
+
+export const courtMessages: ErrorMessages<CourtErrorValues> = {
+  tooManyCourts: () => `Use ${MAX_COURT_COUNT} courts at most`
+};

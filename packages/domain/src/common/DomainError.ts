@@ -1,0 +1,34 @@
+import type { CourtErrorValues } from "../courts/errors";
+import type { CsvErrorValues } from "../csv/errors";
+import type { CycleErrorValues } from "../cycle/errors";
+import type { DrawErrorValues } from "../draw/errors";
+import type { GroupErrorValues } from "../group/errors";
+import type { LadderErrorValues } from "../ladder/errors";
+import type { RosterErrorValues } from "../roster/errors";
+import type { ScoreErrorValues } from "../score/errors";
+import type { TournamentErrorValues } from "../tournament/errors";
+
+/** Maps every error code to the values that its error carries. Each topic declares its own codes. */
+export type DomainErrorValues = CourtErrorValues &
+  CsvErrorValues &
+  CycleErrorValues &
+  DrawErrorValues &
+  GroupErrorValues &
+  LadderErrorValues &
+  RosterErrorValues &
+  ScoreErrorValues &
+  TournamentErrorValues;
+
+export type DomainErrorCode = keyof DomainErrorValues;
+
+export class DomainError<Code extends DomainErrorCode = DomainErrorCode> extends Error {
+  override readonly name = "DomainError";
+  readonly code: Code;
+  readonly values: DomainErrorValues[Code];
+
+  constructor(code: Code, values: DomainErrorValues[Code], message: string) {
+    super(message);
+    this.code = code;
+    this.values = values;
+  }
+}

@@ -1,0 +1,3 @@
+export interface CourtErrorValues {
+  tooManyCourts: { courtCount: number };
+}

@@ -1,0 +1,3 @@
+export interface CsvErrorValues {
+  rosterTooLarge: { byteCount: number };
+}

@@ -1,0 +1,3 @@
+export interface CycleErrorValues {
+  cycleNotFound: { cycleId: string };
+}

@@ -1,0 +1,3 @@
+export interface DrawErrorValues {
+  tooFewPlayers: { playerCount: number; minimumCount: number };
+}

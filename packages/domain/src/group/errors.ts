@@ -1,0 +1,4 @@
+export interface GroupErrorValues {
+  groupNotFound: { groupId: string };
+  tournamentNotFound: { tournamentId: string };
+}

@@ -1,0 +1,4 @@
+export * from "./createGroup";
+export * from "./errors";
+export * from "./schema";
+export * from "./tournaments";

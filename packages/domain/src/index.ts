@@ -1,0 +1,10 @@
+export * from "./common";
+export * from "./courts";
+export * from "./cycle";
+export * from "./draw";
+export * from "./group";
+export * from "./ladder";
+export * from "./roster";
+export * from "./score";
+export * from "./tournament";
+export type { CsvErrorValues } from "./csv/errors";

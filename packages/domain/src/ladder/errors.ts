@@ -1,0 +1,3 @@
+export interface LadderErrorValues {
+  challengeOutOfRange: { challengerRank: number; defenderRank: number };
+}

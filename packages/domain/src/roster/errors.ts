@@ -1,0 +1,4 @@
+export interface RosterErrorValues {
+  tooManyPlayers: { playerCount: number };
+  playerNotFound: { playerId: string };
+}

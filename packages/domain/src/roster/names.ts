@@ -1,0 +1,73 @@
+import { foldText, memoizeByIdentity } from "../common";
+import type { Player } from "./schema";
+
+export const DELETED_PLAYER_NAME = "deleted player";
+
+/** Name lookup by player id. A deleted or unknown id reads as `DELETED_PLAYER_NAME`. */
+export interface PlayerNames {
+  /** "Léa M.", with as much of the last name as it takes to tell two players apart. */
+  getShortName(playerId: string): string;
+  /** "Léa MARTIN". */
+  getFullName(playerId: string): string;
+}
+
+export function formatFullName(
+  player: Pick<Player, "firstName" | "lastName"> & { deleted?: boolean }
+): string {
+  return player.deleted ? DELETED_PLAYER_NAME : `${player.firstName} ${player.lastName}`.trim();
+}
+
+function formatShortName(player: Player, sameFirstNamePlayers: readonly Player[]): string {
+  const otherLastNames = sameFirstNamePlayers
+    .filter((other) => other !== player)
+    .map((other) => foldText(other.lastName));
+  const characters = [...player.lastName];
+  for (let length = 1; length < characters.length - 1; length++) {
+    const prefix = characters.slice(0, length).join("");
+    if (!otherLastNames.some((lastName) => lastName.startsWith(foldText(prefix)))) {
+      return `${player.firstName} ${prefix}.`;
+    }
+  }
+  const fullName = formatFullName(player);
+  const duplicates = sameFirstNamePlayers.filter(
+    (other) => foldText(other.lastName) === foldText(player.lastName)
+  );
+  return duplicates.length > 1 ? `${fullName} (${duplicates.indexOf(player) + 1})` : fullName;
+}
+
+function createPlayerNames(players: readonly Player[]): PlayerNames {
+  const playersByFirstName = new Map<string, Player[]>();
+  for (const player of players.filter(({ deleted }) => !deleted)) {
+    const key = foldText(player.firstName);
+    playersByFirstName.set(key, [...(playersByFirstName.get(key) ?? []), player]);
+  }
+  const namesById = new Map<string, { shortName: string; fullName: string }>();
+  for (const sameFirstNamePlayers of playersByFirstName.values()) {
+    for (const player of sameFirstNamePlayers) {
+      namesById.set(player.id, {
+        shortName: formatShortName(player, sameFirstNamePlayers),
+        fullName: formatFullName(player)
+      });
+    }
+  }
+  return {
+    getShortName: (playerId) => namesById.get(playerId)?.shortName ?? DELETED_PLAYER_NAME,
+    getFullName: (playerId) => namesById.get(playerId)?.fullName ?? DELETED_PLAYER_NAME
+  };
+}
+
+/** Memoized on the identity of `players`. */
+export const getPlayerNames = memoizeByIdentity(createPlayerNames);
+
+function getSortKey(player: Player): string {
+  return `${foldText(player.lastName || player.firstName)}\u0000${foldText(player.firstName)}`;
+}
+
+/** The players who are not deleted, by last name, then first name. Memoized on the identity of `players`. */
+export const listRosterPlayers = memoizeByIdentity((players: readonly Player[]): readonly Player[] =>
+  players
+    .filter((player) => !player.deleted)
+    .map((player) => ({ player, sortKey: getSortKey(player) }))
+    .sort((first, second) => Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey))
+    .map(({ player }) => player)
+);

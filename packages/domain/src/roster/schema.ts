@@ -1,0 +1,38 @@
+import { z } from "zod";
+
+import { MAX_PLAYER_NAME_LENGTH } from "../common";
+
+export const GENDERS = ["F", "M", "X"] as const;
+export const LEVELS = [1, 2, 3, 4] as const;
+
+export const genderSchema = z.enum(GENDERS);
+export const levelSchema = z.literal(LEVELS);
+
+const nameSchema = z
+  .string()
+  .trim()
+  .max(MAX_PLAYER_NAME_LENGTH, `Use ${MAX_PLAYER_NAME_LENGTH} characters at most`);
+
+/** The fields that a teacher types or imports. `lastName` is "" when the player has none. */
+export const playerInputSchema = z.object({
+  firstName: nameSchema.min(1, "Enter a first name"),
+  lastName: nameSchema,
+  gender: genderSchema,
+  level: levelSchema
+});
+
+export const playerSchema = playerInputSchema.extend({
+  id: z.string(),
+  groupId: z.string(),
+  /** Empty for a deleted player. */
+  firstName: nameSchema,
+  absent: z.boolean(),
+  /** ISO timestamp at which the absence was last confirmed. */
+  absentAt: z.iso.datetime().optional(),
+  deleted: z.boolean()
+});
+
+export type Gender = z.infer<typeof genderSchema>;
+export type Level = z.infer<typeof levelSchema>;
+export type PlayerInput = z.infer<typeof playerInputSchema>;
+export type Player = z.infer<typeof playerSchema>;

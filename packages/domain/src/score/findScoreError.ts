@@ -1,0 +1,27 @@
+import { DomainError, MAX_SCORE } from "../common";
+import type { Score, Scoring } from "./schema";
+
+/** Returns the rule that `score` breaks as a final score, or undefined when it is valid. */
+export function findScoreError({ scoreA, scoreB }: Score, scoring?: Scoring): DomainError | undefined {
+  for (const score of [scoreA, scoreB]) {
+    if (!Number.isInteger(score) || score < 0 || score > MAX_SCORE) {
+      return new DomainError(
+        "scoreOutOfRange",
+        { score },
+        `score ${score} is not an integer from 0 to ${MAX_SCORE}`
+      );
+    }
+  }
+  const score = Math.max(scoreA, scoreB);
+  if (scoreA === scoreB)
+    return new DomainError("scoreDrawn", { score }, `scoreA and scoreB are both ${score}`);
+  if (scoring && "pointsToWin" in scoring && score < scoring.pointsToWin) {
+    const { pointsToWin } = scoring;
+    return new DomainError(
+      "winnerScoreTooLow",
+      { score, pointsToWin },
+      `winner score ${score} is below pointsToWin ${pointsToWin}`
+    );
+  }
+  return undefined;
+}

@@ -1,0 +1,3 @@
+export interface TournamentErrorValues {
+  matchNotFound: { matchId: string };
+}

@@ -1,0 +1,3 @@
+export * from "./codec";
+export * from "./errors";
+export * from "./types";
