@@ -1,0 +1,27 @@
+import { useWindowDimensions } from "react-native";
+
+import { BROWSER_FONT_SCALE } from "../theme/browserFontScale";
+
+const TABLET_MIN_WIDTH = 768;
+const WIDE_MIN_WIDTH = 1024;
+
+export interface Layout {
+  width: number;
+  height: number;
+  /** List and detail sit side by side, and a sheet is a centred dialog. */
+  isTablet: boolean;
+  isWide: boolean;
+  /** The user's text size; multiply any fixed dimension that holds text by it. */
+  fontScale: number;
+}
+
+export function useLayout(): Layout {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    width,
+    height,
+    isTablet: width >= TABLET_MIN_WIDTH,
+    isWide: width >= WIDE_MIN_WIDTH,
+    fontScale: fontScale * BROWSER_FONT_SCALE
+  };
+}

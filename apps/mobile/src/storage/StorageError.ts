@@ -1,0 +1,15 @@
+export interface StorageErrorValues {
+  groupTooLarge: { byteCount: number };
+}
+
+export class StorageError<Code extends keyof StorageErrorValues = keyof StorageErrorValues> extends Error {
+  override readonly name = "StorageError";
+  readonly code: Code;
+  readonly values: StorageErrorValues[Code];
+
+  constructor(code: Code, values: StorageErrorValues[Code], message: string) {
+    super(message);
+    this.code = code;
+    this.values = values;
+  }
+}

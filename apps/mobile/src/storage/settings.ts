@@ -1,0 +1,21 @@
+import {
+  atpScaleSchema,
+  DEFAULT_ATP_SCALE,
+  DEFAULT_POINTS_TO_WIN,
+  pointsToWinSchema
+} from "@classcourt/domain";
+import { z } from "zod";
+
+export const settingsSchema = z.object({
+  theme: z.enum(["system", "light", "dark"]),
+  defaultPointsToWin: pointsToWinSchema,
+  atpScale: atpScaleSchema
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  theme: "system",
+  defaultPointsToWin: DEFAULT_POINTS_TO_WIN,
+  atpScale: DEFAULT_ATP_SCALE
+};

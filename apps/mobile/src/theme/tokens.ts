@@ -1,0 +1,32 @@
+import { BROWSER_FONT_SCALE } from "./browserFontScale";
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
+export const radius = { sm: 6, md: 10, lg: 16, pill: 999 } as const;
+export const touchSize = { primary: 56, standard: 48 } as const;
+
+type FontWeight = "400" | "500" | "600" | "700" | "800";
+
+export interface TextMetrics {
+  fontSize: number;
+  lineHeight: number;
+  fontWeight: FontWeight;
+}
+
+function createTextMetrics(size: number, lineHeight: number, fontWeight: FontWeight): TextMetrics {
+  return { fontSize: size * BROWSER_FONT_SCALE, lineHeight: lineHeight * BROWSER_FONT_SCALE, fontWeight };
+}
+
+export const typography = {
+  score: createTextMetrics(36, 44, "800"),
+  title: createTextMetrics(24, 30, "700"),
+  section: createTextMetrics(18, 24, "700"),
+  button: createTextMetrics(17, 22, "700"),
+  cardTitle: createTextMetrics(15, 20, "700"),
+  input: createTextMetrics(16, 22, "400"),
+  body: createTextMetrics(14, 20, "400"),
+  label: createTextMetrics(14, 20, "600"),
+  caption: createTextMetrics(12, 16, "500")
+};
+
+export type SpacingToken = keyof typeof spacing;
+export type TextVariant = keyof typeof typography;
