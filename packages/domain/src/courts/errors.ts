@@ -1,3 +1,4 @@
 export interface CourtErrorValues {
   tooManyCourts: { courtCount: number };
+  tooFewCourts: { courtCount: number };
 }

@@ -11,14 +11,18 @@ const courtAssignmentSchema = z.object({
 });
 
 export const courtPlanSchema = z.object({
-  /** Empty when the tournament uses no courts. */
+  /** Empty when the tournament uses no courts. With `isCourtPerPool`, the index is the pool index. */
   courtNumbers: z.array(courtNumberSchema),
   isCourtPerPool: z.boolean().optional(),
   hasReferees: z.boolean().optional(),
-  /** Players who are not entrants and may referee. */
+  /** Players who do not play and may referee. Linked tournaments never share one. */
   refereeOnlyIds: z.array(z.string()).optional(),
-  /** Completed referee duties by player id. */
+  /** The referee of each match that left a court with a score. An entry outlives a discarded result. */
+  refereeIdsByMatchId: z.record(z.string(), z.string()).optional(),
+  /** Completed referee duties by player id: the entries of `refereeIdsByMatchId` whose match has a score. */
   dutyCounts: z.record(z.string(), z.int().min(0)).optional(),
+  /** Matches that the teacher sent to the back of the queue, earliest first. */
+  deferredMatchIds: z.array(z.string()).optional(),
   /** The matches that are on court now. */
   assignments: z.array(courtAssignmentSchema)
 });

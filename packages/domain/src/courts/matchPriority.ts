@@ -1,0 +1,51 @@
+import type { Match, Tournament } from "../tournament/types";
+import { countMatchesByPlayer, isReadyMatch, type ReadyMatch } from "./readyMatches";
+import { sortByKeys } from "./sortByKeys";
+
+/** The returned function counts the matches in the longest dependency chain that starts at `matchId`. */
+function createChainCounter(matches: readonly Match[]): (matchId: string | undefined) => number {
+  const openMatchesById = new Map<string | undefined, Match>();
+  for (const match of matches) {
+    if (match.phase !== "pool" && match.status !== "done") openMatchesById.set(match.id, match);
+  }
+  const chainLengths = new Map<Match, number>();
+  return function getChainLength(matchId): number {
+    const match = openMatchesById.get(matchId);
+    if (!match) return 0;
+    const chainLength =
+      chainLengths.get(match) ??
+      1 + Math.max(getChainLength(match.nextMatchId), getChainLength(match.loserNextMatchId));
+    chainLengths.set(match, chainLength);
+    return chainLength;
+  };
+}
+
+/** By player id, the 1-based order of entry of the latest played result; 0 without one. */
+function getLastResultOrders({ entrants, results }: Tournament): Map<string, number> {
+  const orders = entrants.map(() => 0);
+  results.forEach(({ entrantIndexA, entrantIndexB, isAbsence }, index) => {
+    if (!isAbsence) orders[entrantIndexA] = orders[entrantIndexB] = index + 1;
+  });
+  return new Map(entrants.map(({ playerId }, index) => [playerId, orders[index]]));
+}
+
+/**
+ * The ready matches in the order in which they get a court: most play left behind the match, then longest
+ * wait. A match with a live score comes before that order, and a deferred match after it.
+ */
+export function sortReadyMatches(tournament: Tournament, matches: readonly Match[]): ReadyMatch[] {
+  const readyMatches = matches.filter(isReadyMatch);
+  const remainingCounts = countMatchesByPlayer(readyMatches);
+  const lastResultOrders = getLastResultOrders(tournament);
+  const getChainLength = createChainCounter(matches);
+  const { deferredMatchIds = [] } = tournament.courtPlan;
+  const sumOverPlayers = (values: Map<string, number>, match: ReadyMatch): number =>
+    (values.get(match.playerAId) ?? 0) + (values.get(match.playerBId) ?? 0);
+
+  return sortByKeys(readyMatches, (match) => [
+    deferredMatchIds.indexOf(match.id),
+    match.id in tournament.liveScores ? 0 : 1,
+    -(match.phase === "pool" ? sumOverPlayers(remainingCounts, match) : getChainLength(match.id)),
+    sumOverPlayers(lastResultOrders, match)
+  ]);
+}

@@ -1,0 +1,70 @@
+import type { Match, Tournament } from "../tournament/types";
+import { countMatchesByPlayer, isReadyMatch, listMatchPlayerIds, type Booking } from "./readyMatches";
+import type { CourtPlan } from "./schema";
+import { sortByKeys } from "./sortByKeys";
+
+type Duties = Pick<CourtPlan, "refereeIdsByMatchId" | "dutyCounts">;
+
+/** Credits the referee of each assignment whose match now has a score. A forfeit is not a duty. */
+export function recordDuties(plan: CourtPlan, matchesById: ReadonlyMap<string, Match>): Duties {
+  if (!plan.hasReferees && !plan.refereeIdsByMatchId) return {};
+  const hasScore = (matchId: string): boolean => matchesById.get(matchId)?.scoreA !== undefined;
+  const refereeIdsByMatchId = { ...plan.refereeIdsByMatchId };
+  for (const { matchId, refereeId } of plan.assignments.filter(({ matchId }) => hasScore(matchId))) {
+    if (refereeId === undefined) delete refereeIdsByMatchId[matchId];
+    else refereeIdsByMatchId[matchId] = refereeId;
+  }
+  const dutyCounts: Record<string, number> = {};
+  for (const [matchId, refereeId] of Object.entries(refereeIdsByMatchId)) {
+    if (hasScore(matchId)) dutyCounts[refereeId] = (dutyCounts[refereeId] ?? 0) + 1;
+  }
+  return { refereeIdsByMatchId, dutyCounts };
+}
+
+function getAvailableRefereeIds(tournament: Tournament, bookings: readonly Booking[]): Set<string> {
+  const playerIds = new Set(tournament.entrants.map(({ playerId }) => playerId));
+  for (const playerId of tournament.withdrawnPlayerIds) playerIds.delete(playerId);
+  for (const playerId of tournament.courtPlan.refereeOnlyIds ?? []) playerIds.add(playerId);
+  for (const playerId of bookings.flatMap(({ match }) => listMatchPlayerIds(match))) {
+    playerIds.delete(playerId);
+  }
+  return playerIds;
+}
+
+/**
+ * Gives each booking a referee who is not playing, while one is available. A referee keeps their match
+ * until they are called to play, so that refereeing never delays a match.
+ */
+export function assignReferees(
+  tournament: Tournament,
+  matches: readonly Match[],
+  bookings: readonly Booking[],
+  dutyCounts: Duties["dutyCounts"] = {}
+): Booking[] {
+  const availableIds = getAvailableRefereeIds(tournament, bookings);
+  const refereeIds = bookings.map(({ refereeId }) =>
+    refereeId !== undefined && availableIds.delete(refereeId) ? refereeId : undefined
+  );
+  const readyCounts = countMatchesByPlayer(matches.filter(isReadyMatch));
+
+  function takeReferee(candidateIds: readonly string[]): string | undefined {
+    const [refereeId] = sortByKeys(
+      candidateIds.filter((playerId) => availableIds.has(playerId)),
+      // Among equal duty counts, the player with the fewest ready matches is the least likely to be called.
+      (playerId) => [dutyCounts[playerId] ?? 0, readyCounts.get(playerId) ?? 0]
+    );
+    availableIds.delete(refereeId);
+    return refereeId;
+  }
+
+  // Every pool takes from its own players before any match takes from another pool.
+  bookings.forEach(({ match }, index) => {
+    const pool = tournament.pools.find(({ id }) => id === match.poolId);
+    const { refereeOnlyIds = [] } = tournament.courtPlan;
+    if (pool) refereeIds[index] ??= takeReferee([...refereeOnlyIds, ...pool.playerIds]);
+  });
+  return bookings.map((booking, index) => ({
+    ...booking,
+    refereeId: refereeIds[index] ?? takeReferee([...availableIds])
+  }));
+}
