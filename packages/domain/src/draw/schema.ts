@@ -1,11 +1,15 @@
 import { z } from "zod";
 
+export const MIN_POOL_SIZE = 3;
+export const MAX_POOL_SIZE = 6;
+export const MAX_QUALIFIERS_PER_POOL = 3;
+
 export const fullFormulaSchema = z.object({
   kind: z.literal("full"),
-  poolSize: z.int().min(3).max(6),
+  poolSize: z.int().min(MIN_POOL_SIZE).max(MAX_POOL_SIZE),
   seeding: z.enum(["snake", "level", "random"]),
   mixedBalancing: z.boolean(),
-  qualifiersPerPool: z.int().min(1).max(3),
+  qualifiersPerPool: z.int().min(1).max(MAX_QUALIFIERS_PER_POOL),
   repechage: z.boolean(),
   consolation: z.boolean(),
   placement: z.enum(["none", "third", "all"])

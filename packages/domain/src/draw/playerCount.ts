@@ -1,0 +1,27 @@
+import { DomainError, MAX_PLAYER_COUNT } from "../common";
+import { MIN_POOL_SIZE, type Formula } from "./schema";
+
+const MINIMUM_PLAYER_COUNTS: Record<Formula["kind"], number> = { quick: 2, full: MIN_POOL_SIZE };
+
+/** Returns the rule that `playerCount` present players break, or undefined when they can be drawn. */
+export function findPlayerCountError(
+  playerCount: number,
+  formulaKind: Formula["kind"]
+): DomainError | undefined {
+  const minimumCount = MINIMUM_PLAYER_COUNTS[formulaKind];
+  if (playerCount < minimumCount) {
+    return new DomainError(
+      "tooFewPlayers",
+      { playerCount, minimumCount },
+      `playerCount ${playerCount} is below the minimum ${minimumCount} of a ${formulaKind} tournament`
+    );
+  }
+  if (playerCount > MAX_PLAYER_COUNT) {
+    return new DomainError(
+      "tooManyPlayers",
+      { playerCount },
+      `playerCount ${playerCount} exceeds the limit ${MAX_PLAYER_COUNT}`
+    );
+  }
+  return undefined;
+}
