@@ -3,6 +3,7 @@ export { getDrawOrder } from "./drawOrder";
 export * from "./drawPools";
 export * from "./errors";
 export * from "./playerCount";
+export * from "./poolEdits";
 export * from "./poolSizes";
 export * from "./schema";
 export * from "./setupPreferences";
