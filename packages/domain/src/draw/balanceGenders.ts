@@ -31,6 +31,21 @@ function findNearestLevelChain(pools: PoolSlot[][]): Exchange[] | undefined {
   return undefined;
 }
 
+/** The imbalance if F and M could each be balanced without regard to the other. */
+function getImbalanceLowerBound(pools: PoolSlot[][]): number {
+  let lowerBound = 0;
+  for (const ignoredGender of ["F", "M"]) {
+    const relaxedPools = pools.map((slots) =>
+      slots.map(({ player }): PoolSlot => ({
+        player: player.gender === ignoredGender ? { ...player, gender: "X" } : player
+      }))
+    );
+    applySameLevelChains(relaxedPools);
+    lowerBound += getImbalance(relaxedPools);
+  }
+  return lowerBound;
+}
+
 /**
  * With two genders, the chains are the augmenting paths of a convex flow and reach the optimum. With three
  * they can stop at a local minimum, so the search restarts from random same-level exchanges.
@@ -39,7 +54,8 @@ function balanceWithinLevels(pools: PoolSlot[][], getRandomInteger: RandomSource
   applySameLevelChains(pools);
   const slots = pools.flat();
   if (new Set(slots.map(({ player }) => player.gender)).size < GENDERS.length) return;
-  for (let cost = 0; cost < RESTART_BUDGET && findNearestLevelChain(pools); cost += slots.length) {
+  const lowerBound = getImbalanceLowerBound(pools);
+  for (let cost = 0; cost < RESTART_BUDGET && getImbalance(pools) > lowerBound; cost += slots.length) {
     const previousPlayers = slots.map(({ player }) => player);
     const previousImbalance = getImbalance(pools);
     for (const level of LEVELS) {
