@@ -1,7 +1,21 @@
-import { type TournamentErrorValues } from "@classcourt/domain";
+import type { TournamentErrorValues } from "@classcourt/domain";
 
 import type { ErrorMessages } from "./ErrorMessages";
 
 export const tournamentMessages: ErrorMessages<TournamentErrorValues> = {
-  matchNotFound: () => "This match no longer exists"
+  matchNotFound: () => "This match no longer exists",
+  matchNotReady: () => "This match is not open for scoring",
+  matchNotPlayed: () => "This match has no result to clear",
+  absenceForfeitLocked: () => "This pupil is marked absent. Bring them back to reopen the match",
+  poolNotFound: () => "This pool no longer exists",
+  poolNotSmallest: () => "A late pupil joins one of the smallest pools",
+  poolsInvalid: () => "These pools no longer fit the pupils who are present. Redraw them",
+  entrantNotFound: () => "This pupil is not in the tournament",
+  entrantDuplicated: () => "This pupil is already in the tournament",
+  entrantDeleted: () => "This pupil was deleted from the group",
+  knockoutStarted: () => "Nobody can join once a knockout match is played",
+  noPlayedMatch: () => "Enter at least one result before finishing",
+  tournamentFinished: () => "This tournament is finished. Reopen it first",
+  tournamentCorrupt: () => "This tournament's data is damaged. Restore a backup, or delete the tournament",
+  undoConflict: () => "A later result depends on this one. Open the match to correct it"
 };

@@ -1,0 +1,97 @@
+import { z } from "zod";
+
+import { DomainError } from "../../common";
+import { findScoreError } from "../../score/findScoreError";
+import type { MatchResult } from "../../score/schema";
+import { deriveTournament, getMatchState } from "../derive/deriveTournament";
+import { listTargetPairs, type TargetPair } from "../derive/repechageTargets";
+import { createResult, type MatchState } from "../derive/resolvePlan";
+import { getWinnerSide, isPlayed } from "../outcomes";
+import type { StoredResult, Tournament, TournamentChange } from "../types";
+import { createNotReadyError, findAbsenceError, findFinishedError, throwIfError } from "./guards";
+import { settleChange } from "./settleChange";
+
+export interface CorrectionOptions {
+  /** "Keep the bracket": the seed order stays fixed through this pool correction and every later one. */
+  keepsBracket?: boolean;
+}
+
+const forfeitSchema = z.enum(["A", "B", "both"]);
+
+function createPlayedResult(tournament: Tournament, state: MatchState, outcome: MatchResult): StoredResult {
+  throwIfError(state.result ? findAbsenceError(tournament, state) : findFinishedError(tournament));
+  if (state.status === "pending") throw createNotReadyError(state);
+  if ("forfeit" in outcome) return createResult(state, { forfeit: forfeitSchema.parse(outcome.forfeit) });
+  throwIfError(findScoreError(outcome, tournament.scoring));
+  return createResult(state, { scoreA: outcome.scoreA, scoreB: outcome.scoreB });
+}
+
+/** Once a play-in or a later main match is played, a correction that keeps its winner keeps the targets. */
+function listKeptTargetPairs(tournament: Tournament, state: MatchState, result?: StoredResult): TargetPair[] {
+  if (!state.result || !result || getWinnerSide(state.result.outcome) !== getWinnerSide(result.outcome))
+    return [];
+  const derivation = deriveTournament(tournament);
+  const isFrozen = derivation.states.some(
+    ({ node: { phase, round }, result }) =>
+      (phase === "main" || phase === "repechage") && round > 1 && isPlayed(result)
+  );
+  return isFrozen ? listTargetPairs(derivation, tournament.repechageTargets) : [];
+}
+
+/** Replaces the result of `state` in its order of entry, or removes it when `result` is undefined. */
+function correctResult(
+  tournament: Tournament,
+  state: MatchState,
+  result: StoredResult | undefined,
+  { keepsBracket }: CorrectionOptions
+): TournamentChange {
+  const results = tournament.results.flatMap((other) =>
+    other === state.storedResult ? (result ?? []) : other
+  );
+  const draft = { ...tournament, results };
+  if (keepsBracket && state.node.phase === "pool") draft.seedOrder &&= { ...draft.seedOrder, isLocked: true };
+  return settleChange(tournament, draft, listKeptTargetPairs(tournament, state, result));
+}
+
+/** Enters the result of a ready match, or corrects that of a done one. Throws on an invalid `outcome`. */
+export function recordResult(
+  tournament: Tournament,
+  matchId: string,
+  outcome: MatchResult,
+  options: CorrectionOptions = {}
+): TournamentChange {
+  const state = getMatchState(tournament, matchId);
+  const result = createPlayedResult(tournament, state, outcome);
+  if (state.result) return correctResult(tournament, state, result, options);
+  return settleChange(tournament, { ...tournament, results: [...tournament.results, result] });
+}
+
+/** Enters the results of several ready matches with one derivation. */
+export function recordResults(
+  tournament: Tournament,
+  outcomesByMatchId: ReadonlyMap<string, MatchResult>
+): TournamentChange {
+  const results = [...tournament.results];
+  for (const [matchId, outcome] of outcomesByMatchId) {
+    const state = getMatchState(tournament, matchId);
+    if (state.result) throw createNotReadyError(state);
+    results.push(createPlayedResult(tournament, state, outcome));
+  }
+  return settleChange(tournament, { ...tournament, results });
+}
+
+/** Returns why the result of `matchId` cannot be cleared or changed, or undefined when it can. */
+export function findClearResultError(tournament: Tournament, matchId: string): DomainError | undefined {
+  const state = getMatchState(tournament, matchId);
+  if (state.result) return findAbsenceError(tournament, state);
+  return new DomainError("matchNotPlayed", { matchId }, `matchId ${matchId} has no result`);
+}
+
+export function clearResult(
+  tournament: Tournament,
+  matchId: string,
+  options: CorrectionOptions = {}
+): TournamentChange {
+  throwIfError(findClearResultError(tournament, matchId));
+  return correctResult(tournament, getMatchState(tournament, matchId), undefined, options);
+}

@@ -1,0 +1,65 @@
+import { DomainError } from "../../common";
+import { createInputCache } from "../createInputCache";
+import { buildPlan } from "../plan/buildPlan";
+import type { Plan } from "../plan/types";
+import type { Match, Tournament } from "../types";
+import { createMatch } from "./createMatch";
+import { resolvePlan, type MatchState, type ResolvedPlan } from "./resolvePlan";
+
+export interface Derivation extends ResolvedPlan {
+  /** By node index, so it includes the matches of a final phase that is not generated yet. */
+  matches: Match[];
+}
+
+const cachePlan = createInputCache<Plan>();
+const cacheDerivation = createInputCache<Derivation>();
+
+export function findMatchState({ plan, states }: ResolvedPlan, matchId: string): MatchState | undefined {
+  const node = plan.nodesById.get(matchId);
+  return node && states[node.index];
+}
+
+function reuseMatch(tournament: Tournament, state: MatchState, base: Derivation): Match {
+  const { node } = state;
+  const baseState = base.states.at(node.index);
+  if (
+    baseState?.node === node &&
+    baseState.result === state.result &&
+    baseState.entrantIndexA === state.entrantIndexA &&
+    baseState.entrantIndexB === state.entrantIndexB
+  ) {
+    return base.matches[node.index];
+  }
+  // A new plan has new nodes, although most of its matches are unchanged.
+  const match = createMatch(tournament, state);
+  const baseNode = base.plan.nodesById.get(node.id);
+  if (!baseNode) return match;
+  const baseMatch = base.matches[baseNode.index];
+  const baseValues = Object.values(baseMatch);
+  return Object.values(match).every((value, index) => value === baseValues[index]) ? baseMatch : match;
+}
+
+/** Each match that is equal to its counterpart in `base` is that same object. */
+export function deriveTournament(tournament: Tournament, base?: Derivation): Derivation {
+  const { id, formula, entrants, pools, seedOrder, repechageTargets, results } = tournament;
+  const planKey = repechageTargets ?? seedOrder ?? pools;
+  const plan = cachePlan([planKey, seedOrder, pools, entrants, formula, id], () => buildPlan(tournament));
+  return cacheDerivation([results, plan], (staleDerivation) => {
+    const { states } = resolvePlan(tournament, plan);
+    const reusable = base ?? staleDerivation;
+    const matches = states.map((state) =>
+      reusable ? reuseMatch(tournament, state, reusable) : createMatch(tournament, state)
+    );
+    return { plan, states, matches };
+  });
+}
+
+export function getMatchState(tournament: Tournament, matchId: string): MatchState {
+  const state = findMatchState(deriveTournament(tournament), matchId);
+  if (state) return state;
+  throw new DomainError(
+    "matchNotFound",
+    { matchId },
+    `tournament ${tournament.id} has no matchId ${matchId}`
+  );
+}

@@ -1,0 +1,44 @@
+import { createInputCache } from "../createInputCache";
+import { hasFinalPhase } from "../plan/buildPlan";
+import type { Match, Tournament } from "../types";
+import { deriveTournament } from "./deriveTournament";
+
+const cacheMatches = createInputCache<Match[]>();
+const cacheReadyMatch = createInputCache<Match>();
+
+function addLiveFields({ courtPlan, liveScores, isFinishedEarly }: Tournament, match: Match): Match {
+  if (isFinishedEarly) return cacheReadyMatch([match], () => ({ ...match, status: "pending" }));
+  const assignment = courtPlan.assignments.find(({ matchId }) => matchId === match.id);
+  const liveScore = liveScores[match.id];
+  if (!assignment && !liveScore) return match;
+  const { court, refereeId } = assignment ?? {};
+  return cacheReadyMatch([match, court, refereeId, liveScore], () => ({
+    ...match,
+    court,
+    refereeId,
+    liveScore
+  }));
+}
+
+/**
+ * The pool matches, then those of the final phase once it is generated; each follows the matches that it
+ * depends on. A bye is not a match. The array is shared between calls, so copy it before sorting.
+ */
+export function listMatches(tournament: Tournament): Match[] {
+  const { plan, matches } = deriveTournament(tournament);
+  const { courtPlan, liveScores, isFinishedEarly } = tournament;
+  return cacheMatches([matches, courtPlan.assignments, liveScores, isFinishedEarly], () => {
+    const generatedMatches = hasFinalPhase(plan)
+      ? [...matches]
+      : matches.filter(({ phase }) => phase === "pool");
+    if (!isFinishedEarly && courtPlan.assignments.length + Object.keys(liveScores).length === 0)
+      return generatedMatches;
+    return generatedMatches.map((match) =>
+      match.status === "ready" ? addLiveFields(tournament, match) : match
+    );
+  });
+}
+
+export function findMatch(tournament: Tournament, matchId: string | undefined): Match | undefined {
+  return listMatches(tournament).find(({ id }) => id === matchId);
+}
