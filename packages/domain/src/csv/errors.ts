@@ -1,3 +1,5 @@
 export interface CsvErrorValues {
   rosterTooLarge: { byteCount: number };
+  rosterTooManyRows: { rowCount: number };
+  rosterNotText: { characterIndex: number };
 }

@@ -71,3 +71,10 @@ export const listRosterPlayers = memoizeByIdentity((players: readonly Player[]):
     .sort((first, second) => Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey))
     .map(({ player }) => player)
 );
+
+/** Equal for two spellings of a name that differ in case, accents, ligatures, hyphens or apostrophes. */
+export function getNameKey({ firstName, lastName }: Pick<Player, "firstName" | "lastName">): string {
+  return foldText(`${firstName} ${lastName}`.replace(/[-‐‑–'’ʼ]/g, " "))
+    .replace(/œ/g, "oe")
+    .replace(/æ/g, "ae");
+}

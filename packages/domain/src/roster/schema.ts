@@ -1,16 +1,22 @@
 import { z } from "zod";
 
 import { MAX_PLAYER_NAME_LENGTH } from "../common";
+import { normalizeText } from "./normalizeText";
 
 export const GENDERS = ["F", "M", "X"] as const;
 export const LEVELS = [1, 2, 3, 4] as const;
 
+/** The values of a player whose class list gives none. */
+export const DEFAULT_GENDER = "X";
+export const DEFAULT_LEVEL = 2;
+
 export const genderSchema = z.enum(GENDERS);
 export const levelSchema = z.literal(LEVELS);
 
+const storedNameSchema = z.string().max(MAX_PLAYER_NAME_LENGTH);
 const nameSchema = z
   .string()
-  .trim()
+  .overwrite(normalizeText)
   .max(MAX_PLAYER_NAME_LENGTH, `Use ${MAX_PLAYER_NAME_LENGTH} characters at most`);
 
 /** The fields that a teacher types or imports. `lastName` is "" when the player has none. */
@@ -24,8 +30,9 @@ export const playerInputSchema = z.object({
 export const playerSchema = playerInputSchema.extend({
   id: z.string(),
   groupId: z.string(),
-  /** Empty for a deleted player. */
-  firstName: nameSchema,
+  /** Both names are empty for a deleted player. */
+  firstName: storedNameSchema,
+  lastName: storedNameSchema,
   absent: z.boolean(),
   /** ISO timestamp at which the absence was last confirmed. */
   absentAt: z.iso.datetime().optional(),

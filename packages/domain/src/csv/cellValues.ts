@@ -1,0 +1,41 @@
+import { foldText } from "../common";
+import type { Gender, Level } from "../roster/schema";
+
+const GENDER_PATTERNS: readonly [Gender, RegExp][] = [
+  ["F", /^(?:f|fem|feminine?|femme|fille|female|girl|woman|mme|mlle)\.?$/],
+  ["M", /^(?:m|g|h|masc|masculine?|garcon|homme|male|boy|man)\.?$/],
+  ["X", /^(?:x|autre|neutre|other|non[ -]?binaire|non[ -]?binary)$/]
+];
+
+const MASTERY_PATTERNS: readonly [Level, RegExp][] = [
+  [1, /^(?:1\W+)?(?:mi|(?:maitrise )?insuffisante?)$/],
+  [2, /^(?:2\W+)?(?:mf|(?:maitrise )?fragile)$/],
+  [3, /^(?:3\W+)?(?:ms|(?:maitrise )?satisfaisante?)$/],
+  [4, /^(?:4\W+)?(?:tbm|(?:maitrise )?tres bon(?:ne)?(?: maitrise)?)$/]
+];
+
+/** "3", "03", "3,0", "3/4", "N3", "niveau 3". A school year such as "4e" does not match. */
+const NUMERIC_LEVEL_PATTERN = /^(?:(?:niveau|niv\.?|level|n) ?)?0?([1-4])(?:[.,]0+|\/4)?$/;
+const PLACEHOLDER_PATTERN = /^(?:[-–—]*|#?n\/?a|null|ne|nr|non (?:evaluee?|renseignee?))$/;
+
+function findMatchingValue<Value>(patterns: readonly [Value, RegExp][], key: string): Value | undefined {
+  return patterns.find(([, pattern]) => pattern.test(key))?.[0];
+}
+
+/** True for an empty gender or level cell, and for a placeholder such as "-" or "N/A". */
+export function isMissingValue(cell: string): boolean {
+  return PLACEHOLDER_PATTERN.test(foldText(cell));
+}
+
+export function parseGender(cell: string): Gender | undefined {
+  return findMatchingValue(GENDER_PATTERNS, foldText(cell));
+}
+
+export function parseMasteryLabel(cell: string): Level | undefined {
+  return findMatchingValue(MASTERY_PATTERNS, foldText(cell));
+}
+
+export function parseLevel(cell: string): Level | undefined {
+  const digit = NUMERIC_LEVEL_PATTERN.exec(foldText(cell))?.[1];
+  return digit ? (Number(digit) as Level) : parseMasteryLabel(cell);
+}

@@ -1,0 +1,85 @@
+import { foldText } from "../common";
+import type { NameOrder } from "./splitFullName";
+import type { RosterField, TableRecord } from "./types";
+
+/** "name" is a bare "Nom" or "Name", whose field depends on the other headers. */
+export type HeaderKind = RosterField | "name";
+
+export interface HeaderMatch {
+  kind: HeaderKind;
+  /** Among the headers of one kind, the lowest value wins. */
+  priority: number;
+}
+
+/** The header is searched among this many leading records. */
+export const HEADER_SEARCH_COUNT = 40;
+
+const GUARDIAN_PATTERN =
+  /resp|parent|pere|mere|tuteur|tutrice|guardian|father|mother|contact|urgence|prof|enseignant|teacher|rl\d/;
+const PUPIL_PATTERN =
+  /(?:del|des?|du|of)?(?:eleve|etudiant|joueur|joueuse|enfant|apprenant|student|pupil|player|participant|child)(?:e?s(?!urname|ex))?/;
+const LAST_NAME_FIRST_PATTERN =
+  /^(?:noms?|last(?:name)?|surname)(?:et|and)?(?:prenoms?|first(?:name)?|forename)$/;
+const FIRST_NAME_FIRST_PATTERN =
+  /^(?:prenoms?|first(?:name)?|forename)(?:et|and)?(?:noms?|last(?:name)?|surname)$/;
+
+/** In priority order. Each applies to the header's key without the word for a pupil. */
+const HEADER_PATTERNS: readonly [HeaderKind, RegExp][] = [
+  ["fullName", LAST_NAME_FIRST_PATTERN],
+  ["fullName", FIRST_NAME_FIRST_PATTERN],
+  ["fullName", /^(?:nomcomplet|fullname|identite|)$/],
+  ["firstName", /^(?:(?:premier|1er)?prenoms?1?|first|(?:legal)?(?:first|given|fore)names?)$/],
+  ["lastName", /^(?:noms?(?:de)?famille|patronyme|last|(?:legal)?(?:last|family|sur)names?)$/],
+  ["name", /^(?:noms?|names?)$/],
+  ["firstName", /^(?:prenom|preferred(?:first|fore)?name)/],
+  ["lastName", /^nom(?:d?usage|usuel|(?:de)?naissance|patronymique|legal)$/],
+  ["gender", /^(?:(?:code)?sex|genre|gender|(?:f[gmh]|[gmh]f|fillegarcon|garconfille|civilite)$)/],
+  ["level", /maitrise|mastery/],
+  ["level", /niveau|level|^(?:niv|lvl|skill|ability)$/]
+];
+
+/** Letters and digits only, so that case, accents, spacing and punctuation make no difference. */
+function getHeaderKey(header: string): string {
+  return foldText(header).replace(/[^a-z0-9]/g, "");
+}
+
+export function isGuardianHeader(header: string): boolean {
+  return GUARDIAN_PATTERN.test(getHeaderKey(header));
+}
+
+export function matchHeader(header: string): HeaderMatch | undefined {
+  const key = getHeaderKey(header);
+  if (key === "" || GUARDIAN_PATTERN.test(key)) return undefined;
+  const fieldKey = key.replace(PUPIL_PATTERN, "");
+  const priority = HEADER_PATTERNS.findIndex(([, pattern]) => pattern.test(fieldKey));
+  return priority < 0 ? undefined : { kind: HEADER_PATTERNS[priority][0], priority };
+}
+
+/** The order that a header such as "Nom Prénom" states. */
+export function getDeclaredNameOrder(header: string): NameOrder | undefined {
+  const fieldKey = getHeaderKey(header).replace(PUPIL_PATTERN, "");
+  if (LAST_NAME_FIRST_PATTERN.test(fieldKey)) return "lastNameFirst";
+  return FIRST_NAME_FIRST_PATTERN.test(fieldKey) ? "firstNameFirst" : undefined;
+}
+
+function countHeaderKinds(records: readonly TableRecord[], recordIndex: number): number {
+  const adjacentRecords = [records[recordIndex - 1], records[recordIndex + 1]];
+  const matches = records[recordIndex].cells.flatMap((cell, columnIndex) => {
+    const kind = matchHeader(cell)?.kind;
+    const isRepeated = adjacentRecords.some((record) => record?.cells[columnIndex] === cell);
+    return kind ? [{ kind, isRepeated }] : [];
+  });
+  // A lone match that repeats down its column is a value, such as "Élève" in a status column.
+  if (matches.length === 1 && matches[0].isRepeated) return 0;
+  const kinds = matches.map(({ kind }) => kind);
+  return kinds.every((kind) => kind === "level") ? 0 : new Set(kinds).size;
+}
+
+/** The index of the earliest record that names the most fields. Undefined when none names any. */
+export function findHeaderIndex(records: readonly TableRecord[]): number | undefined {
+  const kindCounts = records
+    .slice(0, HEADER_SEARCH_COUNT)
+    .map((_, index) => countHeaderKinds(records, index));
+  const maximumCount = Math.max(0, ...kindCounts);
+  return maximumCount > 0 ? kindCounts.indexOf(maximumCount) : undefined;
+}

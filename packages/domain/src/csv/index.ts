@@ -1,0 +1,14 @@
+export { assertRosterSize } from "./decodeRoster";
+export { assignColumn } from "./mapping";
+export { parseRoster } from "./parseRoster";
+export {
+  ROSTER_FIELDS,
+  type ColumnMapping,
+  type InvalidRosterRow,
+  type ParsedRoster,
+  type PlayerRosterRow,
+  type RosterColumn,
+  type RosterField,
+  type RosterRow,
+  type RowError
+} from "./types";

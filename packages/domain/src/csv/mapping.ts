@@ -1,0 +1,135 @@
+import { isMissingValue, parseGender, parseLevel, parseMasteryLabel } from "./cellValues";
+import { isGuardianHeader, matchHeader, type HeaderKind } from "./headers";
+import { isUpperCaseName, splitByLetterCase } from "./splitFullName";
+import { TYPED_COLUMNS } from "./typedLines";
+import {
+  ROSTER_FIELDS,
+  type ColumnMapping,
+  type RosterColumn,
+  type RosterField,
+  type RosterTable
+} from "./types";
+
+const LETTER_PATTERN = /[a-z\u00c0-\u1fff\u3040-\ud7ff]/i;
+/** With fewer values, repetition does not tell a class or a status from a name. */
+const MIN_CATEGORY_VALUE_COUNT = 4;
+
+/** The fraction of the column's values for which `read` returns a truthy result. */
+function getMatchRatio({ values }: RosterColumn, read: (value: string) => unknown): number {
+  const presentValues = values.filter((value) => !isMissingValue(value));
+  return presentValues.filter((value) => read(value)).length / Math.max(1, presentValues.length);
+}
+
+function listHeaderColumns(columns: readonly RosterColumn[], ...kinds: HeaderKind[]): RosterColumn[] {
+  return columns
+    .flatMap((column) => {
+      const match = matchHeader(column.header);
+      return match && kinds.includes(match.kind) ? [{ column, priority: match.priority }] : [];
+    })
+    .sort((first, second) => first.priority - second.priority)
+    .map(({ column }) => column);
+}
+
+function mapNamesByHeader(columns: readonly RosterColumn[]): ColumnMapping | undefined {
+  function findIndex(...kinds: HeaderKind[]): number | undefined {
+    const candidates = listHeaderColumns(columns, ...kinds);
+    return (
+      candidates.find(({ values }) => values.some((value) => LETTER_PATTERN.test(value))) ?? candidates[0]
+    )?.index;
+  }
+  const firstName = findIndex("firstName");
+  const lastName = findIndex("lastName", "name");
+  if (firstName !== undefined && lastName !== undefined) return { firstName, lastName };
+
+  // "Name" beside "Surname" is the first name.
+  const name = findIndex("name");
+  if (name !== undefined && name !== lastName) return { firstName: name, lastName };
+
+  const fullName = findIndex("fullName", "name");
+  if (fullName !== undefined) return { fullName };
+  return (firstName ?? lastName) === undefined ? undefined : { firstName, lastName };
+}
+
+function isNameValue(value: string): boolean {
+  return LETTER_PATTERN.test(value) && !/^\d|.@/.test(value) && !parseGender(value) && !parseLevel(value);
+}
+
+function mapNamesByValue(columns: readonly RosterColumn[], recordCount: number): ColumnMapping {
+  const textColumns = columns.filter((column) => getMatchRatio(column, isNameValue) >= 0.5);
+  const [leading = textColumns[0], trailing] = textColumns.filter(({ values }) => {
+    const isCategory = values.length >= MIN_CATEGORY_VALUE_COUNT && new Set(values).size <= values.length / 2;
+    return !isCategory && values.length >= recordCount / 2;
+  });
+  if (!trailing || getMatchRatio(leading, splitByLetterCase) > 0.5) return { fullName: leading?.index };
+  return getMatchRatio(trailing, isUpperCaseName) - getMatchRatio(leading, isUpperCaseName) > 0.5
+    ? { firstName: leading.index, lastName: trailing.index }
+    : { firstName: trailing.index, lastName: leading.index };
+}
+
+function findGenderColumn(columns: readonly RosterColumn[]): RosterColumn | undefined {
+  const hasGenders = (column: RosterColumn): boolean => getMatchRatio(column, parseGender) >= 0.5;
+  // Under an unknown header, one repeated letter may be a class or a tick.
+  const isMixed = ({ values }: RosterColumn): boolean =>
+    ["F", "M"].every((gender) => values.some((value) => parseGender(value) === gender));
+  const headerColumns = listHeaderColumns(columns, "gender");
+  return (
+    headerColumns.find(hasGenders) ??
+    columns.find((column) => hasGenders(column) && (column.header === "" || isMixed(column))) ??
+    headerColumns[0]
+  );
+}
+
+function hasLevels(column: RosterColumn): boolean {
+  const { values } = column;
+  const hasSchoolYears =
+    values.includes("5") && values.includes("6") && values.every((value) => /^[3-6]$/.test(value));
+  return !hasSchoolYears && getMatchRatio(column, parseLevel) >= 0.5;
+}
+
+/** Numbers under another header, or before the names, are team or row numbers. */
+function findLevelColumn(columns: readonly RosterColumn[], nameIndex: number): RosterColumn | undefined {
+  return (
+    listHeaderColumns(columns, "level").find(hasLevels) ??
+    columns.find((column) => getMatchRatio(column, parseMasteryLabel) > 0.5) ??
+    columns.find((column) => column.header === "" && column.index > nameIndex && hasLevels(column))
+  );
+}
+
+function pickFields(mapping: ColumnMapping, isKept: (field: RosterField) => boolean): ColumnMapping {
+  const fields = ROSTER_FIELDS.filter((field) => mapping[field] !== undefined && isKept(field));
+  return Object.fromEntries(fields.map((field) => [field, mapping[field]]));
+}
+
+export function proposeMapping(table: RosterTable, columns: readonly RosterColumn[]): ColumnMapping {
+  const pupilColumns = columns.filter(({ header }) => !isGuardianHeader(header));
+  const names =
+    mapNamesByHeader(pupilColumns) ??
+    (table.isTypedList
+      ? { fullName: TYPED_COLUMNS.name }
+      : mapNamesByValue(pupilColumns, table.records.length));
+  const otherColumns = pupilColumns.filter(({ index }) => !Object.values(names).includes(index));
+  const mapping: ColumnMapping = {
+    ...names,
+    gender: table.isTypedList ? TYPED_COLUMNS.gender : findGenderColumn(otherColumns)?.index,
+    level: table.isTypedList
+      ? TYPED_COLUMNS.level
+      : findLevelColumn(otherColumns, names.fullName ?? names.firstName ?? 0)?.index
+  };
+  return pickFields(mapping, (field) => columns.some(({ index }) => index === mapping[field]));
+}
+
+/** Maps `field` to `columnIndex`, or unmaps it. A column has one field, and a full name excludes both parts. */
+export function assignColumn(
+  mapping: ColumnMapping,
+  field: RosterField,
+  columnIndex?: number
+): ColumnMapping {
+  if (columnIndex === undefined) return pickFields(mapping, (other) => other !== field);
+  const isExcluded = (other: RosterField): boolean =>
+    [field, other].includes("fullName") &&
+    [field, other].some((name) => name === "firstName" || name === "lastName");
+  return {
+    ...pickFields(mapping, (other) => mapping[other] !== columnIndex && !isExcluded(other)),
+    [field]: columnIndex
+  };
+}
