@@ -17,7 +17,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 
 const missingInHermes = [
   { property: "toSorted" },
-  { property: "toArray" },
+  { property: "toArray", allowObjects: ["Children"] },
   { object: "Object", property: "groupBy" },
   { object: "Map", property: "groupBy" },
   { object: "Array", property: "fromAsync" },

@@ -1,3 +1,5 @@
+import "@expo/metro-runtime";
+
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
 import type { ReactElement } from "react";

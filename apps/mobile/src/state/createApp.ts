@@ -7,7 +7,8 @@ import { DEFAULT_SETTINGS, settingsSchema, type Settings } from "../storage/sett
 import { createWriteQueue, type EnqueueWrite } from "./writeQueue";
 
 export interface AppState extends StoredData {
-  loadStatus: "loading" | "ready" | "failed";
+  /** "blocked" while another browser tab holds the data. */
+  loadStatus: "loading" | "blocked" | "ready" | "failed";
   pendingWriteCount: number;
 }
 
@@ -50,11 +51,14 @@ export function createApp(services: Services): App {
     repository,
     state,
     enqueueWrite,
-    loadData: () =>
-      repository.loadData().then(
-        (data) => state.setState({ ...data, loadStatus: "ready" }),
-        () => state.setState({ loadStatus: "failed" })
-      ),
+    async loadData() {
+      try {
+        await services.instanceLock.acquireLock(() => state.setState({ loadStatus: "blocked" }));
+        state.setState({ ...(await repository.loadData()), loadStatus: "ready" });
+      } catch {
+        state.setState({ loadStatus: "failed" });
+      }
+    },
     addGroup: (group) => enqueueWrite(() => saveGroup(group)),
     updateGroup: (groupId, reduce, coalesceKey) =>
       enqueueWrite(async () => {

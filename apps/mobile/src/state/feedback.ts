@@ -33,6 +33,13 @@ export function dismissToast(): void {
   useFeedback.setState({ toast: undefined });
 }
 
+/** Dismisses the toast first, so that a double tap runs its action once. */
+export function runToastAction(): void {
+  const action = useFeedback.getState().toast?.action;
+  dismissToast();
+  action?.onPress();
+}
+
 /** Opens a confirmation sheet. Resolves to false when it is cancelled or replaced by another. */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
   useFeedback.getState().confirmation?.resolve(false);

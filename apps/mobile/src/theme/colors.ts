@@ -21,6 +21,7 @@ const BASE_COLORS = {
     warningTint: "#302b22",
     dangerTint: "#33202e",
     cardBorder: "rgba(148,163,184,0.4)",
+    buttonBorder: "rgba(148,163,184,0.55)",
     divider: "rgba(148,163,184,0.18)",
     controlBorder: "#94a3b8"
   },
@@ -41,6 +42,7 @@ const BASE_COLORS = {
     warningTint: "#fffbeb",
     dangerTint: "#fef2f2",
     cardBorder: "rgba(15,23,42,0.12)",
+    buttonBorder: "rgba(15,23,42,0.28)",
     divider: "rgba(15,23,42,0.08)",
     controlBorder: "#64748b"
   }

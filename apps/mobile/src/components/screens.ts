@@ -1,0 +1,2 @@
+// Every screen but Home. The web build loads this module as one chunk, after Home has rendered.
+export { SettingsScreen } from "./settings/SettingsScreen";

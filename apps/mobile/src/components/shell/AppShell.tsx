@@ -1,0 +1,75 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useApp, useAppState } from "../../providers/AppProvider";
+import { useTheme } from "../../theme";
+import { Button, EmptyState } from "../ui";
+import { OverlayHost, useHasOverlay } from "../ui/overlays";
+import { ConfirmationHost } from "./ConfirmationHost";
+import { StatusPage } from "./StatusPage";
+import { ToastTimer } from "./ToastTimer";
+import { useSystemColors } from "./useSystemColors";
+
+/** TalkBack ignores `aria-modal`, so the stack hides itself while a sheet is open. */
+function StackContainer({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View
+      collapsable={false}
+      importantForAccessibility={useHasOverlay() ? "no-hide-descendants" : "auto"}
+      style={styles.fill}
+    >
+      {children}
+    </View>
+  );
+}
+
+function LoadStatusPage(): ReactElement {
+  const app = useApp();
+  const loadStatus = useAppState((state) => state.loadStatus);
+  return (
+    <StatusPage>
+      {loadStatus === "blocked" && (
+        <EmptyState
+          icon="copy-outline"
+          title="ClassCourt is open in another tab"
+          message="Use that tab, or close it to carry on here."
+        />
+      )}
+      {loadStatus === "failed" && (
+        <EmptyState
+          icon="alert-circle-outline"
+          title="Your data could not be opened"
+          message="Nothing was changed. In a browser, use an https address and allow this site to store data."
+        >
+          <Button variant="primary" label="Try again" onPress={app.loadData} />
+        </EmptyState>
+      )}
+    </StatusPage>
+  );
+}
+
+export function AppShell(): ReactElement {
+  const isReady = useAppState((state) => state.loadStatus === "ready");
+  const theme = useTheme();
+  const baseTheme = theme.mode === "dark" ? DarkTheme : DefaultTheme;
+  useSystemColors(theme);
+
+  if (!isReady) return <LoadStatusPage />;
+  return (
+    <ThemeProvider
+      value={{ ...baseTheme, colors: { ...baseTheme.colors, background: theme.colors.background } }}
+    >
+      <StatusBar style={theme.mode === "dark" ? "light" : "dark"} />
+      <StackContainer>
+        <Stack screenOptions={{ headerShown: false }} />
+      </StackContainer>
+      <ConfirmationHost />
+      <OverlayHost />
+      <ToastTimer />
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

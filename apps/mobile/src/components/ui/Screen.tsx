@@ -1,0 +1,75 @@
+import { useIsFocused } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createStyleHook, spacing } from "../../theme";
+import { useHasOverlay } from "./overlays";
+import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
+import { ScrollPane } from "./ScrollPane";
+import { ToastView } from "./ToastView";
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Fixed below the header: tabs or a group picker. */
+  toolbar?: ReactNode;
+  /** Fixed at the bottom: an `ErrorNotice` and the main action. */
+  footer?: ReactNode;
+  /**
+   * "narrow" scrolls one centred column, and "wide" scrolls the whole width. "fill" gives `children` the
+   * remaining height, for a FlashList, a `SplitView` or a `ScrollPane` of its own.
+   */
+  layout?: "narrow" | "wide" | "fill";
+  children: ReactNode;
+}
+
+function ScreenToast(): ReactElement | null {
+  const isFocused = useIsFocused();
+  return !useHasOverlay() && isFocused ? <ToastView style={{ bottom: spacing.sm }} /> : null;
+}
+
+export function Screen({
+  toolbar,
+  footer,
+  layout = "narrow",
+  children,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const columnStyle = layout === "narrow" && styles.narrow;
+  return (
+    <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
+      <View
+        style={[
+          styles.fill,
+          { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }
+        ]}
+      >
+        <ScreenHeader {...headerProps} />
+        {toolbar ? <View style={[styles.toolbar, columnStyle]}>{toolbar}</View> : null}
+        <View style={styles.fill}>
+          {layout === "fill" ? (
+            children
+          ) : (
+            <ScrollPane contentContainerStyle={columnStyle}>{children}</ScrollPane>
+          )}
+          <ScreenToast />
+        </View>
+        {footer ? (
+          <View style={styles.footer}>
+            <View style={[styles.footerContent, styles.narrow]}>{footer}</View>
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  narrow: { width: "100%", maxWidth: 680, alignSelf: "center" },
+  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  footer: { borderTopWidth: 1, borderTopColor: colors.divider },
+  footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md }
+}));

@@ -1,0 +1,22 @@
+import { useIsFocused } from "expo-router";
+import type { ReactElement } from "react";
+
+import { AccentProvider, useTheme } from "../../theme";
+import { OverlayPortal } from "./overlays";
+import { SheetFrame, type SheetProps } from "./SheetFrame";
+
+/**
+ * A bottom sheet on a phone, a centred dialog on a tablet. It is open while it is mounted and its screen is
+ * focused, so state that must survive a visit to another screen belongs to the component that renders it.
+ */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const { accentIndex } = useTheme();
+  if (!useIsFocused()) return null;
+  return (
+    <OverlayPortal>
+      <AccentProvider accentIndex={accentIndex}>
+        <SheetFrame {...props} />
+      </AccentProvider>
+    </OverlayPortal>
+  );
+}

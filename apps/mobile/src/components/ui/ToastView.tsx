@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+import { View, type StyleProp, type ViewStyle } from "react-native";
+
+import { dismissToast, runToastAction, useFeedback } from "../../state/feedback";
+import { createStyleHook, radius, spacing } from "../../theme";
+import { AppText } from "./AppText";
+import { Button } from "./Button";
+import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
+import { Column, Row } from "./Stacks";
+
+/** The current toast. `style` sets its `top` or `bottom`. */
+export function ToastView({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
+  const styles = useStyles();
+  const toast = useFeedback((state) => state.toast);
+  const isError = toast?.tone === "danger";
+
+  return (
+    <View role="status" style={[styles.layer, style]}>
+      {toast && (
+        <Row style={[styles.toast, isError && styles.error]}>
+          <Icon name={isError ? "alert-circle" : "checkmark-circle"} color={isError ? "danger" : "success"} />
+          <Column gap="none" flex>
+            <AppText variant="label">{toast.message}</AppText>
+            {toast.detail ? (
+              <AppText variant="cardTitle" color="accentText">
+                {toast.detail}
+              </AppText>
+            ) : null}
+          </Column>
+          <Row gap="none">
+            {toast.action && <Button variant="ghost" label={toast.action.label} onPress={runToastAction} />}
+            <IconButton icon="close" label="Dismiss" color="muted" onPress={dismissToast} />
+          </Row>
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  layer: {
+    position: "absolute",
+    left: spacing.sm,
+    right: spacing.sm,
+    alignItems: "center",
+    pointerEvents: "box-none"
+  },
+  toast: {
+    width: "100%",
+    maxWidth: 560,
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    borderRadius: radius.lg,
+    backgroundColor: colors.sheet,
+    boxShadow: "0 6px 20px rgba(2,6,23,0.25)"
+  },
+  error: { borderColor: colors.danger }
+}));

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode, Ref } from "react";
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle
+} from "react-native";
+
+import { getSpaceKeyProps } from "./spaceKeyProps";
+
+export type ControlRole = "button" | "checkbox" | "radio" | "switch" | "tab";
+
+export interface TouchableProps extends Pick<
+  PressableProps,
+  "onLayout" | "onLongPress" | "testID" | "hitSlop"
+> {
+  label: string;
+  onPress(): void;
+  role?: ControlRole;
+  /** The checked or selected state of every role but "button". */
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
+  children: ReactNode;
+}
+
+/** The base of every control: role, label, pressed state and keyboard activation. */
+export function Touchable({
+  label,
+  onPress,
+  role = "button",
+  isSelected = false,
+  isDisabled,
+  style,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  const isButton = role === "button";
+  return (
+    <Pressable
+      {...pressableProps}
+      {...(!isButton && !isDisabled && getSpaceKeyProps(onPress))}
+      role={role}
+      aria-label={label}
+      aria-selected={role === "tab" ? isSelected : undefined}
+      aria-checked={isButton || role === "tab" ? undefined : isSelected}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.45 } });

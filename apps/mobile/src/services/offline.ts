@@ -1,0 +1,2 @@
+/** An installed app holds its bundle, so it needs no offline cache. */
+export function enableOfflineUse(): void {}

@@ -1,0 +1,13 @@
+import { fireEvent, screen } from "expo-router/testing-library";
+
+import { renderApp } from "../support/renderApp";
+import { createTestServices, startApp } from "../support/testServices";
+
+test("a changed setting is stored", async () => {
+  const services = createTestServices();
+  await renderApp(services);
+  fireEvent.press(await screen.findByLabelText("Settings"));
+  fireEvent.press(await screen.findByLabelText("Increase Default points to win"));
+  await screen.findByDisplayValue("12");
+  expect((await startApp(services)).state.getState().settings.defaultPointsToWin).toBe(12);
+});

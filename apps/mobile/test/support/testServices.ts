@@ -1,0 +1,31 @@
+import { createApp } from "../../src/state/createApp";
+import { createMemoryBackupStore, createMemoryStore, encodeStoreEntries } from "./memoryStore";
+
+/** Deterministic services on an in-memory store that holds `groups`. */
+export function createTestServices(groups = [], overrides = {}) {
+  let idCount = 0;
+  return {
+    store: createMemoryStore(encodeStoreEntries(groups)),
+    backupStore: createMemoryBackupStore(),
+    instanceLock: { acquireLock: async () => undefined },
+    clock: { getNow: () => new Date("2027-01-07T09:00:00.000Z") },
+    ids: { createId: () => `id${String(++idCount).padStart(10, "0")}`, createRandomSeed: () => 7 },
+    haptics: { signalSuccess: jest.fn(), signalRefusal: jest.fn() },
+    alarm: { playAlarm: jest.fn() },
+    clipboard: { readText: jest.fn(async () => ""), writeText: jest.fn(async () => undefined) },
+    files: {
+      pickFile: jest.fn(async () => undefined),
+      shareTextFile: jest.fn(async () => true),
+      clearCache: jest.fn(async () => undefined)
+    },
+    printer: { sharePdf: jest.fn(async () => undefined) },
+    ...overrides
+  };
+}
+
+/** Starts the state layer on `services`, without any screen. */
+export async function startApp(services) {
+  const app = createApp(services);
+  await app.loadData();
+  return app;
+}

@@ -1,0 +1,20 @@
+import { test as baseTest, expect } from "@playwright/test";
+
+/** Every test fails on an uncaught exception, and on any request that leaves the app's origin. */
+export const test = baseTest.extend<{ pageGuard: void }>({
+  pageGuard: [
+    async ({ context, baseURL }, runTest) => {
+      const violations: string[] = [];
+      context.on("weberror", (webError) => violations.push(`uncaught ${webError.error().stack}`));
+      context.on("request", (request) => {
+        const { protocol, origin } = new URL(request.url());
+        if (protocol !== "data:" && origin !== baseURL) violations.push(`request to ${request.url()}`);
+      });
+      await runTest();
+      expect(violations).toEqual([]);
+    },
+    { auto: true }
+  ]
+});
+
+export { expect };
