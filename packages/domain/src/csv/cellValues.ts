@@ -2,8 +2,8 @@ import { foldText } from "../common";
 import type { Gender, Level } from "../roster/schema";
 
 const GENDER_PATTERNS: readonly [Gender, RegExp][] = [
-  ["F", /^(?:f|fem|feminine?|femme|fille|female|girl|woman|mme|mlle)\.?$/],
-  ["M", /^(?:m|g|h|masc|masculine?|garcon|homme|male|boy|man)\.?$/],
+  ["F", /^(?:f|fem|feminine?|femme|fille|female|girl|woman|mme|mlle)$/],
+  ["M", /^(?:m|g|h|masc|masculine?|garcon|homme|male|boy|man)$/],
   ["X", /^(?:x|autre|neutre|other|non[ -]?binaire|non[ -]?binary)$/]
 ];
 
@@ -18,24 +18,28 @@ const MASTERY_PATTERNS: readonly [Level, RegExp][] = [
 const NUMERIC_LEVEL_PATTERN = /^(?:(?:niveau|niv\.?|level|n) ?)?0?([1-4])(?:[.,]0+|\/4)?$/;
 const PLACEHOLDER_PATTERN = /^(?:[-–—]*|#?n\/?a|null|ne|nr|non (?:evaluee?|renseignee?))$/;
 
+function getValueKey(cell: string): string {
+  return foldText(cell.normalize("NFKC")).replace(/\.$/, "");
+}
+
 function findMatchingValue<Value>(patterns: readonly [Value, RegExp][], key: string): Value | undefined {
   return patterns.find(([, pattern]) => pattern.test(key))?.[0];
 }
 
 /** True for an empty gender or level cell, and for a placeholder such as "-" or "N/A". */
 export function isMissingValue(cell: string): boolean {
-  return PLACEHOLDER_PATTERN.test(foldText(cell));
+  return PLACEHOLDER_PATTERN.test(getValueKey(cell));
 }
 
 export function parseGender(cell: string): Gender | undefined {
-  return findMatchingValue(GENDER_PATTERNS, foldText(cell));
+  return findMatchingValue(GENDER_PATTERNS, getValueKey(cell));
 }
 
 export function parseMasteryLabel(cell: string): Level | undefined {
-  return findMatchingValue(MASTERY_PATTERNS, foldText(cell));
+  return findMatchingValue(MASTERY_PATTERNS, getValueKey(cell));
 }
 
 export function parseLevel(cell: string): Level | undefined {
-  const digit = NUMERIC_LEVEL_PATTERN.exec(foldText(cell))?.[1];
+  const digit = NUMERIC_LEVEL_PATTERN.exec(getValueKey(cell))?.[1];
   return digit ? (Number(digit) as Level) : parseMasteryLabel(cell);
 }

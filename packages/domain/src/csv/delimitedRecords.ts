@@ -30,13 +30,18 @@ function hasDelimitedHeader(lines: readonly TextLine[], delimiter: string): bool
   return findHeaderIndex(records) !== undefined;
 }
 
+/** People type commas freely: those delimit columns only when no space follows and no line differs. */
 function hasDelimitedRows(lines: readonly TextLine[], delimiter: string): boolean {
-  const unmarkedLines = lines.map((line) => ({ ...line, text: removeListMarker(line.text) }));
-  const cellCounts = parseEachLine(unmarkedLines, delimiter).map(({ cells }) => cells.length);
-  // People type commas freely, so those delimit columns only when every line has as many.
-  return delimiter === ","
-    ? cellCounts.every((cellCount) => cellCount > 1 && cellCount === cellCounts[0])
-    : cellCounts.filter((cellCount) => cellCount > 1).length > lines.length / 2;
+  const cellCounts = parseEachLine(lines, delimiter).map(({ cells }, index) => {
+    if (removeListMarker(lines[index].text) === lines[index].text) return cells.length;
+    // A list marker is no column, and one that shares its cell with a name makes a typed line.
+    return removeListMarker(`${cells[0]} `) === "" ? cells.length - 1 : 1;
+  });
+  if (delimiter !== ",") return cellCounts.filter((cellCount) => cellCount > 1).length > lines.length / 2;
+  return (
+    lines.every(({ text }) => /,(?! )/.test(text)) &&
+    cellCounts.every((cellCount) => cellCount > 1 && cellCount === cellCounts[0])
+  );
 }
 
 /** The delimiter that reveals a header, or else that splits the rows. Undefined for a typed list. */

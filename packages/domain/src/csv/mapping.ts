@@ -46,7 +46,13 @@ function mapNamesByHeader(columns: readonly RosterColumn[]): ColumnMapping | und
   if (name !== undefined && name !== lastName) return { firstName: name, lastName };
 
   const fullName = findIndex("fullName", "name");
-  if (fullName !== undefined) return { fullName };
+  // A "Nom" column of single upper-case words lacks the first names.
+  const hasLastNamesOnly = columns.some(
+    (column) =>
+      column.index === name &&
+      getMatchRatio(column, (value) => !value.includes(" ") && isUpperCaseName(value)) > 0.5
+  );
+  if (fullName !== undefined && !(fullName === name && hasLastNamesOnly)) return { fullName };
   return (firstName ?? lastName) === undefined ? undefined : { firstName, lastName };
 }
 
@@ -54,12 +60,19 @@ function isNameValue(value: string): boolean {
   return LETTER_PATTERN.test(value) && !/^\d|.@/.test(value) && !parseGender(value) && !parseLevel(value);
 }
 
+function hasRepeatedValues({ values }: RosterColumn): boolean {
+  return values.length >= MIN_CATEGORY_VALUE_COUNT && new Set(values).size <= values.length / 2;
+}
+
 function mapNamesByValue(columns: readonly RosterColumn[], recordCount: number): ColumnMapping {
-  const textColumns = columns.filter((column) => getMatchRatio(column, isNameValue) >= 0.5);
-  const [leading = textColumns[0], trailing] = textColumns.filter(({ values }) => {
-    const isCategory = values.length >= MIN_CATEGORY_VALUE_COUNT && new Set(values).size <= values.length / 2;
-    return !isCategory && values.length >= recordCount / 2;
-  });
+  const isClassColumn = (column: RosterColumn): boolean =>
+    hasRepeatedValues(column) && /\d/.test(column.values[0]);
+  const [leading, ...others] = columns.filter(
+    (column) => getMatchRatio(column, isNameValue) >= 0.5 && !isClassColumn(column)
+  );
+  const trailing = others.find(
+    (column) => !hasRepeatedValues(column) && column.values.length >= recordCount / 2
+  );
   if (!trailing || getMatchRatio(leading, splitByLetterCase) > 0.5) return { fullName: leading?.index };
   return getMatchRatio(trailing, isUpperCaseName) - getMatchRatio(leading, isUpperCaseName) > 0.5
     ? { firstName: leading.index, lastName: trailing.index }

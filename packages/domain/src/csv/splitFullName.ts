@@ -87,7 +87,7 @@ export function orderNamePair(leadingName: string, trailingName: string, isSwapp
 export function splitFullName(fullName: string, isSwapped: boolean, declaredOrder?: NameOrder): NameSplit {
   const [leadingName, ...otherNames] = fullName.split(",").map((name) => name.trim());
   if (otherNames.length > 0) {
-    const trailingName = otherNames.join(" ").trim();
+    const trailingName = otherNames.filter(Boolean).join(" ");
     return leadingName && trailingName
       ? orderNamePair(leadingName, trailingName, isSwapped !== (declaredOrder === "firstNameFirst"))
       : { firstName: trailingName, lastName: leadingName, isGuessed: false };

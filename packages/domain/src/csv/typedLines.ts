@@ -9,7 +9,7 @@ import type { TableRecord, TextLine } from "./types";
 export const TYPED_COLUMNS = { name: 0, gender: 1, level: 2 } as const;
 
 const BULLET_PATTERN = /^\s*(?:[-–—*•◦▪■●○·‣⁃➢►→☐☑✓✔\uf0a7\uf0b7]+|[+>](?=\s))\s*(?:\[[ x]?\]\s*)?/i;
-const NUMBERING_PATTERN = /^\s*(?:[(#]|n°\s?)?\d{1,4}(?:\s?[-–—.):/]+(?!\d)\s*|°?\s+)/i;
+const NUMBERING_PATTERN = /^\s*(?:[(#]|n°\s?)?\d{1,4}(?:\s?[-–—.,):/]+(?!\d)\s*|°?\s+)/i;
 const SEPARATOR_PATTERN = /^[-–—,/:]+$/;
 const NUMBER_PATTERN = /^-?\d+(?:[./]\d+)?$/;
 /** A date, a class such as "5B" or "4ème", or an e-mail address. */
@@ -26,7 +26,8 @@ function tokenizeLine(text: string): string[] {
   const unquotedText = text.replace(/^"(.*)"$/, (_, content: string) => content.replace(/""/g, '"'));
   const spacedText = unescapeFormula(removeListMarker(unquotedText).trim())
     .replace(/\s[([]([^()[\]]*)[)\]]/g, " ( $1 ")
-    .replace(/"?[\t;,|]"?/g, " , ");
+    .replace(/"?[\t;,|] ?"?/g, " , ")
+    .replace(/(\s[FGHMX])[-/]?(\d)\b/i, "$1 $2");
   return normalizeText(spacedText).split(" ");
 }
 
