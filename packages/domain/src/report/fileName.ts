@@ -1,0 +1,23 @@
+import { getCalendarDate } from "../common";
+import type { Report, ReportFormat } from "./types";
+
+/** Two names of this size, a title and a date stay under the 255 bytes that file systems allow. */
+const MAX_SEGMENT_BYTES = 100;
+
+function countUtf8Bytes(text: string): number {
+  return encodeURIComponent(text).replace(/%../g, "_").length;
+}
+
+/** Keeps the letters and digits of any script, and joins the words with hyphens. */
+function createSegment(text: string): string {
+  const characters = [...text.normalize("NFC").replace(/[^\p{L}\p{M}\p{N}]+/gu, "-")];
+  while (countUtf8Bytes(characters.join("")) > MAX_SEGMENT_BYTES) characters.pop();
+  return characters.join("").replace(/^-|-$/g, "");
+}
+
+/** "5B_Autumn-cup_Final-ranking_2027-01-07.pdf". */
+export function getReportFileName(report: Report, format: ReportFormat, exportedAt: string): string {
+  const { groupName, subjectName = "", title, date = exportedAt } = report;
+  const segments = [groupName, subjectName, title, getCalendarDate(date)].map(createSegment);
+  return `${segments.filter(Boolean).join("_")}.${format}`;
+}
