@@ -6,5 +6,6 @@ export * from "./group";
 export * from "./ladder";
 export * from "./roster";
 export * from "./score";
+export * from "./setup";
 export * from "./tournament";
 export type { CsvErrorValues } from "./csv/errors";

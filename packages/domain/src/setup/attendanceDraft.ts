@@ -1,0 +1,27 @@
+export type AttendanceStatus = "present" | "absent" | "refereeOnly";
+
+/** The two lists are disjoint. A player in neither is present and plays. */
+export interface Attendance {
+  absentPlayerIds: readonly string[];
+  refereeOnlyIds: readonly string[];
+}
+
+export function getAttendanceStatus(attendance: Attendance, playerId: string): AttendanceStatus {
+  if (attendance.absentPlayerIds.includes(playerId)) return "absent";
+  return attendance.refereeOnlyIds.includes(playerId) ? "refereeOnly" : "present";
+}
+
+export function setAttendanceStatus(
+  attendance: Attendance,
+  playerIds: readonly string[],
+  status: AttendanceStatus
+): Attendance {
+  const updateList = (ids: readonly string[], listStatus: AttendanceStatus): string[] => [
+    ...ids.filter((id) => !playerIds.includes(id)),
+    ...(status === listStatus ? playerIds : [])
+  ];
+  return {
+    absentPlayerIds: updateList(attendance.absentPlayerIds, "absent"),
+    refereeOnlyIds: updateList(attendance.refereeOnlyIds, "refereeOnly")
+  };
+}
