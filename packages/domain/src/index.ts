@@ -7,5 +7,6 @@ export * from "./ladder";
 export * from "./roster";
 export * from "./score";
 export * from "./setup";
+export * from "./stats";
 export * from "./tournament";
 export type { CsvErrorValues } from "./csv/errors";

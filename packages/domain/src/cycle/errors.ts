@@ -1,3 +1,6 @@
 export interface CycleErrorValues {
   cycleNotFound: { cycleId: string };
+  sessionNotFinished: { tournamentId: string };
+  sessionAlreadyInCycle: { tournamentId: string; cycleName: string };
+  positionOutOfRange: { position: number };
 }

@@ -1,0 +1,7 @@
+export * from "./groupStats";
+export * from "./levelProposals";
+export * from "./matchTotals";
+export { OPPONENT_LEVELS, type OpponentLevel, type PlayerMatch } from "./playerMatches";
+export * from "./playerStats";
+export type { PlayerSummary } from "./playerSummary";
+export * from "./scope";

@@ -1,0 +1,97 @@
+import { memoizeByIdentity } from "../common";
+import type { Challenge } from "../ladder/schema";
+import type { Level, Player } from "../roster/schema";
+import type { MatchResult, Side } from "../score";
+import { getWinnerSide } from "../tournament/outcomes";
+import type { Tournament } from "../tournament/types";
+
+export const OPPONENT_LEVELS = ["higher", "equal", "lower"] as const;
+
+export type OpponentLevel = (typeof OPPONENT_LEVELS)[number];
+
+/** A tournament result or a challenge, from one player's side. */
+export interface PlayerMatch {
+  /** The id of the match in its tournament, or of the challenge. */
+  id: string;
+  /** Undefined for a challenge. */
+  tournamentId?: string;
+  /** ISO timestamp of the tournament or the challenge. */
+  date: string;
+  opponentId: string;
+  /** Compares the levels at the draw. A challenge stores none, so it compares the current levels. */
+  opponentLevel?: OpponentLevel;
+  /** False for both players of a double forfeit. */
+  isWin: boolean;
+  /** Undefined for a forfeit. */
+  score?: { pointsFor: number; pointsAgainst: number };
+  /** True for a forfeit that a withdrawal caused. */
+  isAbsence: boolean;
+}
+
+type MatchSource = Pick<PlayerMatch, "id" | "tournamentId" | "date" | "isAbsence">;
+type MatchSides = Record<Side, { playerId: string; level?: Level }>;
+type MatchIndex = Map<string, PlayerMatch[]>;
+
+const SIDE_PAIRS = [
+  ["A", "B"],
+  ["B", "A"]
+] as const;
+
+function compareLevels(
+  level: Level | undefined,
+  opponentLevel: Level | undefined
+): OpponentLevel | undefined {
+  return level && opponentLevel && OPPONENT_LEVELS[1 + Math.sign(level - opponentLevel)];
+}
+
+function indexMatch(
+  matchIndex: MatchIndex,
+  source: MatchSource,
+  sides: MatchSides,
+  outcome: MatchResult
+): void {
+  const { id, tournamentId, date, isAbsence } = source;
+  const points = "forfeit" in outcome ? undefined : { A: outcome.scoreA, B: outcome.scoreB };
+  for (const [side, opponentSide] of SIDE_PAIRS) {
+    const { playerId, level } = sides[side];
+    const matches = matchIndex.get(playerId) ?? [];
+    matchIndex.set(playerId, matches);
+    matches.push({
+      id,
+      tournamentId,
+      date,
+      isAbsence,
+      opponentId: sides[opponentSide].playerId,
+      opponentLevel: compareLevels(level, sides[opponentSide].level),
+      isWin: getWinnerSide(outcome) === side,
+      score: points && { pointsFor: points[side], pointsAgainst: points[opponentSide] }
+    });
+  }
+}
+
+/** By player id, in order of entry. It reads stored results only, so byes and unplayed matches are absent. */
+export const indexTournamentMatches = memoizeByIdentity(
+  ({ id: tournamentId, createdAt: date, entrants, results }: Tournament): MatchIndex => {
+    const matchIndex: MatchIndex = new Map();
+    for (const { matchId: id, entrantIndexA, entrantIndexB, outcome, isAbsence } of results) {
+      const sides = { A: entrants[entrantIndexA], B: entrants[entrantIndexB] };
+      indexMatch(matchIndex, { id, tournamentId, date, isAbsence }, sides, outcome);
+    }
+    return matchIndex;
+  }
+);
+
+/** By player id. `players` gives the levels. */
+export function indexChallengeMatches(
+  challenges: readonly Challenge[],
+  players: readonly Player[]
+): MatchIndex {
+  const levelsById = new Map(players.map(({ id, level }) => [id, level]));
+  const createSide = (playerId: string): MatchSides[Side] => ({ playerId, level: levelsById.get(playerId) });
+  const matchIndex: MatchIndex = new Map();
+  for (const { id, date, challengerId, defenderId, scoreA, scoreB } of challenges) {
+    const sides = { A: createSide(challengerId), B: createSide(defenderId) };
+    indexMatch(matchIndex, { id, date, isAbsence: false }, sides, { scoreA, scoreB });
+  }
+  return matchIndex;
+}
