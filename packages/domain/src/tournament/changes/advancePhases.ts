@@ -2,6 +2,7 @@ import { deriveTournament, type Derivation } from "../derive/deriveTournament";
 import { chooseRepechageTargets, type TargetPair } from "../derive/repechageTargets";
 import { createResult, type ResolvedPlan } from "../derive/resolvePlan";
 import { listWithdrawnFlags } from "../entrants";
+import { isJsonEqual } from "../isJsonEqual";
 import { createAbsenceOutcome } from "../outcomes";
 import { listDemotedEntrantIndexes, rankSeeds } from "../ranking/rankSeeds";
 import type { Tournament } from "../types";
@@ -11,10 +12,6 @@ interface StepContext {
   previous: Tournament;
   previousDerivation: Derivation;
   keptTargetPairs?: readonly TargetPair[];
-}
-
-export function isJsonEqual(first: unknown, second: unknown): boolean {
-  return first === second || JSON.stringify(first) === JSON.stringify(second);
 }
 
 function updateSeedOrder(

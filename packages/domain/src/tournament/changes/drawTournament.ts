@@ -6,9 +6,9 @@ import { findPlayerCountError } from "../../draw/playerCount";
 import { formulaSchema, MIN_POOL_SIZE } from "../../draw/schema";
 import type { Player } from "../../roster/schema";
 import { scoringSchema } from "../../score/schema";
+import { isJsonEqual } from "../isJsonEqual";
 import { createPool, MAX_ROUND_ROBIN_PLAYER_COUNT } from "../pools";
 import type { DrawTournamentInput, Tournament } from "../types";
-import { isJsonEqual } from "./advancePhases";
 import { throwIfError } from "./guards";
 import { applyCourtPlan } from "./settleChange";
 

@@ -1,7 +1,6 @@
 import { assignCourts } from "../../courts/assignCourts";
 import type { CourtPlan } from "../../courts/schema";
 import { deriveTournament, type Derivation } from "../derive/deriveTournament";
-import { listMatches } from "../derive/listMatches";
 import type { TargetPair } from "../derive/repechageTargets";
 import { isPlayed } from "../outcomes";
 import { hasFinalPhase } from "../plan/buildPlan";
@@ -13,7 +12,7 @@ import { followAssignments, followLiveScores } from "./followMatches";
 /** Sets `courtPlan`, drops its assignments that are no longer valid and fills its free courts. */
 export function applyCourtPlan(tournament: Tournament, courtPlan: CourtPlan): Tournament {
   const edited = courtPlan === tournament.courtPlan ? tournament : { ...tournament, courtPlan };
-  const filledPlan = assignCourts(edited, listMatches(tournament));
+  const filledPlan = assignCourts(edited, deriveTournament(tournament).generatedMatches);
   return filledPlan === courtPlan ? edited : { ...edited, courtPlan: filledPlan };
 }
 

@@ -1,11 +1,11 @@
 import { DomainError } from "../../common";
-import { deriveTournament } from "../derive/deriveTournament";
+import { deriveTournament, findMatchState } from "../derive/deriveTournament";
 import { listTargetPairs } from "../derive/repechageTargets";
 import { getPairKey } from "../derive/resolvePlan";
+import { isJsonEqual } from "../isJsonEqual";
 import { isPlayed, swapOutcomeSides } from "../outcomes";
 import type { StoredResult, Tournament, TournamentChange } from "../types";
-import { isJsonEqual } from "./advancePhases";
-import { followAssignments, followLiveScores } from "./followMatches";
+import { findSameMatch, followAssignments, followLiveScores } from "./followMatches";
 import { applyCourtPlan, settleResults } from "./settleChange";
 
 /** The tournament on each side of one `recordResult`, `clearResult` or `withdrawPlayers`. */
@@ -41,9 +41,9 @@ function createConflictError(matchId: string): DomainError {
 }
 
 function revertResults(tournament: Tournament, { before, after }: UndoableChange): StoredResult[] {
-  const [results, beforeResults, afterResults] = [tournament, before, after].map(indexByMeeting);
   // Without a change in between, this also restores the order of entry.
   if (isJsonEqual(tournament.results, after.results)) return [...before.results];
+  const [results, beforeResults, afterResults] = [tournament, before, after].map(indexByMeeting);
   for (const key of new Set([...beforeResults.keys(), ...afterResults.keys()])) {
     const [result, beforeResult, afterResult] = [
       results.get(key),
@@ -60,20 +60,24 @@ function revertResults(tournament: Tournament, { before, after }: UndoableChange
 }
 
 /** Puts each match that the change took off its court back on it, with its live score. */
-function restoreCourts(tournament: Tournament, { before, after }: UndoableChange): Tournament {
+function restoreCourts(
+  tournament: Tournament,
+  { before, after }: UndoableChange,
+  begunMatchIds: readonly string[]
+): Tournament {
   const [origin, target] = [deriveTournament(before), deriveTournament(tournament)];
-  const lostScores = Object.entries(before.liveScores).filter(([matchId]) => !(matchId in after.liveScores));
+  const wasClosed = (matchId: string): boolean =>
+    findSameMatch(deriveTournament(after), findMatchState(origin, matchId))?.status !== "ready";
+  const lostScores = Object.entries(before.liveScores).filter(([matchId]) => wasClosed(matchId));
+  const lostAssignments = before.courtPlan.assignments.filter(({ matchId }) => wasClosed(matchId));
   const liveScores = {
     ...followLiveScores(Object.fromEntries(lostScores), origin, target),
     ...tournament.liveScores
   };
-  const lostAssignments = before.courtPlan.assignments.filter(
-    ({ matchId }) => !after.courtPlan.assignments.some((assignment) => assignment.matchId === matchId)
-  );
   const { assignments } = tournament.courtPlan;
   // The first claim on a court or a player wins, so a match that has begun since then is not interrupted.
   const claims = [
-    ...assignments.filter(({ matchId }) => matchId in tournament.liveScores),
+    ...assignments.filter(({ matchId }) => begunMatchIds.includes(matchId)),
     ...followAssignments(lostAssignments, origin, target),
     ...assignments
   ];
@@ -94,10 +98,14 @@ export function undoChange(tournament: Tournament, change: UndoableChange): Tour
         before.withdrawnPlayerIds.includes(playerId) || !after.withdrawnPlayerIds.includes(playerId)
     )
   };
+  if (before.isFinishedEarly !== after.isFinishedEarly) draft.isFinishedEarly = before.isFinishedEarly;
   const hasLateArrival = tournament.entrants.length > before.entrants.length;
   if (!hasLateArrival && !isJsonEqual(before.seedOrder, after.seedOrder)) draft.seedOrder = before.seedOrder;
   const keptTargetPairs = listTargetPairs(deriveTournament(before), before.repechageTargets);
   const { tournament: reverted, discardedMatches } = settleResults(tournament, draft, keptTargetPairs);
   if (discardedMatches.length > 0) throw createConflictError(discardedMatches[0].id);
-  return { tournament: restoreCourts(reverted, change), discardedMatches };
+  const begunMatchIds = Object.keys(tournament.liveScores).filter(
+    (matchId) => !isJsonEqual(tournament.liveScores[matchId], after.liveScores[matchId])
+  );
+  return { tournament: restoreCourts(reverted, change, begunMatchIds), discardedMatches };
 }

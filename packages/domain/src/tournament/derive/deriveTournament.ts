@@ -1,6 +1,6 @@
 import { DomainError } from "../../common";
 import { createInputCache } from "../createInputCache";
-import { buildPlan } from "../plan/buildPlan";
+import { buildPlan, hasFinalPhase } from "../plan/buildPlan";
 import type { Plan } from "../plan/types";
 import type { Match, Tournament } from "../types";
 import { createMatch } from "./createMatch";
@@ -9,6 +9,8 @@ import { resolvePlan, type MatchState, type ResolvedPlan } from "./resolvePlan";
 export interface Derivation extends ResolvedPlan {
   /** By node index, so it includes the matches of a final phase that is not generated yet. */
   matches: Match[];
+  /** `listMatches` without courts, referees and live scores. */
+  generatedMatches: Match[];
 }
 
 const cachePlan = createInputCache<Plan>();
@@ -50,7 +52,8 @@ export function deriveTournament(tournament: Tournament, base?: Derivation): Der
     const matches = states.map((state) =>
       reusable ? reuseMatch(tournament, state, reusable) : createMatch(tournament, state)
     );
-    return { plan, states, matches };
+    const generatedMatches = hasFinalPhase(plan) ? [...matches] : matches.filter(({ phase }) => phase === "pool");
+    return { plan, states, matches, generatedMatches };
   });
 }
 

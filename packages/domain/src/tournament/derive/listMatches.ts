@@ -1,5 +1,5 @@
+import { memoizeByIdentity } from "../../common";
 import { createInputCache } from "../createInputCache";
-import { hasFinalPhase } from "../plan/buildPlan";
 import type { Match, Tournament } from "../types";
 import { deriveTournament } from "./deriveTournament";
 
@@ -12,7 +12,7 @@ function addLiveFields({ courtPlan, liveScores, isFinishedEarly }: Tournament, m
   const liveScore = liveScores[match.id];
   if (!assignment && !liveScore) return match;
   const { court, refereeId } = assignment ?? {};
-  return cacheReadyMatch([match, court, refereeId, liveScore], () => ({
+  return cacheReadyMatch([match, court, refereeId, liveScore?.scoreA, liveScore?.scoreB], () => ({
     ...match,
     court,
     refereeId,
@@ -24,20 +24,14 @@ function addLiveFields({ courtPlan, liveScores, isFinishedEarly }: Tournament, m
  * The pool matches, then those of the final phase once it is generated; each follows the matches that it
  * depends on. A bye is not a match. The array is shared between calls, so copy it before sorting.
  */
-export function listMatches(tournament: Tournament): Match[] {
-  const { plan, matches } = deriveTournament(tournament);
+export const listMatches = memoizeByIdentity((tournament: Tournament): Match[] => {
+  const matches = deriveTournament(tournament).generatedMatches;
   const { courtPlan, liveScores, isFinishedEarly } = tournament;
-  return cacheMatches([matches, courtPlan.assignments, liveScores, isFinishedEarly], () => {
-    const generatedMatches = hasFinalPhase(plan)
-      ? [...matches]
-      : matches.filter(({ phase }) => phase === "pool");
-    if (!isFinishedEarly && courtPlan.assignments.length + Object.keys(liveScores).length === 0)
-      return generatedMatches;
-    return generatedMatches.map((match) =>
-      match.status === "ready" ? addLiveFields(tournament, match) : match
-    );
-  });
-}
+  if (!isFinishedEarly && courtPlan.assignments.length + Object.keys(liveScores).length === 0) return matches;
+  return cacheMatches([matches, courtPlan.assignments, liveScores, isFinishedEarly], () =>
+    matches.map((match) => (match.status === "ready" ? addLiveFields(tournament, match) : match))
+  );
+});
 
 export function findMatch(tournament: Tournament, matchId: string | undefined): Match | undefined {
   return listMatches(tournament).find(({ id }) => id === matchId);
