@@ -7,6 +7,7 @@ import { useApp, useAppState } from "../../providers/AppProvider";
 import { useTheme } from "../../theme";
 import { Button, EmptyState } from "../ui";
 import { OverlayHost, useHasOverlay } from "../ui/overlays";
+import { TapBlocker } from "../ui/TapBlocker";
 import { ConfirmationHost } from "./ConfirmationHost";
 import { StatusPage } from "./StatusPage";
 import { ToastTimer } from "./ToastTimer";
@@ -67,6 +68,7 @@ export function AppShell(): ReactElement {
       </StackContainer>
       <ConfirmationHost />
       <OverlayHost />
+      <TapBlocker />
       <ToastTimer />
     </ThemeProvider>
   );

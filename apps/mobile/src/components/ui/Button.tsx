@@ -26,6 +26,8 @@ export interface ButtonProps {
   accessibilityLabel?: string;
   isPending?: boolean;
   isDisabled?: boolean;
+  /** See `TouchableProps.blocksDoubleTap`. */
+  blocksDoubleTap?: boolean;
   /** Shares the width of a `Row`. */
   flex?: boolean;
 }
@@ -39,6 +41,7 @@ export function Button({
   accessibilityLabel,
   isPending,
   isDisabled,
+  blocksDoubleTap,
   flex
 }: ButtonProps): ReactElement {
   const styles = useStyles();
@@ -50,6 +53,7 @@ export function Button({
       label={accessibilityLabel ?? label}
       onPress={onPress}
       isDisabled={isDisabled}
+      blocksDoubleTap={blocksDoubleTap}
       style={[styles.base, styles[variant], isLarge && styles.large, flex && styles.flex]}
     >
       {isPending ? (

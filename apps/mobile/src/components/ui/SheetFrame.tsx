@@ -10,6 +10,7 @@ import { IconButton } from "./IconButton";
 import { ModalLayer } from "./ModalLayer";
 import { IsTopOverlayContext } from "./overlays";
 import { Column, Row } from "./Stacks";
+import { TapBlocker } from "./TapBlocker";
 import { ToastView } from "./ToastView";
 
 const ENTRY_OFFSET = 32;
@@ -18,6 +19,8 @@ const ENTRY_DURATION_MS = 160;
 export interface SheetProps {
   title: string;
   subtitle?: string;
+  /** A `Badge` before the title. */
+  badge?: ReactNode;
   onClose(): void;
   /** Fixed below the scrolling content: an `ErrorNotice` and the buttons. */
   footer?: ReactNode;
@@ -42,7 +45,15 @@ function useEntryOffset(): Animated.Value {
   return offset;
 }
 
-export function SheetFrame({ title, subtitle, onClose, footer, isWide, children }: SheetProps): ReactElement {
+export function SheetFrame({
+  title,
+  subtitle,
+  badge,
+  onClose,
+  footer,
+  isWide,
+  children
+}: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isTablet } = useLayout();
@@ -68,9 +79,12 @@ export function SheetFrame({ title, subtitle, onClose, footer, isWide, children 
         >
           <Row style={styles.header}>
             <Column gap="none" flex>
-              <AppText variant="section" headingLevel={1}>
-                {title}
-              </AppText>
+              <Row wrap>
+                {badge}
+                <AppText variant="section" headingLevel={1}>
+                  {title}
+                </AppText>
+              </Row>
               {subtitle ? <AppText color="muted">{subtitle}</AppText> : null}
             </Column>
             <IconButton icon="close" label="Close" onPress={onClose} />
@@ -86,6 +100,7 @@ export function SheetFrame({ title, subtitle, onClose, footer, isWide, children 
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
         {use(IsTopOverlayContext) && <ToastView style={{ top: insets.top + spacing.sm }} />}
+        <TapBlocker />
       </View>
     </ModalLayer>
   );

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode, Ref } from "react";
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type View,
@@ -9,6 +10,7 @@ import {
 } from "react-native";
 
 import { getSpaceKeyProps } from "./spaceKeyProps";
+import { setBlockedTapPoint } from "./TapBlocker";
 
 export type ControlRole = "button" | "checkbox" | "radio" | "switch" | "tab";
 
@@ -22,6 +24,8 @@ export interface TouchableProps extends Pick<
   /** The checked or selected state of every role but "button". */
   isSelected?: boolean;
   isDisabled?: boolean;
+  /** For a control that its press removes: the second tap of a double tap never reaches what replaces it. */
+  blocksDoubleTap?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
   children: ReactNode;
@@ -34,6 +38,7 @@ export function Touchable({
   role = "button",
   isSelected = false,
   isDisabled,
+  blocksDoubleTap,
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
@@ -47,7 +52,10 @@ export function Touchable({
       aria-selected={role === "tab" ? isSelected : undefined}
       aria-checked={isButton || role === "tab" ? undefined : isSelected}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={(event?: GestureResponderEvent) => {
+        setBlockedTapPoint(blocksDoubleTap ? event?.nativeEvent : undefined);
+        onPress();
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
     />
   );
