@@ -1,5 +1,5 @@
 import { getCalendarDate } from "../common";
-import type { Report, ReportFormat } from "./types";
+import type { Report } from "./types";
 
 /** Two names of this size, a title and a date stay under the 255 bytes that file systems allow. */
 const MAX_SEGMENT_BYTES = 100;
@@ -15,9 +15,9 @@ function createSegment(text: string): string {
   return characters.join("").replace(/^-|-$/g, "");
 }
 
-/** "5B_Autumn-cup_Final-ranking_2027-01-07.pdf". */
-export function getReportFileName(report: Report, format: ReportFormat, exportedAt: string): string {
+/** The file name without its extension: "5B_Autumn-cup_Final-ranking_2027-01-07". */
+export function getReportFileStem(report: Report, exportedAt: string): string {
   const { groupName, subjectName = "", title, date = exportedAt } = report;
   const segments = [groupName, subjectName, title, getCalendarDate(date)].map(createSegment);
-  return `${segments.filter(Boolean).join("_")}.${format}`;
+  return segments.filter(Boolean).join("_");
 }
