@@ -6,6 +6,7 @@ export * from "./group";
 export * from "./ladder";
 export * from "./roster";
 export * from "./score";
+export * from "./score/matchEntry";
 export * from "./setup";
 export * from "./stats";
 export * from "./tournament";

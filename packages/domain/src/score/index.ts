@@ -1,3 +1,5 @@
 export * from "./errors";
 export * from "./findScoreError";
+export * from "./formatScore";
 export * from "./schema";
+export * from "./scoreDraft";

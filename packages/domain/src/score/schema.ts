@@ -17,3 +17,8 @@ export type Forfeit = Side | "both";
 export type MatchResult = Score | { forfeit: Forfeit };
 
 export const DEFAULT_POINTS_TO_WIN = 11;
+export const SIDES: readonly Side[] = ["A", "B"];
+
+export function getOppositeSide(side: Side): Side {
+  return side === "A" ? "B" : "A";
+}

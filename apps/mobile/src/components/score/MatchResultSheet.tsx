@@ -1,0 +1,94 @@
+import {
+  getMatchResult,
+  previewCorrection,
+  type CorrectionOptions,
+  type CorrectionPreview,
+  type Match,
+  type ScoreEntry
+} from "@classcourt/domain";
+import { useState, type ReactElement } from "react";
+
+import type { TournamentContext } from "../../hooks/common/useTournament";
+import { showResultToast } from "../../hooks/score/showResultToast";
+import { describeEntry, getSideNames } from "../../messages/scoreMessages";
+import { useApp } from "../../providers/AppProvider";
+import { saveLiveScore, saveMatchResult, undoMatchResult } from "../../state/resultCommands";
+import type { SheetProps } from "../ui/SheetFrame";
+import { CorrectionSheet } from "./CorrectionSheet";
+import { ScoreSheet } from "./ScoreSheet";
+
+interface MatchResultSheetProps extends Pick<SheetProps, "title" | "subtitle" | "badge" | "onClose"> {
+  context: TournamentContext;
+  /** Ready or done. */
+  match: Match;
+}
+
+interface PendingCorrection {
+  /** Undefined to clear the result. */
+  entry: ScoreEntry | undefined;
+  preview: CorrectionPreview;
+}
+
+/** Enters the result of a ready match, or corrects that of a done one. */
+export function MatchResultSheet({
+  context: { tournament, names },
+  match,
+  ...sheetProps
+}: MatchResultSheetProps): ReactElement {
+  const app = useApp();
+  const [correction, setCorrection] = useState<PendingCorrection>();
+  const sideNames = getSideNames(match, names);
+  const isDone = match.status === "done";
+
+  async function saveEntry(entry: ScoreEntry | undefined, options?: CorrectionOptions): Promise<void> {
+    const change = await saveMatchResult(app, tournament, match, entry, options);
+    sheetProps.onClose();
+    showResultToast(
+      app,
+      {
+        message: entry ? describeEntry(entry, sideNames) : "Result cleared"
+      },
+      () => undoMatchResult(app, change)
+    );
+  }
+
+  async function submitEntry(entry?: ScoreEntry): Promise<void> {
+    const preview = isDone ? previewCorrection(tournament, match.id, entry?.result) : undefined;
+    if (preview && (preview.hasPlayedDependent || preview.discardedMatches.length > 0)) {
+      setCorrection({ entry, preview });
+    } else {
+      await saveEntry(entry);
+    }
+  }
+
+  return (
+    <>
+      <ScoreSheet
+        {...sheetProps}
+        sideNames={sideNames}
+        scoring={tournament.scoring}
+        initialResult={getMatchResult(match) ?? match.liveScore}
+        forfeitReasons={isDone ? ["forfeit"] : ["forfeit", "absent"]}
+        isKnockout={match.phase !== "pool"}
+        actions={
+          isDone ? [{ label: "Clear result", isDestructive: true, runCommand: submitEntry }] : undefined
+        }
+        onLiveScore={isDone ? undefined : (score) => saveLiveScore(app, tournament, match.id, score)}
+        onValidate={submitEntry}
+      />
+      {correction && (
+        <CorrectionSheet
+          description={
+            correction.entry
+              ? `New result: ${describeEntry(correction.entry, sideNames)}`
+              : `Clearing ${sideNames.A} – ${sideNames.B}`
+          }
+          preview={correction.preview}
+          names={names}
+          onConfirm={(options) => saveEntry(correction.entry, options)}
+          onCancel={() => setCorrection(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { MAX_SCORE } from "@classcourt/domain";
+import type { ReactElement } from "react";
+
+import { useLayout } from "../../layout/useLayout";
+import { createStyleHook, radius, touchSize } from "../../theme";
+import { AppText, Row, Touchable } from "../ui";
+import { KEY_INSET, ScoreKey } from "./ScoreKey";
+
+/** Above this text size, two digits no longer fit between the two keys on a phone. */
+const MAX_INLINE_FONT_SCALE = 1.1;
+
+interface ScoreStepperProps {
+  playerName: string;
+  score: number;
+  /** A forfeit has no score. */
+  isScoreHidden: boolean;
+  isLeading: boolean;
+  /** True while the keypad edits this score. */
+  isActive: boolean;
+  onActivate(): void;
+  onStep(delta: 1 | -1): void;
+}
+
+export function ScoreStepper({
+  playerName,
+  score,
+  isScoreHidden,
+  isLeading,
+  isActive,
+  onActivate,
+  onStep
+}: ScoreStepperProps): ReactElement {
+  const styles = useStyles();
+  const { isTablet, fontScale } = useLayout();
+  const isInline = isTablet || fontScale <= MAX_INLINE_FONT_SCALE;
+  const isOutOfRange = !isScoreHidden && score > MAX_SCORE;
+  const keyStyle = [styles.key, (isTablet || !isInline) && styles.flexible];
+  const scoreField = (
+    <Touchable
+      label={`Score of ${playerName}: ${isScoreHidden ? "none" : score}`}
+      onPress={onActivate}
+      style={[styles.field, isInline && styles.flexible, isActive && styles.activeField]}
+    >
+      <AppText
+        variant={isOutOfRange ? "title" : "score"}
+        color={isOutOfRange ? "danger" : isLeading ? "accentText" : "text"}
+        numberOfLines={1}
+      >
+        {isScoreHidden ? "–" : score}
+      </AppText>
+    </Touchable>
+  );
+  return (
+    <>
+      {!isInline && scoreField}
+      <Row gap="none" align="stretch">
+        <ScoreKey
+          label={`Remove a point from ${playerName}`}
+          icon="remove"
+          isDisabled={score === 0}
+          onPress={() => onStep(-1)}
+          style={keyStyle}
+        />
+        {isInline && scoreField}
+        <ScoreKey
+          label={`Add a point to ${playerName}`}
+          icon="add"
+          isDisabled={score >= MAX_SCORE}
+          onPress={() => onStep(1)}
+          style={keyStyle}
+        />
+      </Row>
+    </>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  key: { minHeight: touchSize.primary, backgroundColor: colors.sheet },
+  flexible: { flex: 1 },
+  field: {
+    minHeight: touchSize.primary,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: KEY_INSET,
+    borderColor: colors.card,
+    borderRadius: radius.md + KEY_INSET
+  },
+  activeField: { borderColor: colors.accentBorder, backgroundColor: colors.accentTint }
+}));

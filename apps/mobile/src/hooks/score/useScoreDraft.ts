@@ -1,0 +1,112 @@
+import {
+  createScoreDraft,
+  findScoreError,
+  getDraftEntry,
+  getDraftScore,
+  stepDraftScore,
+  type MatchResult,
+  type Score,
+  type ScoreDraft,
+  type ScoreEntry,
+  type Scoring,
+  type Side
+} from "@classcourt/domain";
+import { useState } from "react";
+
+import { useApp } from "../../providers/AppProvider";
+import { useAction, type Action } from "../common/useAction";
+import { confirmDiscard } from "../common/useUnsavedChangesGuard";
+
+export interface ScoreDraftOptions {
+  scoring: Scoring;
+  /** The live score, or the result to correct. It is read once. */
+  initialResult?: MatchResult;
+  /** Saves each stepper change. Without it, nothing is written before validation. */
+  onLiveScore?(score: Score): Promise<void>;
+  /** Receives valid entries only. A rejection is shown, and the draft stays. */
+  onValidate(entry: ScoreEntry): Promise<void>;
+  onClose(): void;
+}
+
+export interface ScoreDraftControls extends Pick<Action, "runAction" | "isPending" | "error"> {
+  draft: ScoreDraft;
+  /** Changes the draft without a write. */
+  editDraft(nextDraft: ScoreDraft): void;
+  stepScore(side: Side, delta: 1 | -1): void;
+  validateDraft(): void;
+  /** Asks first when the draft differs from what is stored. */
+  requestClose(): void;
+}
+
+function serializeEntry(draft: ScoreDraft): string {
+  return JSON.stringify(getDraftEntry(draft));
+}
+
+export function useScoreDraft({
+  scoring,
+  initialResult,
+  onLiveScore,
+  onValidate,
+  onClose
+}: ScoreDraftOptions): ScoreDraftControls {
+  const { haptics } = useApp().services;
+  const { runAction, isPending, error, clearError } = useAction("inline");
+  const [draft, setDraft] = useState(() => createScoreDraft(initialResult));
+  /** The draft that is stored or queued; undefined after a failed write. */
+  const [savedDraft, setSavedDraft] = useState<ScoreDraft | undefined>(draft);
+  const [draftError, setDraftError] = useState<unknown>();
+
+  function reportDraftError(thrown: unknown): void {
+    haptics.signalRefusal();
+    setDraftError(thrown);
+  }
+
+  function editDraft(nextDraft: ScoreDraft): void {
+    if (isPending) return;
+    setDraft(nextDraft);
+    clearError();
+    const { result } = getDraftEntry(nextDraft);
+    const scoreError = "forfeit" in result ? undefined : findScoreError(result);
+    if (scoreError?.code === "scoreOutOfRange") reportDraftError(scoreError);
+    else setDraftError(undefined);
+  }
+
+  function stepScore(side: Side, delta: 1 | -1): void {
+    if (isPending) return;
+    const nextDraft = stepDraftScore(draft, side, delta);
+    editDraft(nextDraft);
+    if (!onLiveScore) return;
+    setSavedDraft(nextDraft);
+    onLiveScore(getDraftScore(nextDraft)).catch((thrown) => {
+      setSavedDraft(undefined);
+      reportDraftError(thrown);
+    });
+  }
+
+  function validateDraft(): void {
+    void runAction(() => {
+      const entry = getDraftEntry(draft);
+      const scoreError = "forfeit" in entry.result ? undefined : findScoreError(entry.result, scoring);
+      setDraftError(undefined);
+      return scoreError ? Promise.reject(scoreError) : onValidate(entry);
+    });
+  }
+
+  async function requestClose(): Promise<void> {
+    // A write that fails after the sheet has closed would have nowhere to report it.
+    if (isPending) return;
+    const isSaved = savedDraft !== undefined && serializeEntry(savedDraft) === serializeEntry(draft);
+    if (isSaved || (await confirmDiscard())) onClose();
+  }
+
+  return {
+    draft,
+    editDraft,
+    stepScore,
+    validateDraft,
+    requestClose,
+    runAction,
+    isPending,
+    error: error ?? draftError
+  };
+}

@@ -1,0 +1,75 @@
+import {
+  applyScoreEntry,
+  clearLiveScore,
+  clearResult,
+  getTournament,
+  putTournament,
+  returnPlayers,
+  setLiveScore,
+  setPlayerAbsence,
+  undoChange,
+  type CorrectionOptions,
+  type Match,
+  type Score,
+  type ScoreEntry,
+  type UndoableChange
+} from "@classcourt/domain";
+
+import type { App } from "./createApp";
+import { updateTournament, type TournamentReference } from "./tournamentCommands";
+
+/** Enters or corrects the result of `match`, or clears it when `entry` is undefined. */
+export async function saveMatchResult(
+  app: App,
+  { id, groupId }: TournamentReference,
+  match: Match,
+  entry: ScoreEntry | undefined,
+  options?: CorrectionOptions
+): Promise<UndoableChange> {
+  let change!: UndoableChange;
+  await app.updateGroup(groupId, (group) => {
+    const before = getTournament(group, id);
+    const { tournament: after } = entry
+      ? applyScoreEntry(before, match, entry, options)
+      : clearResult(before, match.id, options);
+    change = { before, after };
+    return { ...putTournament(group, after), lastResultAt: app.services.clock.getNow().toISOString() };
+  });
+  return change;
+}
+
+export async function undoMatchResult(app: App, change: UndoableChange): Promise<void> {
+  await updateTournament(app, change.after, (tournament) => undoChange(tournament, change).tournament);
+}
+
+/** 0–0 removes the live score, so that a point added by mistake leaves no trace. */
+export async function saveLiveScore(
+  app: App,
+  reference: TournamentReference,
+  matchId: string,
+  score: Score
+): Promise<void> {
+  await updateTournament(
+    app,
+    reference,
+    (tournament) =>
+      score.scoreA + score.scoreB === 0
+        ? clearLiveScore(tournament, matchId)
+        : setLiveScore(tournament, matchId, score),
+    `liveScore/${reference.id}/${matchId}`
+  );
+}
+
+/** Ends the withdrawal of `playerId`, and marks them present in the group. */
+export async function returnAbsentPlayer(
+  app: App,
+  { id, groupId }: TournamentReference,
+  playerId: string
+): Promise<void> {
+  await app.updateGroup(groupId, (group) =>
+    putTournament(
+      setPlayerAbsence(group, playerId, false, app.services.clock.getNow().toISOString()),
+      returnPlayers(getTournament(group, id), [playerId]).tournament
+    )
+  );
+}
