@@ -10,7 +10,7 @@ import { isJsonEqual } from "../isJsonEqual";
 import { createPool, MAX_ROUND_ROBIN_PLAYER_COUNT } from "../pools";
 import type { DrawTournamentInput, Tournament } from "../types";
 import { throwIfError } from "./guards";
-import { applyCourtPlan } from "./settleChange";
+import { settleChange } from "./settleChange";
 
 type PoolPlayerIds = readonly (readonly string[])[];
 
@@ -80,5 +80,5 @@ export function drawTournament(input: DrawTournamentInput): Tournament {
       assignments: []
     })
   };
-  return applyCourtPlan(tournament, tournament.courtPlan);
+  return settleChange(tournament, tournament).tournament;
 }

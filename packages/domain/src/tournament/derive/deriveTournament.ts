@@ -23,22 +23,15 @@ export function findMatchState({ plan, states }: ResolvedPlan, matchId: string):
 
 function reuseMatch(tournament: Tournament, state: MatchState, base: Derivation): Match {
   const { node } = state;
-  const baseState = base.states.at(node.index);
-  if (
-    baseState?.node === node &&
-    baseState.result === state.result &&
-    baseState.entrantIndexA === state.entrantIndexA &&
-    baseState.entrantIndexB === state.entrantIndexB
-  ) {
-    return base.matches[node.index];
-  }
+  if (state === base.states[node.index]) return base.matches[node.index];
   // A new plan has new nodes, although most of its matches are unchanged.
   const match = createMatch(tournament, state);
   const baseNode = base.plan.nodesById.get(node.id);
   if (!baseNode) return match;
   const baseMatch = base.matches[baseNode.index];
-  const baseValues = Object.values(baseMatch);
-  return Object.values(match).every((value, index) => value === baseValues[index]) ? baseMatch : match;
+  let field: keyof Match;
+  for (field in match) if (match[field] !== baseMatch[field]) return match;
+  return baseMatch;
 }
 
 /** Each match that is equal to its counterpart in `base` is that same object. */
@@ -47,13 +40,15 @@ export function deriveTournament(tournament: Tournament, base?: Derivation): Der
   const planKey = repechageTargets ?? seedOrder ?? pools;
   const plan = cachePlan([planKey, seedOrder, pools, entrants, formula, id], () => buildPlan(tournament));
   return cacheDerivation([results, plan], (staleDerivation) => {
-    const { states } = resolvePlan(tournament, plan);
     const reusable = base ?? staleDerivation;
+    const { states } = resolvePlan(tournament, plan, { baseStates: reusable?.states });
     const matches = states.map((state) =>
       reusable ? reuseMatch(tournament, state, reusable) : createMatch(tournament, state)
     );
-    const generatedMatches = hasFinalPhase(plan) ? [...matches] : matches.filter(({ phase }) => phase === "pool");
-    return { plan, states, matches, generatedMatches };
+    const generatedCount = hasFinalPhase(plan)
+      ? matches.length
+      : plan.poolNodes.reduce((sum, nodes) => sum + nodes.length, 0);
+    return { plan, states, matches, generatedMatches: matches.slice(0, generatedCount) };
   });
 }
 

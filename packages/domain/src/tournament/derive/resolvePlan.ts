@@ -3,6 +3,7 @@ import type { MatchResult } from "../../score";
 import { getWinnerSide, swapOutcomeSides } from "../outcomes";
 import type { MatchNode, Plan, Source } from "../plan/types";
 import type { StoredResult, Tournament } from "../types";
+import { findStoredResult, indexResults } from "./resultIndex";
 
 export interface Pairing {
   node: MatchNode;
@@ -42,26 +43,6 @@ export function getPairKey(entrantIndexA: number, entrantIndexB: number): number
   return Math.min(entrantIndexA, entrantIndexB) * MAX_PLAYER_COUNT + Math.max(entrantIndexA, entrantIndexB);
 }
 
-/** Buckets `results` by the higher entrant index of their pair. */
-function indexResults({ entrants, results }: Tournament): StoredResult[][] {
-  const buckets = entrants.map((): StoredResult[] => []);
-  for (const result of results) buckets[Math.max(result.entrantIndexA, result.entrantIndexB)].push(result);
-  return buckets;
-}
-
-/** A result belongs to the match in which its two players meet at its stage, whatever the slot or side. */
-function findStoredResult(
-  buckets: readonly StoredResult[][],
-  { node, entrantIndexA, entrantIndexB }: Pairing
-): StoredResult | undefined {
-  for (const result of buckets[Math.max(entrantIndexA, entrantIndexB)]) {
-    const isSamePair = result.entrantIndexA + result.entrantIndexB === entrantIndexA + entrantIndexB;
-    if (isSamePair && (result.matchId === node.id || result.matchId.startsWith(node.stagePrefix)))
-      return result;
-  }
-  return undefined;
-}
-
 export function createResult(
   { node, entrantIndexA, entrantIndexB }: Pairing,
   outcome: MatchResult,
@@ -80,48 +61,71 @@ function alignResult(result: StoredResult, pairing: Pairing): StoredResult {
   );
 }
 
-function completeState(state: MatchState, result: StoredResult, { seedIndexes }: Plan): void {
+function createDoneState(
+  node: MatchNode,
+  result: StoredResult,
+  storedResult: StoredResult | undefined,
+  { seedIndexes }: Plan
+): MatchState {
   const { entrantIndexA, entrantIndexB, outcome } = result;
-  const winnerSide = getWinnerSide(outcome);
-  state.status = "done";
-  state.result = result;
-  if (!winnerSide && state.node.phase === "pool") return;
-  const isWinnerA = winnerSide ? winnerSide === "A" : seedIndexes[entrantIndexA] < seedIndexes[entrantIndexB];
-  state.winnerIndex = isWinnerA ? entrantIndexA : entrantIndexB;
-  state.loserIndex = isWinnerA ? entrantIndexB : entrantIndexA;
+  const betterSeedSide = seedIndexes[entrantIndexA] < seedIndexes[entrantIndexB] ? "A" : "B";
+  const winnerSide = getWinnerSide(outcome) ?? (node.phase === "pool" ? undefined : betterSeedSide);
+  const winnerIndex = winnerSide && (winnerSide === "A" ? entrantIndexA : entrantIndexB);
+  const loserIndex = winnerSide && (winnerSide === "A" ? entrantIndexB : entrantIndexA);
+  return {
+    node,
+    entrantIndexA,
+    entrantIndexB,
+    status: "done",
+    result,
+    storedResult,
+    winnerIndex,
+    loserIndex
+  };
 }
 
-/** Folds the results of `tournament` through `plan`. `projectOutcome` decides the matches that have none. */
+interface ResolveOptions {
+  /** The states of an earlier resolution. Each is reused when its node, players and result are unchanged. */
+  baseStates?: readonly MatchState[];
+  /** Decides the matches that have no result. */
+  projectOutcome?: (pairing: Pairing) => MatchResult;
+}
+
+/** Folds the results of `tournament` through `plan`. */
 export function resolvePlan(
   tournament: Tournament,
   plan: Plan,
-  projectOutcome?: (pairing: Pairing) => MatchResult
+  { baseStates = [], projectOutcome }: ResolveOptions = {}
 ): ResolvedPlan {
-  const buckets = indexResults(tournament);
-  const isGateClosed = !tournament.repechageTargets;
+  const resultIndex = indexResults(tournament);
+  const isGateOpen = tournament.repechageTargets !== undefined;
   const states: MatchState[] = [];
 
   for (const node of plan.nodes) {
     const entrantIndexA = resolveSource(states, node.sourceA);
     const entrantIndexB = resolveSource(states, node.sourceB);
-    const isPending =
-      entrantIndexA === undefined || entrantIndexB === undefined || (node.isGated && isGateClosed);
-    // Every state has every field, so that the loops over states see one object shape.
-    const state = {
-      node,
-      entrantIndexA,
-      entrantIndexB,
-      status: isPending ? "pending" : "ready",
-      result: undefined,
-      storedResult: undefined,
-      winnerIndex: undefined,
-      loserIndex: undefined
-    } as MatchState;
-    states.push(state);
-    if (state.status === "pending") continue;
-    state.storedResult = findStoredResult(buckets, state);
-    if (state.storedResult) completeState(state, alignResult(state.storedResult, state), plan);
-    else if (projectOutcome) completeState(state, createResult(state, projectOutcome(state)), plan);
+    const isPaired =
+      entrantIndexA !== undefined && entrantIndexB !== undefined && (isGateOpen || !node.isGated);
+    const storedResult = isPaired
+      ? findStoredResult(resultIndex, node, entrantIndexA, entrantIndexB)
+      : undefined;
+    const base: MatchState | undefined = baseStates[node.index];
+    if (
+      base?.node === node &&
+      base.storedResult === storedResult &&
+      base.entrantIndexA === entrantIndexA &&
+      base.entrantIndexB === entrantIndexB
+    ) {
+      states.push(base);
+    } else if (isPaired) {
+      const state = { node, entrantIndexA, entrantIndexB, status: "ready" } as const;
+      const result = storedResult
+        ? alignResult(storedResult, state)
+        : projectOutcome && createResult(state, projectOutcome(state));
+      states.push(result ? createDoneState(node, result, storedResult, plan) : state);
+    } else {
+      states.push({ node, entrantIndexA, entrantIndexB, status: "pending" });
+    }
   }
   return { plan, states };
 }

@@ -42,6 +42,7 @@ export function addRound(
       id: stagePrefix + slot,
       stagePrefix,
       phase: bracket.phase,
+      poolId: undefined,
       bracketId: bracket.id,
       round,
       slot,

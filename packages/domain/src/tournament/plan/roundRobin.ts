@@ -28,6 +28,7 @@ export function addRoundRobin(plan: Plan, pool: Pool, name: string, members: rea
         stagePrefix,
         phase: "pool",
         poolId: pool.id,
+        bracketId: undefined,
         round: roundIndex + 1,
         slot,
         names,

@@ -22,8 +22,8 @@ export function projectResults(tournament: Tournament): ResolvedPlan {
     return absence ?? { forfeit: isWinnerA ? "B" : "A" };
   }
 
-  const projection = resolvePlan(tournament, plan, projectOutcome);
+  const projection = resolvePlan(tournament, plan, { projectOutcome });
   if (!plan.repechage || tournament.repechageTargets) return projection;
   const targetedTournament = { ...tournament, repechageTargets: chooseRepechageTargets(projection) };
-  return resolvePlan(targetedTournament, buildPlan(targetedTournament), projectOutcome);
+  return resolvePlan(targetedTournament, buildPlan(targetedTournament), { projectOutcome });
 }
