@@ -2,6 +2,7 @@ import { sortByKeys } from "../courts/sortByKeys";
 import type { Group } from "../group/schema";
 import { listRosterPlayers } from "../roster/names";
 import type { Player } from "../roster/schema";
+import { isEntrant } from "../tournament/entrants";
 import { getAtpPoints, getGrade } from "./points";
 import type { Cycle } from "./schema";
 import {
@@ -12,7 +13,6 @@ import {
   type Session,
   type SessionPosition
 } from "./sessions";
-import { isEntrant } from "../tournament/entrants";
 
 /** "mean" ranks by points per session attended, so that an absence costs nothing. */
 export type RankingBasis = "total" | "mean";

@@ -1,6 +1,8 @@
 import { getCalendarDate, MAX_TITLE_LENGTH } from "../common";
 import { sortByKeys } from "../courts/sortByKeys";
 import type { Group } from "../group/schema";
+import type { Tournament } from "../tournament/types";
+import { listTournamentCycles } from "./cycles";
 import type { Cycle } from "./schema";
 
 export type CycleStatus = "upcoming" | "current" | "ended";
@@ -20,9 +22,16 @@ export function getCycleStatus(group: Group, cycle: Cycle, isoDate: string): Cyc
   return hasEnded ? "ended" : "current";
 }
 
-/** Of the cycles that run on `isoDate`, the one that started last. */
-export function findCurrentCycle(group: Group, isoDate: string): Cycle | undefined {
-  return listCycles(group).find((cycle) => getCycleStatus(group, cycle, isoDate) === "current");
+/** The cycle that already includes `tournament`, else the one that was current on its date, else on `today`. */
+export function suggestCycle(group: Group, tournament: Tournament, today: string): Cycle | undefined {
+  const cycles = listCycles(group);
+  const findCurrentCycle = (isoDate: string): Cycle | undefined =>
+    cycles.find((cycle) => getCycleStatus(group, cycle, isoDate) === "current");
+  return (
+    listTournamentCycles(group, tournament.id).at(0) ??
+    findCurrentCycle(tournament.createdAt) ??
+    findCurrentCycle(today)
+  );
 }
 
 /** "Badminton cycle", then "Badminton cycle 2": the first such name that no cycle of `group` has. */

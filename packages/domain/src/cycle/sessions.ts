@@ -27,21 +27,44 @@ export function isSplitByLevel(tournaments: readonly Tournament[]): boolean {
   return tournaments.length === 2 && tournaments[0].split?.criterion === "level";
 }
 
+/** The positions that one tournament of a session covers. */
+export interface PositionRange {
+  firstPosition: number;
+  lastPosition: number;
+  playerCount: number;
+}
+
+/** One range per tournament. `tournaments` is the result of `listLinkedTournaments`. */
+export function listPositionRanges(
+  tournaments: readonly Tournament[],
+  pairScale: PairScale
+): PositionRange[] {
+  const isClassWide = pairScale === "class" && isSplitByLevel(tournaments);
+  const [upperCount, lowerCount] = tournaments.map(({ entrants }) => entrants.length);
+  return tournaments.map(({ entrants, finalRanking }, sideIndex) => {
+    const offset = isClassWide ? sideIndex * upperCount : 0;
+    return {
+      firstPosition: offset + 1,
+      lastPosition: offset + (finalRanking?.at(-1)?.position ?? entrants.length),
+      playerCount: isClassWide ? upperCount + lowerCount : entrants.length
+    };
+  });
+}
+
 /** `tournaments` is the result of `listLinkedTournaments`. A side that is still running has no positions. */
 export function listSessionPositions(
   tournaments: readonly Tournament[],
   pairScale: PairScale = "class"
 ): SessionPosition[] {
-  const isClassWide = pairScale === "class" && isSplitByLevel(tournaments);
-  const [upperCount, lowerCount] = tournaments.map(({ entrants }) => entrants.length);
-  return tournaments.flatMap(({ id, entrants, finalRanking = [] }, sideIndex) =>
-    finalRanking.map(({ playerId, position }) => ({
+  return listPositionRanges(tournaments, pairScale).flatMap(({ firstPosition, playerCount }, sideIndex) => {
+    const { id: tournamentId, finalRanking = [] } = tournaments[sideIndex];
+    return finalRanking.map(({ playerId, position }) => ({
       playerId,
-      tournamentId: id,
-      position: position + (isClassWide ? sideIndex * upperCount : 0),
-      playerCount: isClassWide ? upperCount + lowerCount : entrants.length
-    }))
-  );
+      tournamentId,
+      position: firstPosition - 1 + position,
+      playerCount
+    }));
+  });
 }
 
 export function getPairScale(cycle: Cycle | undefined, tournamentId: string): PairScale {

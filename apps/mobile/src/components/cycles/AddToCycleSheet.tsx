@@ -1,0 +1,137 @@
+import {
+  findCycle,
+  findTournament,
+  formatCount,
+  getCalendarDate,
+  listCycles,
+  listCycleSessions,
+  suggestCycle,
+  suggestCycleName,
+  type PairScale
+} from "@classcourt/domain";
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+
+import { useAction } from "../../hooks/common/useAction";
+import { useTournament, type TournamentContext } from "../../hooks/common/useTournament";
+import { useCycleForm } from "../../hooks/cycles/useCycleForm";
+import { useToday } from "../../hooks/cycles/useToday";
+import { paths } from "../../navigation/paths";
+import { useApp, useAppState } from "../../providers/AppProvider";
+import { addSessionsToCycle, createCycle } from "../../state/cycleCommands";
+import { showToast } from "../../state/feedback";
+import { Button, Column, ErrorNotice, Notice, OptionCard, Sheet } from "../ui";
+import { CycleFields } from "./CycleFields";
+import { formatCyclePeriod } from "./cycleText";
+import { PairScaleChoice } from "./PairScaleChoice";
+
+interface AddToCycleSheetProps {
+  tournamentId: string;
+  onClose(): void;
+}
+
+export function AddToCycleSheet({ tournamentId, onClose }: AddToCycleSheetProps): ReactElement | null {
+  const context = useTournament(tournamentId);
+  return context ? <CycleChoiceSheet {...context} onClose={onClose} /> : null;
+}
+
+function CycleChoiceSheet({
+  group,
+  tournament,
+  onClose
+}: TournamentContext & Pick<AddToCycleSheetProps, "onClose">): ReactElement {
+  const app = useApp();
+  const today = useToday();
+  const settingsScale = useAppState((state) => state.settings.atpScale);
+  const { runAction, isPending, error } = useAction("inline");
+  const [cycleId, setCycleId] = useState(() => suggestCycle(group, tournament, today)?.id);
+  const [pairScale, setPairScale] = useState<PairScale>("class");
+  const { form, requestClose } = useCycleForm(
+    { name: suggestCycleName(group), startDate: getCalendarDate(tournament.createdAt) },
+    onClose
+  );
+  const cycle = findCycle(group, cycleId);
+  const isAlreadyAdded = cycle?.tournamentIds.includes(tournament.id);
+  const linkedTournament = findTournament(group, tournament.linkedTournamentId);
+  const choices = [{ tournamentId: tournament.id, pairScale }];
+
+  function reportSuccess(savedCycleId: string, cycleName: string): void {
+    onClose();
+    const action = { label: "See ranking", onPress: () => router.push(paths.toCycle(savedCycleId)) };
+    showToast({ message: `Added to ${cycleName}`, tone: "success", action });
+  }
+
+  async function submitChoice(): Promise<void> {
+    if (!cycle) {
+      await form.handleSubmit(async (input) =>
+        reportSuccess(await createCycle(app, group.id, input, choices), input.name)
+      )();
+    } else if (isAlreadyAdded) {
+      onClose();
+      router.push(paths.toCycle(cycle.id));
+    } else {
+      await addSessionsToCycle(app, cycle, choices);
+      reportSuccess(cycle.id, cycle.name);
+    }
+  }
+
+  const addLabel = cycle ? "Add to this cycle" : "Create cycle and add";
+  return (
+    <Sheet
+      title="Add to cycle"
+      subtitle={linkedTournament ? "Both tournaments count as one session" : tournament.name}
+      onClose={requestClose}
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button
+            variant="primary"
+            label={isAlreadyAdded ? "See the ATP ranking" : addLabel}
+            isPending={isPending}
+            blocksDoubleTap
+            onPress={() => runAction(submitChoice)}
+          />
+        </>
+      }
+    >
+      {linkedTournament && linkedTournament.status !== "done" && (
+        <Notice
+          message={`${linkedTournament.name} is still running. Its players get their points when it ends.`}
+        />
+      )}
+      {group.cycles.length > 0 && (
+        <Column gap="sm" role="radiogroup" aria-label="Cycle">
+          {listCycles(group).map((option) => (
+            <OptionCard
+              key={option.id}
+              title={option.name}
+              description={
+                option.tournamentIds.includes(tournament.id)
+                  ? "This tournament already counts here"
+                  : `${formatCyclePeriod(option)} · ${formatCount(listCycleSessions(group, option).length, "session")}`
+              }
+              isSelected={option === cycle}
+              onPress={() => setCycleId(option.id)}
+            />
+          ))}
+          <OptionCard
+            title="New cycle"
+            description="Start a new ATP ranking with this session"
+            isSelected={!cycle}
+            onPress={() => setCycleId(undefined)}
+          />
+        </Column>
+      )}
+      {!cycle && <CycleFields control={form.control} />}
+      {!isAlreadyAdded && (
+        <PairScaleChoice
+          group={group}
+          tournament={tournament}
+          value={pairScale}
+          onChange={setPairScale}
+          atpScale={cycle?.atpScale ?? settingsScale}
+        />
+      )}
+    </Sheet>
+  );
+}

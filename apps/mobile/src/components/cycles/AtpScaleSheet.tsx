@@ -1,0 +1,104 @@
+import {
+  atpScaleSchema,
+  formatOrdinal,
+  getAtpPoints,
+  MAX_ATP_SCALE_LENGTH,
+  MIN_ATP_POINTS
+} from "@classcourt/domain";
+import { useState, type ReactElement } from "react";
+
+import { useAction } from "../../hooks/common/useAction";
+import { confirmDiscard } from "../../hooks/common/useUnsavedChangesGuard";
+import { useApp } from "../../providers/AppProvider";
+import { AppText, Button, ErrorNotice, Grid, Notice, Row, Sheet, TextField } from "../ui";
+import { ATP_SCALE_RULE } from "./AtpScaleGrid";
+
+interface AtpScaleSheetProps {
+  atpScale: readonly number[];
+  onClose(): void;
+}
+
+export function AtpScaleSheet({ atpScale, onClose }: AtpScaleSheetProps): ReactElement {
+  const app = useApp();
+  const { runAction, isPending, error } = useAction("inline");
+  const [texts, setTexts] = useState(() => atpScale.map(String));
+  // A scale is often invalid between two edits, so errors appear only after the first attempt to save.
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const draft = atpScaleSchema.safeParse(texts.map(Number));
+  const issues = isSubmitted ? (draft.error?.issues ?? []) : [];
+
+  async function saveScale(): Promise<void> {
+    setIsSubmitted(true);
+    if (!draft.success) return app.services.haptics.signalRefusal();
+    await app.updateSettings({ atpScale: draft.data });
+    onClose();
+  }
+
+  async function requestClose(): Promise<void> {
+    if (texts.join() === atpScale.join() || (await confirmDiscard())) onClose();
+  }
+
+  function addPosition(): void {
+    setTexts([...texts, String(draft.success ? getAtpPoints(texts.length + 1, draft.data) : MIN_ATP_POINTS)]);
+  }
+
+  return (
+    <Sheet
+      title="ATP scale"
+      subtitle="Existing cycles keep their scale until you apply this one"
+      onClose={requestClose}
+      footer={
+        <>
+          {issues.length > 0 && (
+            <Notice
+              tone="danger"
+              message={`Check the points for ${formatOrdinal(Number(issues[0].path[0]) + 1)}`}
+            />
+          )}
+          <ErrorNotice error={error} />
+          <Button
+            variant="primary"
+            label="Save scale"
+            isPending={isPending}
+            blocksDoubleTap
+            onPress={() => runAction(saveScale)}
+          />
+        </>
+      }
+    >
+      <Grid columnCount={2}>
+        {texts.map((text, index) => (
+          <TextField
+            key={index}
+            label={`Points for ${formatOrdinal(index + 1)}`}
+            value={text}
+            inputMode="numeric"
+            returnKeyType="done"
+            selectTextOnFocus
+            errorMessage={issues.find(({ path }) => path[0] === index)?.message}
+            onChangeText={(nextText) =>
+              setTexts(texts.map((other, otherIndex) => (otherIndex === index ? nextText : other)))
+            }
+          />
+        ))}
+      </Grid>
+      <Row wrap>
+        <Button
+          icon="add"
+          label="Add position"
+          flex
+          isDisabled={texts.length >= MAX_ATP_SCALE_LENGTH}
+          onPress={addPosition}
+        />
+        <Button
+          icon="remove"
+          label="Remove last"
+          flex
+          isDisabled={texts.length <= 1}
+          onPress={() => setTexts(texts.slice(0, -1))}
+        />
+      </Row>
+      <AppText color="muted">{ATP_SCALE_RULE}</AppText>
+    </Sheet>
+  );
+}
