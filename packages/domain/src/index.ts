@@ -2,6 +2,7 @@ export * from "./common";
 export * from "./courts";
 export * from "./cycle";
 export * from "./draw";
+export * from "./estimate";
 export * from "./group";
 export * from "./ladder";
 export * from "./roster";

@@ -1,8 +1,71 @@
-import { MAX_COURT_COUNT, type CourtErrorValues } from "@classcourt/domain";
+import {
+  formatCount,
+  formatList,
+  MAX_COURT_COUNT,
+  type Booking,
+  type CourtErrorValues,
+  type LessonChange,
+  type LessonSuggestion,
+  type PlayerNames,
+  type ReadyMatch
+} from "@classcourt/domain";
 
 import type { ErrorMessages } from "./ErrorMessages";
 
+/** More calls than this would not be read in a toast; the Courts tab shows them all. */
+const MAX_ANNOUNCED_CALL_COUNT = 3;
+
 export const courtMessages: ErrorMessages<CourtErrorValues> = {
   tooManyCourts: () => `Use ${MAX_COURT_COUNT} courts at most`,
-  tooFewCourts: () => "Two tournaments need a court each. Add a court, or play without courts"
+  tooFewCourts: () => "Two tournaments need a court each. Add a court, or play without courts",
+  courtNotFound: ({ court }) => `Court ${court} does not belong to this tournament`,
+  courtDuplicated: ({ court }) => `Court ${court} can belong to one tournament only`,
+  playerOnCourt: ({ court }) => `One of these pupils is playing on court ${court}`,
+  matchNotOnCourt: () => "This match is no longer on court",
+  noReplacementMatch: ({ court }) => `No other match can start on court ${court}`
 };
+
+/** "Léa M. – Noé B.". */
+export function formatPairing({ playerAId, playerBId }: ReadyMatch, names: PlayerNames): string {
+  return `${names.getShortName(playerAId)} – ${names.getShortName(playerBId)}`;
+}
+
+/** One line per call: "Court 3: Léa M. – Noé B.". Undefined when `calls` is empty. */
+export function formatCourtCalls(calls: readonly Booking[], names: PlayerNames): string | undefined {
+  const lines = calls.slice(0, MAX_ANNOUNCED_CALL_COUNT).map(({ court, match, refereeId }) => {
+    const referee = refereeId ? ` · referee ${names.getShortName(refereeId)}` : "";
+    return `Court ${court}: ${formatPairing(match, names)}${referee}`;
+  });
+  if (calls.length > lines.length)
+    lines.push(`and ${formatCount(calls.length - lines.length, "more court")}`);
+  return lines.length > 0 ? lines.join("\n") : undefined;
+}
+
+function describeChange(change: LessonChange): string {
+  switch (change.kind) {
+    case "shorterMatch":
+      return "pointsToWin" in change.scoring
+        ? `matches to ${change.scoring.pointsToWin} points`
+        : `${change.scoring.timeLimitMin}-minute matches`;
+    case "placement":
+      return change.placement === "third" ? "placement for third place only" : "no placement matches";
+    case "noRepechage":
+      return "no repechage";
+    case "noConsolation":
+      return "no consolation";
+    case "qualifiersPerPool":
+      return `${formatCount(change.qualifiersPerPool, "qualifier")} per pool`;
+    case "poolSize":
+      return `pools of ${change.poolSize}`;
+    case "noCourtPerPool":
+      return "courts shared between pools";
+    case "courtCount":
+      return `${change.courtCount} courts`;
+  }
+}
+
+/** "Pools of 3 and matches to 7 points". */
+export function getSuggestionLabel({ changes }: LessonSuggestion): string {
+  const label = formatList(changes.map(describeChange));
+  return label[0].toUpperCase() + label.slice(1);
+}

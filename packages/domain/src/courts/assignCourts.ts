@@ -1,8 +1,9 @@
 import type { Match, Tournament } from "../tournament/types";
+import { assignReferees } from "./assignReferees";
 import { getPoolCourts } from "./courtPerPool";
 import { sortReadyMatches } from "./matchPriority";
 import { hasAnyPlayer, isReadyMatch, type Booking, type ReadyMatch } from "./readyMatches";
-import { assignReferees, recordDuties } from "./referees";
+import { recordDuties } from "./recordDuties";
 import type { CourtAssignment, CourtPlan } from "./schema";
 
 /** Keeps each assignment that is still valid, then fills the free courts in priority order. */
@@ -44,10 +45,10 @@ function toAssignment({ match, court, refereeId }: Booking): CourtAssignment {
  */
 export function assignCourts(tournament: Tournament, matches: readonly Match[]): CourtPlan {
   const plan = tournament.courtPlan;
-  if (plan.courtNumbers.length + plan.assignments.length === 0 && !plan.refereeIdsByMatchId) return plan;
+  if (plan.courtNumbers.length + plan.assignments.length === 0 && !plan.refereeIdsByMatchKey) return plan;
 
   const matchesById = new Map(matches.map((match) => [match.id, match]));
-  const duties = recordDuties(plan, matchesById);
+  const duties = recordDuties(tournament, matchesById);
   let bookings = tournament.status === "done" ? [] : bookCourts(tournament, matches, matchesById);
   if (plan.hasReferees) bookings = assignReferees(tournament, matches, bookings, duties.dutyCounts);
   const nextPlan: CourtPlan = { ...plan, ...duties, assignments: bookings.map(toAssignment) };

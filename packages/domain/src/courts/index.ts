@@ -1,5 +1,13 @@
-export * from "./assignCourts";
-export * from "./courtPerPool";
+export { canUseCourtPerPool } from "./courtPerPool";
+export * from "./courtSettings";
 export * from "./errors";
+export * from "./gymCourts";
+export * from "./handover";
+export * from "./matchTimer";
+export * from "./overrides";
+export * from "./playerSchedule";
+export * from "./queue";
+export type { Booking, ReadyMatch } from "./readyMatches";
+export * from "./refereeOnly";
 export * from "./schema";
 export * from "./shareCourts";

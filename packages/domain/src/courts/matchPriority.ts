@@ -20,13 +20,21 @@ function createChainCounter(matches: readonly Match[]): (matchId: string | undef
   };
 }
 
-/** By player id, the 1-based order of entry of the latest played result; 0 without one. */
-function getLastResultOrders({ entrants, results }: Tournament): Map<string, number> {
-  const orders = entrants.map(() => 0);
-  results.forEach(({ entrantIndexA, entrantIndexB, isAbsence }, index) => {
-    if (!isAbsence) orders[entrantIndexA] = orders[entrantIndexB] = index + 1;
+/**
+ * By player id, the rotations since their latest played result, at one result per court and rotation. The
+ * order of entry within a rotation is arbitrary: ranking by it would break up the rounds of a round robin,
+ * and a pool of 6 on 3 courts would take 7 rotations instead of 5.
+ */
+function countWaitedRotations({ entrants, results, courtPlan }: Tournament): Map<string, number> {
+  const playedResults = results.filter(({ isAbsence }) => !isAbsence);
+  const laterResultCounts = entrants.map(() => playedResults.length);
+  playedResults.forEach(({ entrantIndexA, entrantIndexB }, index) => {
+    laterResultCounts[entrantIndexA] = laterResultCounts[entrantIndexB] = playedResults.length - 1 - index;
   });
-  return new Map(entrants.map(({ playerId }, index) => [playerId, orders[index]]));
+  const courtCount = Math.max(1, courtPlan.courtNumbers.length);
+  return new Map(
+    entrants.map(({ playerId }, index) => [playerId, Math.floor(laterResultCounts[index] / courtCount)])
+  );
 }
 
 /**
@@ -36,7 +44,7 @@ function getLastResultOrders({ entrants, results }: Tournament): Map<string, num
 export function sortReadyMatches(tournament: Tournament, matches: readonly Match[]): ReadyMatch[] {
   const readyMatches = matches.filter(isReadyMatch);
   const remainingCounts = countMatchesByPlayer(readyMatches);
-  const lastResultOrders = getLastResultOrders(tournament);
+  const waitedRotations = countWaitedRotations(tournament);
   const getChainLength = createChainCounter(matches);
   const { deferredMatchIds = [] } = tournament.courtPlan;
   const sumOverPlayers = (values: Map<string, number>, match: ReadyMatch): number =>
@@ -46,6 +54,6 @@ export function sortReadyMatches(tournament: Tournament, matches: readonly Match
     deferredMatchIds.indexOf(match.id),
     match.id in tournament.liveScores ? 0 : 1,
     -(match.phase === "pool" ? sumOverPlayers(remainingCounts, match) : getChainLength(match.id)),
-    sumOverPlayers(lastResultOrders, match)
+    -sumOverPlayers(waitedRotations, match)
   ]);
 }

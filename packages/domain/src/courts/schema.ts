@@ -17,9 +17,9 @@ export const courtPlanSchema = z.object({
   hasReferees: z.boolean().optional(),
   /** Players who do not play and may referee. Linked tournaments never share one. */
   refereeOnlyIds: z.array(z.string()).optional(),
-  /** The referee of each match that left a court with a score. An entry outlives a discarded result. */
-  refereeIdsByMatchId: z.record(z.string(), z.string()).optional(),
-  /** Completed referee duties by player id: the entries of `refereeIdsByMatchId` whose match has a score. */
+  /** The referee of each match that ended on a court. An entry outlives its result, which an undo can restore. */
+  refereeIdsByMatchKey: z.record(z.string(), z.string()).optional(),
+  /** Completed duties by player id: the entries of `refereeIdsByMatchKey` whose match has a score. */
   dutyCounts: z.record(z.string(), z.int().min(0)).optional(),
   /** Matches that the teacher sent to the back of the queue, earliest first. */
   deferredMatchIds: z.array(z.string()).optional(),

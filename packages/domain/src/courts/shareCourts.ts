@@ -1,7 +1,11 @@
 import { DomainError, MAX_COURT_COUNT } from "../common";
+import { sortByKeys } from "./sortByKeys";
 
-export function assertCourtCount(courtCount: number): void {
-  if (Number.isInteger(courtCount) && courtCount >= 0 && courtCount <= MAX_COURT_COUNT) return;
+/** Courts 1 to `courtCount`. */
+export function listCourtNumbers(courtCount: number): number[] {
+  if (Number.isInteger(courtCount) && courtCount >= 0 && courtCount <= MAX_COURT_COUNT) {
+    return Array.from({ length: courtCount }, (_, index) => index + 1);
+  }
   throw new DomainError(
     "tooManyCourts",
     { courtCount },
@@ -9,26 +13,31 @@ export function assertCourtCount(courtCount: number): void {
   );
 }
 
-/** Courts 1 to `courtCount`. */
-export function listCourtNumbers(courtCount: number): number[] {
-  assertCourtCount(courtCount);
-  return Array.from({ length: courtCount }, (_, index) => index + 1);
-}
-
 /**
- * Courts 1 to `courtCount` by side, for one or two `matchCounts`. Each side gets at least one court, and
- * the larger of the sides' matches per court is as small as possible. A `courtCount` of 0 means no courts.
+ * Courts 1 to `courtCount` by side, for one or two `matchCounts`. Each side gets at least its `minCounts`,
+ * and the larger of the sides' matches per court is minimal. A `courtCount` of 0 means no courts.
  */
-export function shareCourts(courtCount: number, matchCounts: readonly number[]): number[][] {
+export function shareCourts(
+  courtCount: number,
+  matchCounts: readonly number[],
+  minCounts: readonly number[] = [1, 1]
+): number[][] {
   const courtNumbers = listCourtNumbers(courtCount);
   if (courtCount === 0 || matchCounts.length < 2) return matchCounts.map(() => [...courtNumbers]);
-  if (courtCount === 1) {
-    throw new DomainError("tooFewCourts", { courtCount }, "courtCount 1 is below the side count 2");
+  const firstCounts = courtNumbers.filter(
+    (count) => count >= minCounts[0] && courtCount - count >= minCounts[1]
+  );
+  if (firstCounts.length === 0) {
+    throw new DomainError(
+      "tooFewCourts",
+      { courtCount },
+      `courtCount ${courtCount} is below the sum of minCounts ${minCounts.join(" and ")}`
+    );
   }
-  const loads = courtNumbers
-    .slice(0, -1)
-    .map((firstCount) => Math.max(matchCounts[0] / firstCount, matchCounts[1] / (courtCount - firstCount)));
-  const firstCount = loads.lastIndexOf(Math.min(...loads)) + 1;
+  const [firstCount] = sortByKeys(firstCounts, (count) => [
+    Math.max(matchCounts[0] / count, matchCounts[1] / (courtCount - count)),
+    -count
+  ]);
   return [courtNumbers.slice(0, firstCount), courtNumbers.slice(firstCount)];
 }
 

@@ -3,24 +3,6 @@ import { countMatchesByPlayer, isReadyMatch, listMatchPlayerIds, type Booking } 
 import type { CourtPlan } from "./schema";
 import { sortByKeys } from "./sortByKeys";
 
-type Duties = Pick<CourtPlan, "refereeIdsByMatchId" | "dutyCounts">;
-
-/** Credits the referee of each assignment whose match now has a score. A forfeit is not a duty. */
-export function recordDuties(plan: CourtPlan, matchesById: ReadonlyMap<string, Match>): Duties {
-  if (!plan.hasReferees && !plan.refereeIdsByMatchId) return {};
-  const hasScore = (matchId: string): boolean => matchesById.get(matchId)?.scoreA !== undefined;
-  const refereeIdsByMatchId = { ...plan.refereeIdsByMatchId };
-  for (const { matchId, refereeId } of plan.assignments.filter(({ matchId }) => hasScore(matchId))) {
-    if (refereeId === undefined) delete refereeIdsByMatchId[matchId];
-    else refereeIdsByMatchId[matchId] = refereeId;
-  }
-  const dutyCounts: Record<string, number> = {};
-  for (const [matchId, refereeId] of Object.entries(refereeIdsByMatchId)) {
-    if (hasScore(matchId)) dutyCounts[refereeId] = (dutyCounts[refereeId] ?? 0) + 1;
-  }
-  return { refereeIdsByMatchId, dutyCounts };
-}
-
 function getAvailableRefereeIds(tournament: Tournament, bookings: readonly Booking[]): Set<string> {
   const playerIds = new Set(tournament.entrants.map(({ playerId }) => playerId));
   for (const playerId of tournament.withdrawnPlayerIds) playerIds.delete(playerId);
@@ -39,7 +21,7 @@ export function assignReferees(
   tournament: Tournament,
   matches: readonly Match[],
   bookings: readonly Booking[],
-  dutyCounts: Duties["dutyCounts"] = {}
+  dutyCounts: CourtPlan["dutyCounts"] = {}
 ): Booking[] {
   const availableIds = getAvailableRefereeIds(tournament, bookings);
   const refereeIds = bookings.map(({ refereeId }) =>

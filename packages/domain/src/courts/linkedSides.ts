@@ -1,0 +1,20 @@
+import type { Group } from "../group/schema";
+import { getTournament, listLinkedTournaments, putTournament } from "../group/tournaments";
+import { applyCourtPlan } from "../tournament/changes/settleChange";
+import type { Tournament } from "../tournament/types";
+import type { CourtPlan } from "./schema";
+
+export function listSides(group: Group, tournamentId: string): Tournament[] {
+  return listLinkedTournaments(group, getTournament(group, tournamentId));
+}
+
+/** Changes the court plan of `tournamentId` and of its linked side in one new `Group`. */
+export function updateCourtPlans(
+  group: Group,
+  tournamentId: string,
+  getChanges: (side: Tournament, sideIndex: number) => Partial<CourtPlan>
+): Group {
+  return listSides(group, tournamentId)
+    .map((side, sideIndex) => applyCourtPlan(side, { ...side.courtPlan, ...getChanges(side, sideIndex) }))
+    .reduce(putTournament, group);
+}

@@ -1,0 +1,58 @@
+import type { Group } from "../group/schema";
+import { applyCourtPlan } from "../tournament/changes/settleChange";
+import { isEntrant } from "../tournament/entrants";
+import type { Tournament } from "../tournament/types";
+import { listSides, updateCourtPlans } from "./linkedSides";
+import { sortByKeys } from "./sortByKeys";
+
+function listInactivePlayerIds(sides: readonly Tournament[], playerIds: readonly string[]): string[] {
+  return [...new Set(playerIds)].filter((playerId) =>
+    sides.every((side) => !isEntrant(side, playerId) || side.withdrawnPlayerIds.includes(playerId))
+  );
+}
+
+/** The referee-only players of `tournamentId` and of its linked side. */
+export function listRefereeOnlyIds(group: Group, tournamentId: string): string[] {
+  const sides = listSides(group, tournamentId);
+  return listInactivePlayerIds(
+    sides,
+    sides.flatMap(({ courtPlan }) => courtPlan.refereeOnlyIds ?? [])
+  );
+}
+
+/**
+ * Replaces the referee-only players of `tournamentId` and of its linked side, ignoring anyone who plays.
+ * Each joins one side: a running one, where possible the one that they were in, otherwise the one with fewer.
+ */
+export function setRefereeOnlyPlayers(
+  group: Group,
+  tournamentId: string,
+  playerIds: readonly string[]
+): Group {
+  const sides = listSides(group, tournamentId);
+  const shares = sides.map((side) => ({ side, refereeOnlyIds: [] as string[] }));
+  const isMember = (side: Tournament, playerId: string): boolean =>
+    isEntrant(side, playerId) || (side.courtPlan.refereeOnlyIds ?? []).includes(playerId);
+  const membersFirst = sortByKeys(listInactivePlayerIds(sides, playerIds), (playerId) => [
+    Number(!sides.some((side) => isMember(side, playerId)))
+  ]);
+  for (const playerId of membersFirst) {
+    const [share] = sortByKeys(shares, ({ side, refereeOnlyIds }) => [
+      Number(side.status === "done"),
+      Number(!isMember(side, playerId)),
+      refereeOnlyIds.length
+    ]);
+    share.refereeOnlyIds.push(playerId);
+  }
+  return updateCourtPlans(group, tournamentId, (_, sideIndex) => ({
+    refereeOnlyIds: shares[sideIndex].refereeOnlyIds
+  }));
+}
+
+/** Returns `tournament` itself when `playerId` is not one of its referee-only players. */
+export function removeRefereeOnlyPlayer(tournament: Tournament, playerId: string): Tournament {
+  const { courtPlan } = tournament;
+  if (!courtPlan.refereeOnlyIds?.includes(playerId)) return tournament;
+  const refereeOnlyIds = courtPlan.refereeOnlyIds.filter((id) => id !== playerId);
+  return applyCourtPlan(tournament, { ...courtPlan, refereeOnlyIds });
+}
