@@ -1,2 +1,10 @@
+export { applyChallenge, getLadderRank, MAX_CHALLENGE_DISTANCE } from "./applyChallenge";
+export * from "./challengeResults";
+export * from "./eligibility";
 export * from "./errors";
+export * from "./history";
+export * from "./ladderRows";
+export { getLadder, listOpenChallenges, listRankedPlayerIds, setLadderScoring } from "./ladderState";
+export * from "./openChallenges";
 export * from "./schema";
+export * from "./startingOrder";
