@@ -1,2 +1,4 @@
 // Every screen but Home. The web build loads this module as one chunk, after Home has rendered.
 export { SettingsScreen } from "./settings/SettingsScreen";
+export { BoardScreen } from "./board/BoardScreen";
+export { RankingScreen } from "./ranking/RankingScreen";

@@ -1,0 +1,23 @@
+import type { Match } from "@classcourt/domain";
+import type { ReactElement } from "react";
+
+import { useLayout } from "../../layout/useLayout";
+import { renderGridRows } from "./gridRows";
+import { MatchCard } from "./MatchCard";
+
+/** Two cards fit across a phone. */
+const MIN_CARD_WIDTH = { phone: 148, tablet: 190 };
+
+export function useMinCardWidth(): number {
+  const { isTablet, fontScale } = useLayout();
+  return (isTablet ? MIN_CARD_WIDTH.tablet : MIN_CARD_WIDTH.phone) * fontScale;
+}
+
+/** Returns a function that renders matches as `BoardList` rows of `width` dp. */
+export function useMatchGrid(width: number): (matches: readonly Match[]) => ReactElement[] {
+  const minCellWidth = useMinCardWidth();
+  return (matches) =>
+    renderGridRows(matches, { width, minCellWidth }, (match, cellWidth) => (
+      <MatchCard key={match.id} match={match} width={cellWidth} />
+    ));
+}
