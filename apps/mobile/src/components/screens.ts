@@ -2,3 +2,4 @@
 export { SettingsScreen } from "./settings/SettingsScreen";
 export { BoardScreen } from "./board/BoardScreen";
 export { RankingScreen } from "./ranking/RankingScreen";
+export { BackupsScreen } from "./backups/BackupsScreen";

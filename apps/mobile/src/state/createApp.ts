@@ -2,8 +2,10 @@ import { DomainError, type Group } from "@classcourt/domain";
 import { createStore, type StoreApi } from "zustand";
 
 import type { Services } from "../services/Services";
+import { isSettingsKey } from "../storage/records";
 import { createRepository, type Repository, type StoredData } from "../storage/repository";
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from "../storage/settings";
+import { StorageError } from "../storage/StorageError";
 import { createWriteQueue, type EnqueueWrite } from "./writeQueue";
 
 export interface AppState extends StoredData {
@@ -75,6 +77,13 @@ export function createApp(services: Services): App {
       }),
     updateSettings: (changes) =>
       enqueueWrite(async () => {
+        const key = state.getState().unreadableRecords.find((record) => isSettingsKey(record.key))?.key;
+        if (key)
+          throw new StorageError(
+            "settingsUnreadable",
+            { key },
+            `record "${key}" is unreadable and must not be overwritten`
+          );
         const settings = settingsSchema.parse({ ...state.getState().settings, ...changes });
         await repository.saveSettings(settings);
         state.setState({ settings });

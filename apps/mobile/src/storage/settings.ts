@@ -9,7 +9,9 @@ import { z } from "zod";
 export const settingsSchema = z.object({
   theme: z.enum(["system", "light", "dark"]),
   defaultPointsToWin: pointsToWinSchema,
-  atpScale: atpScaleSchema
+  atpScale: atpScaleSchema,
+  /** The latest share of a backup, and the date of the newest snapshot that has left this device. */
+  lastShare: z.object({ sharedAt: z.iso.datetime(), snapshotAt: z.iso.datetime() }).optional()
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,7 +1,13 @@
 import type { Group } from "@classcourt/domain";
 
 import type { BackupStore } from "../../src/services/Services";
-import { encodeRecord, getGroupKey, getSettingsKey, INITIAL_GENERATION } from "../../src/storage/records";
+import {
+  encodeRecord,
+  GENERATION_KEY,
+  getGroupKey,
+  getSettingsKey,
+  INITIAL_GENERATION
+} from "../../src/storage/records";
 import { DEFAULT_SETTINGS, type Settings } from "../../src/storage/settings";
 import type { Store } from "../../src/storage/Store";
 
@@ -11,6 +17,7 @@ export function encodeStoreEntries(
   settings?: Partial<Settings>
 ): Record<string, string> {
   return {
+    [GENERATION_KEY]: INITIAL_GENERATION,
     [getSettingsKey(INITIAL_GENERATION)]: encodeRecord({ ...DEFAULT_SETTINGS, ...settings }),
     ...Object.fromEntries(
       groups.map((group) => [getGroupKey(INITIAL_GENERATION, group.id), encodeRecord(group)])

@@ -27,3 +27,8 @@ export function formatTime(isoTimestamp: string): string {
   const date = parseIsoDate(isoTimestamp);
   return `${padNumber(date.getHours())}:${padNumber(date.getMinutes())}`;
 }
+
+/** An ISO timestamp as "7 Jan 2027, 14:05". */
+export function formatDateTime(isoTimestamp: string): string {
+  return `${formatDate(isoTimestamp)}, ${formatTime(isoTimestamp)}`;
+}

@@ -4,7 +4,9 @@ import type { ReactElement } from "react";
 import { showErrorToast } from "../../hooks/common/useAction";
 import { useApp, useAppState } from "../../providers/AppProvider";
 import type { Settings } from "../../storage/settings";
+import { AtpScaleSection } from "../cycles/AtpScaleSection";
 import { Card, Screen, Section, SegmentedControl, Stepper } from "../ui";
+import { DataSection } from "./DataSection";
 
 const THEME_OPTIONS = [
   { value: "system", label: "System" },
@@ -43,6 +45,8 @@ export function SettingsScreen(): ReactElement {
           />
         </Card>
       </Section>
+      <AtpScaleSection />
+      <DataSection />
     </Screen>
   );
 }

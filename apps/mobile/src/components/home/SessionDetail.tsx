@@ -1,0 +1,79 @@
+import {
+  formatCount,
+  getPlayerNames,
+  listMatches,
+  MAX_COURT_COUNT,
+  type PlayerNames,
+  type RunningSession,
+  type Tournament
+} from "@classcourt/domain";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { paths } from "../../navigation/paths";
+import { AccentProvider } from "../../theme";
+import { Badge, Button, ListCard, ListRow, Section } from "../ui";
+
+const LISTED_MATCH_COUNT = 6;
+
+interface SideDetailProps {
+  tournament: Tournament;
+  names: PlayerNames;
+  matchCount: number;
+}
+
+function SideDetail({ tournament, names, matchCount }: SideDetailProps): ReactElement {
+  const { id, name, entrants, status } = tournament;
+  const isDone = status === "done";
+  const readyMatches = listMatches(tournament)
+    .filter((match) => match.status === "ready")
+    .sort(
+      (first, second) =>
+        (first.court ?? MAX_COURT_COUNT + first.round) - (second.court ?? MAX_COURT_COUNT + second.round)
+    );
+  return (
+    <Section
+      title={name}
+      description={`${formatCount(entrants.length, "player")} · ${isDone ? "finished" : `${readyMatches.length} ready to play`}`}
+      action={
+        <Button
+          variant="primary"
+          size="standard"
+          label={isDone ? "Open ranking" : "Open board"}
+          onPress={() => router.navigate(isDone ? paths.toRanking(id) : paths.toBoard(id))}
+        />
+      }
+    >
+      {readyMatches.length > 0 && (
+        <ListCard>
+          {readyMatches
+            .slice(0, matchCount)
+            .map(({ id: matchId, playerAId = "", playerBId = "", label, court, liveScore }) => (
+              <ListRow
+                key={matchId}
+                title={`${names.getShortName(playerAId)} – ${names.getShortName(playerBId)}`}
+                description={liveScore ? `${label} · live ${liveScore.scoreA}–${liveScore.scoreB}` : label}
+                trailing={court !== undefined && <Badge tone="accent" label={`Court ${court}`} />}
+              />
+            ))}
+        </ListCard>
+      )}
+    </Section>
+  );
+}
+
+export function SessionDetail({
+  session: { group, tournaments }
+}: {
+  session: RunningSession;
+}): ReactElement[] {
+  return tournaments.map((tournament) => (
+    <AccentProvider key={tournament.id} accentIndex={tournament.split?.sideIndex}>
+      <SideDetail
+        tournament={tournament}
+        names={getPlayerNames(group.players)}
+        matchCount={LISTED_MATCH_COUNT / tournaments.length}
+      />
+    </AccentProvider>
+  ));
+}

@@ -1,0 +1,86 @@
+import { findGroupInconsistency, groupSchema, hasDuplicates, type Group } from "@classcourt/domain";
+import { z } from "zod";
+
+import { FORMAT_VERSION } from "./records";
+import type { AppData } from "./repository";
+import { settingsSchema } from "./settings";
+import { StorageError } from "./StorageError";
+
+const APP_IDENTIFIER = "classcourt";
+const APP_IDENTIFIER_PATTERN = new RegExp(`^\\{\\s*"app"\\s*:\\s*"${APP_IDENTIFIER}"`);
+
+/** The contents of a backup. */
+export interface Snapshot extends AppData {
+  createdAt: string;
+}
+
+export interface DataCounts {
+  groupCount: number;
+  playerCount: number;
+  tournamentCount: number;
+}
+
+const headerSchema = z.object({ app: z.literal(APP_IDENTIFIER), formatVersion: z.int().min(1) });
+const snapshotSchema = z.object({
+  createdAt: z.iso.datetime(),
+  settings: settingsSchema,
+  groups: z.array(groupSchema)
+});
+
+export function countData(groups: readonly Group[]): DataCounts {
+  return {
+    groupCount: groups.length,
+    playerCount: groups.flatMap(({ players }) => players).filter(({ deleted }) => !deleted).length,
+    tournamentCount: groups.flatMap(({ tournamentEntries }) => tournamentEntries).length
+  };
+}
+
+export function encodeSnapshot({ createdAt, settings, groups }: Snapshot): string {
+  return JSON.stringify({ app: APP_IDENTIFIER, formatVersion: FORMAT_VERSION, createdAt, settings, groups });
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    const code = text === "" || APP_IDENTIFIER_PATTERN.test(text) ? "backupTruncated" : "backupForeign";
+    throw new StorageError(code, {}, `text of length ${text.length} is not JSON: ${error}`);
+  }
+}
+
+function assertConsistency(groups: readonly Group[]): void {
+  const records = groups.flatMap((group) => [group, ...group.tournamentEntries, ...group.cycles]);
+  if (hasDuplicates(records.map(({ id }) => id))) {
+    throw new StorageError("backupInconsistent", {}, "two groups, tournaments or cycles have the same id");
+  }
+  for (const group of groups) {
+    const inconsistency = findGroupInconsistency(group);
+    if (inconsistency) {
+      throw new StorageError(
+        "backupInconsistent",
+        { groupName: group.name, part: inconsistency.part },
+        `group ${group.id}: ${inconsistency.message}`
+      );
+    }
+  }
+}
+
+/** Validates the whole of `text`, references included. Throws a `StorageError` whose code is the cause. */
+export function decodeSnapshot(text: string): Snapshot {
+  // trim also removes a byte order mark.
+  const value = parseJson(text.trim());
+  const header = headerSchema.safeParse(value);
+  if (!header.success) throw new StorageError("backupForeign", {}, z.prettifyError(header.error));
+  const { formatVersion } = header.data;
+  if (formatVersion > FORMAT_VERSION) {
+    throw new StorageError(
+      "backupNewer",
+      { formatVersion },
+      `formatVersion ${formatVersion} is above ${FORMAT_VERSION}`
+    );
+  }
+  const snapshot = snapshotSchema.safeParse(value);
+  if (!snapshot.success) throw new StorageError("backupInconsistent", {}, z.prettifyError(snapshot.error));
+  assertConsistency(snapshot.data.groups);
+  return snapshot.data;
+}
