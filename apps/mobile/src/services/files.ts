@@ -1,12 +1,9 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { Directory, File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-import { getExportDirectory, prepareExportFile } from "./exportCache";
+import { deleteCachedFiles, prepareExportFile } from "./exportCache";
 import type { Files } from "./Services";
-
-/** Where expo-document-picker copies a picked file, on both platforms. */
-const PICKER_DIRECTORY_NAME = "DocumentPicker";
 
 export const files: Files = {
   async pickFile() {
@@ -23,14 +20,13 @@ export const files: Files = {
   },
   async shareTextFile({ fileName, mimeType, text }) {
     const file = prepareExportFile(fileName);
-    file.write(text);
+    // Bytes, so that no native string conversion can drop a leading byte order mark.
+    file.write(new TextEncoder().encode(text));
     // expo-sharing resolves in the same way whether the teacher shares or cancels.
     await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
     return true;
   },
   async clearCache() {
-    for (const directory of [getExportDirectory(), new Directory(Paths.cache, PICKER_DIRECTORY_NAME)]) {
-      if (directory.exists) directory.delete();
-    }
+    deleteCachedFiles();
   }
 };

@@ -26,7 +26,8 @@ export const files: Files = {
   },
   async shareTextFile({ fileName, mimeType, text }) {
     const file = new File([text], fileName, { type: mimeType });
-    if (navigator.canShare?.({ files: [file] })) {
+    // The share dialog of a desktop system cannot save a file, so only touch devices use it.
+    if (matchMedia("(pointer: coarse)").matches && navigator.canShare?.({ files: [file] })) {
       try {
         await navigator.share({ files: [file] });
         return true;

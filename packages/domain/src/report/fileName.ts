@@ -1,8 +1,8 @@
 import { getCalendarDate } from "../common";
 import type { Report } from "./types";
 
-/** Two names of this size, a title and a date stay under the 255 bytes that file systems allow. */
-const MAX_SEGMENT_BYTES = 100;
+/** Three segments of this size and a date stay under the 255 bytes that file systems allow. */
+const MAX_SEGMENT_BYTES = 78;
 
 function countUtf8Bytes(text: string): number {
   return encodeURIComponent(text).replace(/%../g, "_").length;

@@ -1,9 +1,14 @@
+export * from "./builders/atpTable";
 export * from "./builders/brackets";
+export * from "./builders/groupStats";
+export * from "./builders/ladder";
 export { buildMatchResultsReport } from "./builders/matchResults";
 export * from "./builders/players";
+export * from "./builders/playerStats";
 export * from "./builders/poolSheets";
 export * from "./builders/ranking";
 export * from "./fileName";
 export * from "./html/renderPdfDocument";
 export { DEFAULT_CSV_OPTIONS, formatCell, renderCsv, type CsvOptions } from "./renderCsv";
+export * from "./schoolExport";
 export type { Report, ReportFormat } from "./types";

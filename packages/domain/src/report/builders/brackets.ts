@@ -29,25 +29,17 @@ function createSlot({ sides, match, nextSlotIndex }: BracketSlot, names: PlayerN
   };
 }
 
-function createTrees({ phase, title, rounds }: BracketView, names: PlayerNames): TreeSection[] {
-  if (phase !== "repechage") {
-    return [
-      {
-        kind: "tree",
-        title,
-        rounds: rounds.map(({ name, slots }) => ({
-          name,
-          slots: slots.map((slot) => createSlot(slot, names))
-        }))
-      }
-    ];
-  }
-  // The winners of the repechage are ranked before the play-in, so its two rounds do not form a tree.
-  return rounds.map(({ name, slots }) => ({
+function createTree({ phase, title, rounds }: BracketView, names: PlayerNames): TreeSection {
+  // The winners of the repechage are ranked before the play-in, so its connectors would cross.
+  const overrides = phase === "repechage" ? { nextSlotIndex: undefined } : {};
+  return {
     kind: "tree",
     title,
-    rounds: [{ name, slots: slots.map(({ sides, match }) => createSlot({ sides, match }, names)) }]
-  }));
+    rounds: rounds.map(({ name, slots }) => ({
+      name,
+      slots: slots.map((slot) => createSlot({ ...slot, ...overrides }, names))
+    }))
+  };
 }
 
 /** During the pools, the brackets are blank forms whose sides are placeholders. */
@@ -57,6 +49,6 @@ export function buildBracketsReport(group: Group, tournament: Tournament): Repor
     ...getTournamentHeader(group, tournament),
     title: "Brackets",
     note: `Winners are in bold. ${FORFEIT_LEGEND}`,
-    sections: listBracketViews(tournament).flatMap((view) => createTrees(view, names))
+    sections: listBracketViews(tournament).map((view) => createTree(view, names))
   };
 }

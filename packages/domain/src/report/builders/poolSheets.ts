@@ -17,7 +17,7 @@ import { FORFEIT_LEGEND, getScoreCell, getTournamentHeader } from "./tournamentP
 
 /** Late arrivals can make a pool too large for one column per opponent. */
 const MAX_OPPONENT_COLUMN_COUNT = 10;
-const OPPONENT_COLUMNS_WIDTH = 360;
+const OPPONENT_COLUMNS_WIDTH = 320;
 const MAX_OPPONENT_COLUMN_WIDTH = 72;
 
 function getOpponentCell(matches: readonly Match[], playerId: string, opponentId: string): Cell {

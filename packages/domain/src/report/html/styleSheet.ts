@@ -11,7 +11,7 @@ import {
 } from "./page";
 import { FIGURES_PER_LINE, PODIUM_STEP_WIDTH } from "./summaryBlocks";
 import { CELL_PADDING } from "./tableBlocks";
-import { MATCH_LABEL_HEIGHT, MATCH_WIDTH, SCORE_WIDTH, SIDE_HEIGHT } from "./treeBlocks";
+import { COLUMN_GAP, MATCH_LABEL_HEIGHT, MATCH_WIDTH, SCORE_WIDTH, TREE_HEADER_HEIGHT } from "./treeBlocks";
 
 /** Fills are decoration: every page reads the same from a printer that omits backgrounds. */
 const COLORS = {
@@ -52,13 +52,15 @@ const SUMMARY_RULES = `
 .figures b { font-size: 30px; font-weight: 800; color: ${COLORS.text}; }`;
 
 const TREE_RULES = `
+.tree { position: relative; }
 .rounds { display: flex; }
-.rounds > div { display: flex; align-items: center; width: ${MATCH_WIDTH}px; border-bottom: 1px solid ${COLORS.border}; }
-.slots { position: relative; }
-.slots svg { display: block; fill: none; stroke: ${COLORS.text}; stroke-width: 1.5; }
-.match, .bye { position: absolute; width: ${MATCH_WIDTH}px; }
-.slots small { display: block; height: ${MATCH_LABEL_HEIGHT}px; padding-top: 2px; font-size: 9px; color: ${COLORS.muted}; white-space: nowrap; }
-.side { display: flex; align-items: center; height: ${SIDE_HEIGHT}px; border: 1px solid ${COLORS.text}; border-radius: 6px 6px 0 0; overflow: hidden; }
+.rounds > div { display: flex; align-items: center; width: ${MATCH_WIDTH}px; margin-right: ${COLUMN_GAP}px; border-bottom: 1px solid ${COLORS.border}; }
+.slots { position: absolute; top: ${TREE_HEADER_HEIGHT + MATCH_LABEL_HEIGHT / 2}px; bottom: -${MATCH_LABEL_HEIGHT / 2}px; width: 100%; }
+.slots svg { position: absolute; width: 100%; height: 100%; }
+.slots path { fill: none; stroke: ${COLORS.text}; stroke-width: 1.5; vector-effect: non-scaling-stroke; }
+.match, .bye { position: absolute; width: ${MATCH_WIDTH}px; max-height: 84px; transform: translateY(-50%); }
+.slots small { position: absolute; bottom: 100%; font-size: 9px; line-height: ${MATCH_LABEL_HEIGHT}px; color: ${COLORS.muted}; white-space: nowrap; }
+.side { display: flex; align-items: center; height: 50%; border: 1px solid ${COLORS.text}; border-radius: 6px 6px 0 0; overflow: hidden; }
 .side + .side { border-top: 0; border-radius: 0 0 6px 6px; }
 .side span { flex: 1; padding: 0 6px; }
 .side b { display: flex; flex: none; align-items: center; justify-content: center; width: ${SCORE_WIDTH}px; height: 100%; border-left: 1px solid; font-size: 14px; font-weight: inherit; }
@@ -87,7 +89,7 @@ header > div + div { text-align: right; }
 h1, header strong { display: flex; flex-direction: column; justify-content: flex-end; height: 36px; font-weight: 800; }
 header p { display: flex; flex-direction: column; justify-content: center; height: 24px; color: ${COLORS.muted}; }
 h2 { display: flex; flex: none; align-items: flex-end; height: ${SECTION_TITLE_HEIGHT}px; font-size: 18px; font-weight: 800; white-space: nowrap; }
-main { display: flex; flex: 1; flex-wrap: wrap; align-content: flex-start; min-height: 0; }
+main { display: flex; flex: 1; flex-wrap: wrap; align-content: ${orientation === "landscape" ? "stretch" : "flex-start"}; min-height: 0; }
 footer { display: flex; flex: none; align-items: flex-end; justify-content: space-between; height: ${FOOTER_HEIGHT}px; font-size: 10px; color: ${COLORS.muted}; }
 footer p + p { flex: none; margin-left: 24px; }`;
 }

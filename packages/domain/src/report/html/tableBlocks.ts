@@ -5,6 +5,7 @@ import { COLUMN_HEADER_HEIGHT, SECTION_GAP, SECTION_TITLE_HEIGHT, type Size } fr
 import { createBlock, type Block } from "./paginate";
 
 export const CELL_PADDING = 6;
+const TEXT_HEIGHT_RATIO = 0.85;
 /** The share of a "bar" cell that the longest bar takes; its value takes the remainder. */
 const MAX_BAR_PERCENT = 80;
 
@@ -28,7 +29,7 @@ function renderCellContent(cell: Cell, { style, width, maxValue }: ColumnLayout,
   if (style === "scoreBox") return markup`<b>${cell}</b>`;
   if (cell === undefined) return markup``;
   if (typeof cell === "string") {
-    const box = { width: width - 2 * CELL_PADDING, height: rowHeight - 1 };
+    const box = { width: width - 2 * CELL_PADDING, height: rowHeight * TEXT_HEIGHT_RATIO };
     return renderFittedText(cell, box, style === "note" ? 12 : getRowFontSize(rowHeight));
   }
   if (style === "bar")

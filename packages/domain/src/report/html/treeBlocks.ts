@@ -2,22 +2,29 @@ import type { TreeSection, TreeSide, TreeSlot } from "../types";
 import { renderFittedText } from "./fitText";
 import { markup, type Markup } from "./markup";
 import { COLUMN_HEADER_HEIGHT, SECTION_TITLE_HEIGHT } from "./page";
-import { createBlock, type Block } from "./paginate";
+import type { Block } from "./paginate";
 
-const COLUMN_WIDTH = 260;
-const SLOT_HEIGHT = 68;
 export const MATCH_WIDTH = 236;
+export const COLUMN_GAP = 24;
 export const MATCH_LABEL_HEIGHT = 14;
-export const SIDE_HEIGHT = 25;
 export const SCORE_WIDTH = 36;
-const NAME_BOX = { width: MATCH_WIDTH - SCORE_WIDTH - 14, height: SIDE_HEIGHT - 2 };
-const NAME_FONT_SIZE = 14;
+const COLUMN_WIDTH = MATCH_WIDTH + COLUMN_GAP;
+export const TREE_HEADER_HEIGHT = SECTION_TITLE_HEIGHT + COLUMN_HEADER_HEIGHT;
+/** Pagination uses the minimum. The style sheet then stretches the trees of a page over its free height. */
+const MIN_SLOT_HEIGHT = 68;
+const MAX_SLOT_HEIGHT = 136;
+/** The share of a slot's height that its two sides take. */
+const SIDES_PERCENT = 74;
+const NAME_BOX = {
+  width: MATCH_WIDTH - SCORE_WIDTH - 14,
+  height: (MIN_SLOT_HEIGHT * SIDES_PERCENT) / 200 - 2
+};
+const NAME_FONT_SIZE = 16;
 /** Small enough to leave space for a handwritten name. */
 const PLACEHOLDER_FONT_SIZE = 9;
 
-/** The offset of the line between the two sides of a slot. */
-function getSlotCenter(slotIndex: number, slotCount: number, treeHeight: number): number {
-  return ((slotIndex + 0.5) * treeHeight) / slotCount + MATCH_LABEL_HEIGHT / 2;
+function getCenterPercent(slotIndex: number, slotCount: number): number {
+  return (100 * (slotIndex + 0.5)) / slotCount;
 }
 
 function renderSide({ text, isPlaceholder, isWinner, score }: TreeSide): Markup {
@@ -26,39 +33,39 @@ function renderSide({ text, isPlaceholder, isWinner, score }: TreeSide): Markup 
   return markup`<div class="side ${className}">${name}<b>${score}</b></div>`;
 }
 
-function renderSlot({ label, sides }: TreeSlot, left: number, center: number): Markup {
-  const style = `left:${left}px;top:${center - SIDE_HEIGHT - MATCH_LABEL_HEIGHT}px`;
-  return markup`<div class="${label ? "match" : "bye"}" style="${style}"><small>${label}</small>${sides.map(renderSide)}</div>`;
+function renderRound(slots: readonly TreeSlot[], roundIndex: number, treeTitle: string): Markup[] {
+  return slots.map(({ label, sides }, slotIndex) => {
+    const top = getCenterPercent(slotIndex, slots.length);
+    const style = `left:${roundIndex * COLUMN_WIDTH}px;top:${top}%;height:${SIDES_PERCENT / slots.length}%`;
+    const caption = label === treeTitle ? undefined : markup`<small>${label}</small>`;
+    return markup`<div class="${label ? "match" : "bye"}" style="${style}">${caption}${sides.map(renderSide)}</div>`;
+  });
 }
 
-function getConnectorPath(rounds: TreeSection["rounds"], treeHeight: number): string {
-  const halfGap = (COLUMN_WIDTH - MATCH_WIDTH) / 2;
+/** An SVG path whose x is in pixels and whose y is a percentage of the height. */
+function getConnectorPath(rounds: TreeSection["rounds"]): string {
   const commands = rounds.flatMap(({ slots }, roundIndex) =>
     slots.map(({ nextSlotIndex }, slotIndex) => {
       if (nextSlotIndex === undefined) return "";
-      const start = getSlotCenter(slotIndex, slots.length, treeHeight);
-      const end = getSlotCenter(nextSlotIndex, rounds[roundIndex + 1].slots.length, treeHeight);
-      return `M${roundIndex * COLUMN_WIDTH + MATCH_WIDTH} ${start}h${halfGap}V${end}h${halfGap}`;
+      const start = getCenterPercent(slotIndex, slots.length);
+      const end = getCenterPercent(nextSlotIndex, rounds[roundIndex + 1].slots.length);
+      return `M${roundIndex * COLUMN_WIDTH + MATCH_WIDTH} ${start}h${COLUMN_GAP / 2}V${end}h${COLUMN_GAP / 2}`;
     })
   );
   return commands.join("");
 }
 
 export function createTreeBlock({ title, rounds }: TreeSection): Block {
+  const slotCount = Math.max(...rounds.map(({ slots }) => slots.length));
   const width = rounds.length * COLUMN_WIDTH;
-  const height = rounds[0].slots.length * SLOT_HEIGHT;
-  const headings = rounds.map(
-    ({ name }) => markup`<div style="margin-right:${COLUMN_WIDTH - MATCH_WIDTH}px">${name}</div>`
-  );
-  const boxes = rounds.flatMap(({ slots }, roundIndex) =>
-    slots.map((slot, slotIndex) =>
-      renderSlot(slot, roundIndex * COLUMN_WIDTH, getSlotCenter(slotIndex, slots.length, height))
-    )
-  );
-  const connectors = markup`<svg width="${width}" height="${height}"><path d="${getConnectorPath(rounds, height)}"/></svg>`;
-  return createBlock(
-    "tree",
-    { width, height: SECTION_TITLE_HEIGHT + COLUMN_HEADER_HEIGHT + height },
-    markup`<h2>${title}</h2><div class="rounds">${headings}</div><div class="slots">${connectors}${boxes}</div>`
-  );
+  const height = TREE_HEADER_HEIGHT + slotCount * MIN_SLOT_HEIGHT;
+  const maxHeight = TREE_HEADER_HEIGHT + slotCount * MAX_SLOT_HEIGHT;
+  const content = markup`<div class="tree" style="width:${width}px;min-height:${height}px;max-height:${maxHeight}px">
+<h2>${title}</h2>
+<div class="rounds">${rounds.map(({ name }) => markup`<div>${name === title ? "" : name}</div>`)}</div>
+<div class="slots">
+<svg viewBox="0 0 ${width} 100" preserveAspectRatio="none"><path d="${getConnectorPath(rounds)}"/></svg>
+${rounds.flatMap(({ slots }, roundIndex) => renderRound(slots, roundIndex, title))}
+</div></div>`;
+  return { width, height, content };
 }

@@ -1,0 +1,4 @@
+export * from "./ExportButton";
+export * from "./ExportPanel";
+export * from "./ExportSheet";
+export type { ExportSubject } from "./exportMenu";

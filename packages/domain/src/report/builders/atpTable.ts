@@ -1,0 +1,51 @@
+import { formatCount, formatDate } from "../../common";
+import { formatDayAndMonth, getAtpTable, type AtpRow, type Cycle, type Session } from "../../cycle";
+import type { Group } from "../../group";
+import { createTable, type ColumnDefinition } from "../table";
+import type { Report } from "../types";
+import { createPlayerColumns } from "./playerColumns";
+
+/** The width of a page allows no more. A CSV has every session. */
+const MAX_PDF_SESSION_COUNT = 8;
+
+/** A player without a result has `playerId` only. */
+type AtpItem = Partial<AtpRow> & { playerId: string };
+
+function createSessionColumns(sessions: readonly Session[]): ColumnDefinition<AtpItem>[] {
+  return sessions.map(({ date }, index) => ({
+    label: `Session ${index + 1} (${formatDate(date)})`,
+    shortLabel: formatDayAndMonth(date),
+    format: index < sessions.length - MAX_PDF_SESSION_COUNT ? "csv" : undefined,
+    width: 43,
+    getCell: ({ records }) => records?.[index]?.points
+  }));
+}
+
+export function buildAtpReport(group: Group, cycle: Cycle): Report {
+  const { sessions, rows, unrankedPlayers } = getAtpTable(group, cycle);
+  const items: AtpItem[] = [
+    ...rows.map((row) => ({ ...row, playerId: row.player.id })),
+    ...unrankedPlayers.map(({ id }) => ({ playerId: id }))
+  ];
+  const sessionLimit =
+    sessions.length > MAX_PDF_SESSION_COUNT ? `; the latest ${MAX_PDF_SESSION_COUNT} are shown` : "";
+  return {
+    title: "ATP ranking",
+    groupName: group.name,
+    subjectName: cycle.name,
+    note:
+      `Points: the total of ${formatCount(sessions.length, "session")}${sessionLimit}. ` +
+      "Ties go to the best single position. Trend: ranks gained in the latest session.",
+    sections: [
+      createTable(items, [
+        { label: "Rank", style: "keyNumber", width: 48, getCell: ({ rank }) => rank },
+        ...createPlayerColumns(group),
+        ...createSessionColumns(sessions),
+        { label: "Sessions attended", format: "csv", getCell: ({ attendedCount = 0 }) => attendedCount },
+        { label: "Best position", format: "csv", getCell: ({ bestPosition }) => bestPosition },
+        { label: "Trend", style: "signedNumber", width: 52, getCell: ({ rankChange }) => rankChange },
+        { label: "Points", style: "keyNumber", width: 64, getCell: ({ totalPoints }) => totalPoints }
+      ])
+    ]
+  };
+}
