@@ -10,9 +10,10 @@ const FOOTER_PATTERN =
 const MARKUP_PATTERN = /^# \D|:$|^```|^[-=_*: ]{3,}$/;
 
 /** True for a title, a heading, a total or a footer: a line that describes the list and names no pupil. */
-export function isAnnotation(text: string): boolean {
-  const key = foldText(text);
-  if (FOOTER_PATTERN.test(key) || MARKUP_PATTERN.test(key)) return true;
+export function isAnnotation(cells: readonly string[]): boolean {
+  const values = cells.filter(Boolean);
+  const key = foldText(values.join(" "));
+  if (values.length === 1 && (FOOTER_PATTERN.test(key) || MARKUP_PATTERN.test(key))) return true;
   return (
     KEYWORD_PATTERN.test(key) &&
     key.split(/[-–—\s:;,.=/()'’]+/).every((word) => FILLER_WORD_PATTERN.test(word))

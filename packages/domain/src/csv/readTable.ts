@@ -34,7 +34,7 @@ export function readTable(sourceText: string): RosterTable {
   const delimiter = detectDelimiter(lines) ?? DIRECTIVE_PATTERN.exec(sourceText)?.[1];
   const allRecords = delimiter ? parseDelimitedRecords(text, lines, delimiter) : splitTypedLines(lines);
   const isAnnotationAt = (index: number): boolean =>
-    isAnnotation(delimiter ? allRecords[index].cells.join(" ") : lines[index].text);
+    isAnnotation(delimiter ? allRecords[index].cells : [lines[index].text]);
   // Without its number, the closing "8 élèves" of a typed list would read as a header.
   const headerIndex = findHeaderIndex(
     allRecords.map((record, index) =>

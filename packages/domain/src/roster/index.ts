@@ -1,4 +1,5 @@
 export * from "./attendance";
+export * from "./deletePlayer";
 export * from "./errors";
 export * from "./names";
 export * from "./players";

@@ -27,13 +27,14 @@ export const playerInputSchema = z.object({
   level: levelSchema
 });
 
-export const playerSchema = playerInputSchema.extend({
+export const playerEditSchema = playerInputSchema.extend({ absent: z.boolean() });
+
+export const playerSchema = playerEditSchema.extend({
   id: z.string(),
   groupId: z.string(),
   /** Both names are empty for a deleted player. */
   firstName: storedNameSchema,
   lastName: storedNameSchema,
-  absent: z.boolean(),
   /** ISO timestamp at which the absence was last confirmed. */
   absentAt: z.iso.datetime().optional(),
   deleted: z.boolean()
@@ -42,4 +43,5 @@ export const playerSchema = playerInputSchema.extend({
 export type Gender = z.infer<typeof genderSchema>;
 export type Level = z.infer<typeof levelSchema>;
 export type PlayerInput = z.infer<typeof playerInputSchema>;
+export type PlayerEdit = z.infer<typeof playerEditSchema>;
 export type Player = z.infer<typeof playerSchema>;

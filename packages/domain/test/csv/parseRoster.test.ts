@@ -69,6 +69,10 @@ test("titles, repeated headers, totals and footers are ignored and reported", ()
   assert.deepEqual(parseRoster(text).ignoredLineNumbers, [1, 4, 5, 7, 8]);
 });
 
+test("a remark that looks like a heading does not hide its pupil", () => {
+  assert.deepEqual(summarizeRoster("Nom;Prénom;Santé\nMARTIN;Léa;Allergies :"), ["Léa|MARTIN|X|2"]);
+});
+
 test("a comma inside names does not hide the delimiter", () => {
   assert.deepEqual(summarizeRoster("5B, 2026\nName;Sex\nMartin, Léa;F"), ["Léa|Martin|F|2"]);
   assert.deepEqual(summarizeRoster('Name,Sex\n"Martin, Léa",F'), ["Léa|Martin|F|2"]);
