@@ -3,3 +3,8 @@ export { SettingsScreen } from "./settings/SettingsScreen";
 export { BoardScreen } from "./board/BoardScreen";
 export { RankingScreen } from "./ranking/RankingScreen";
 export { BackupsScreen } from "./backups/BackupsScreen";
+export { GroupScreen } from "./group/GroupScreen";
+export { NewGroupScreen } from "./group/NewGroupScreen";
+export { PlayerEditorScreen } from "./group/PlayerEditorScreen";
+export { ImportExportScreen } from "./import/ImportExportScreen";
+export { PasteListScreen } from "./import/PasteListScreen";

@@ -1,4 +1,10 @@
-import { type GroupErrorValues } from "@classcourt/domain";
+import {
+  formatCount,
+  formatList,
+  listRosterPlayers,
+  type Group,
+  type GroupErrorValues
+} from "@classcourt/domain";
 
 import type { ErrorMessages } from "./ErrorMessages";
 
@@ -6,3 +12,18 @@ export const groupMessages: ErrorMessages<GroupErrorValues> = {
   groupNotFound: () => "This group no longer exists",
   tournamentNotFound: () => "This tournament no longer exists"
 };
+
+export function describeGroupDeletion(group: Group): string {
+  const countsByNoun = {
+    player: listRosterPlayers(group.players).length,
+    tournament: group.tournamentEntries.length,
+    challenge: group.challenges.length,
+    cycle: group.cycles.length
+  };
+  const losses = Object.entries(countsByNoun).flatMap(([noun, count]) =>
+    count > 0 ? [formatCount(count, noun)] : []
+  );
+  return losses.length > 0
+    ? `Its ${formatList(losses)} will be lost. Only a backup can bring them back.`
+    : "The group is empty, so nothing else will be lost.";
+}

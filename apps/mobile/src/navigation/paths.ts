@@ -27,5 +27,6 @@ export const paths = {
   toChallenges: (groupId?: string): string => appendQuery("/challenges", { groupId }),
   toCycles: (groupId?: string): string => appendQuery("/cycles", { groupId }),
   toCycle: (cycleId: string): string => `/cycles/${cycleId}`,
+  toPasteList: (groupId?: string): string => appendQuery("/paste-list", { groupId }),
   toImportExport: (groupId?: string): string => appendQuery("/import-export", { groupId })
 };

@@ -1,0 +1,11 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { deferScreen } from "../../../src/components/deferScreen";
+
+const GroupScreen = deferScreen("GroupScreen");
+
+export default function GroupRoute(): ReactElement {
+  const { groupId } = useLocalSearchParams<{ groupId: string }>();
+  return <GroupScreen groupId={groupId} />;
+}

@@ -1,0 +1,3 @@
+import { deferScreen } from "../../src/components/deferScreen";
+
+export default deferScreen("NewGroupScreen");

@@ -1,0 +1,51 @@
+import type { ComponentProps, ReactElement } from "react";
+
+import type { Action } from "../../hooks/common/useAction";
+import { confirmDiscard } from "../../hooks/common/useUnsavedChangesGuard";
+import { Button, ErrorNotice, Row, Sheet } from "../ui";
+
+interface FormSheetProps extends Omit<ComponentProps<typeof Sheet>, "footer"> {
+  action: Action;
+  hasUnsavedChanges: boolean;
+  closeLabel: string;
+  submitLabel: string;
+  onSubmit(): void;
+}
+
+/** A sheet around a form, which asks before it closes with unsaved changes. */
+export function FormSheet({
+  action,
+  hasUnsavedChanges,
+  closeLabel,
+  submitLabel,
+  onSubmit,
+  onClose,
+  ...sheetProps
+}: FormSheetProps): ReactElement {
+  async function requestClose(): Promise<void> {
+    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      {...sheetProps}
+      onClose={requestClose}
+      footer={
+        <>
+          <ErrorNotice error={action.error} />
+          <Row align="stretch">
+            <Button size="large" label={closeLabel} onPress={requestClose} />
+            <Button
+              flex
+              variant="primary"
+              blocksDoubleTap
+              label={submitLabel}
+              isPending={action.isPending}
+              onPress={onSubmit}
+            />
+          </Row>
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { formatDate, type Group, type TournamentEntry } from "@classcourt/domain";
+import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { paths } from "../../navigation/paths";
+import { spacing } from "../../theme";
+import { Card, Column, CONTENT_PADDING, ListCard, ListRow, Section, type IconName } from "../ui";
+
+interface GroupLink {
+  icon: IconName;
+  title: string;
+  getPath(groupId: string): string;
+}
+
+const PLAY_LINKS: readonly GroupLink[] = [
+  { icon: "flash-outline", title: "Quick tournament", getPath: paths.toQuickSetup },
+  { icon: "git-network-outline", title: "Full tournament", getPath: paths.toFullSetup },
+  { icon: "swap-vertical-outline", title: "Challenges", getPath: paths.toChallenges }
+];
+const RESULT_LINKS: readonly GroupLink[] = [
+  { icon: "calendar-outline", title: "Cycles", getPath: paths.toCycles },
+  { icon: "stats-chart-outline", title: "Statistics", getPath: paths.toGroupStats },
+  { icon: "share-outline", title: "Import/Export", getPath: paths.toImportExport }
+];
+const STATUS_LABELS = { pools: "Pools", final: "Final phase", done: "Finished" };
+
+function LinkCard({ groupId, links }: { groupId: string; links: readonly GroupLink[] }): ReactElement {
+  return (
+    <ListCard>
+      {links.map(({ icon, title, getPath }) => (
+        <ListRow key={title} icon={icon} title={title} onPress={() => router.navigate(getPath(groupId))} />
+      ))}
+    </ListCard>
+  );
+}
+
+function TournamentEntryCard({ entry }: { entry: TournamentEntry }): ReactElement {
+  const isFinished = entry.status === "done";
+  return (
+    <Card padding="none" isHighlighted={!isFinished} style={styles.entry}>
+      <ListRow
+        icon={isFinished ? "trophy-outline" : "play-circle-outline"}
+        title={entry.name}
+        description={`${STATUS_LABELS[entry.status]} · ${formatDate(entry.createdAt)}`}
+        onPress={() => router.navigate(isFinished ? paths.toRanking(entry.id) : paths.toBoard(entry.id))}
+      />
+    </Card>
+  );
+}
+
+/** The group's links and its tournaments, latest first. It reads their headers and decodes none. */
+export function GroupOverview({ group }: { group: Group }): ReactElement {
+  const entries = [...group.tournamentEntries].reverse();
+  const runningEntries = entries.filter(({ status }) => status !== "done");
+  const finishedEntries = entries.filter(({ status }) => status === "done");
+  return (
+    <FlashList
+      data={finishedEntries}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <TournamentEntryCard entry={item} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={CONTENT_PADDING}
+      ListHeaderComponent={
+        <Column gap="xl">
+          {runningEntries.length > 0 && (
+            <Column gap="none">
+              <Section title="Running" />
+              {runningEntries.map((entry) => (
+                <TournamentEntryCard key={entry.id} entry={entry} />
+              ))}
+            </Column>
+          )}
+          <Section title="Play">
+            <LinkCard groupId={group.id} links={PLAY_LINKS} />
+          </Section>
+          <Section title="Results">
+            <LinkCard groupId={group.id} links={RESULT_LINKS} />
+          </Section>
+          <Section
+            title="Finished tournaments"
+            description={
+              finishedEntries.length === 0 ? "Each one will be listed here, with its ranking." : undefined
+            }
+          />
+        </Column>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ entry: { marginTop: spacing.sm } });

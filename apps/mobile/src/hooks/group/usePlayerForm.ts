@@ -1,0 +1,19 @@
+import { DEFAULT_GENDER, DEFAULT_LEVEL, playerEditSchema, type PlayerEdit } from "@classcourt/domain";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm, type UseFormReturn } from "react-hook-form";
+
+const NEW_PLAYER: PlayerEdit = {
+  firstName: "",
+  lastName: "",
+  gender: DEFAULT_GENDER,
+  level: DEFAULT_LEVEL,
+  absent: false
+};
+
+export function usePlayerForm(player: PlayerEdit = NEW_PLAYER): UseFormReturn<PlayerEdit> {
+  const { firstName, lastName, gender, level, absent } = player;
+  return useForm({
+    resolver: zodResolver(playerEditSchema),
+    defaultValues: { firstName, lastName, gender, level, absent }
+  });
+}

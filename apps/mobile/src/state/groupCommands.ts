@@ -1,0 +1,30 @@
+import {
+  addPlayers,
+  createGroup,
+  groupInputSchema,
+  type Group,
+  type GroupInput,
+  type PlayerInput
+} from "@classcourt/domain";
+
+import type { App } from "./createApp";
+import { assignPlayerIds } from "./rosterCommands";
+
+/** Creates the group and its players in one write. */
+export async function saveNewGroup(
+  app: App,
+  input: GroupInput,
+  players: readonly PlayerInput[] = []
+): Promise<Group> {
+  const { ids, clock } = app.services;
+  const group = addPlayers(
+    createGroup(ids.createId(), clock.getNow().toISOString(), input),
+    assignPlayerIds(app, players)
+  );
+  await app.addGroup(group);
+  return group;
+}
+
+export function saveGroupDetails(app: App, groupId: string, input: GroupInput): Promise<Group> {
+  return app.updateGroup(groupId, (group) => ({ ...group, ...groupInputSchema.parse(input) }));
+}
