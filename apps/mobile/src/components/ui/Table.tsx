@@ -3,7 +3,7 @@ import { View, type FlexStyle } from "react-native";
 
 import { useLayout } from "../../layout/useLayout";
 import { createStyleHook, spacing, touchSize } from "../../theme";
-import { AppText } from "./AppText";
+import { AppText, type TextColor } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
@@ -16,6 +16,7 @@ export interface TableColumn<Item> {
   width?: number;
   isEmphasized?: boolean;
   getText(item: Item): string | number;
+  getColor?(item: Item): TextColor;
   /** Replaces the text on screen; a screen reader still gets `getText`. */
   renderCell?(item: Item): ReactNode;
 }
@@ -101,7 +102,7 @@ export function TableRow<Item>({
       width ? `${fullLabel ?? label} ${getText(item)}` : getText(item)
     )
     .join(", ");
-  const cells = columns.map(({ label, width, isEmphasized, getText, renderCell }) =>
+  const cells = columns.map(({ label, width, isEmphasized, getText, getColor, renderCell }) =>
     renderCell ? (
       <View key={label} style={[width !== undefined && styles.centered, getCellStyle(width, fontScale)]}>
         {renderCell(item)}
@@ -110,6 +111,7 @@ export function TableRow<Item>({
       <AppText
         key={label}
         variant={isEmphasized ? "cardTitle" : "body"}
+        color={getColor?.(item)}
         align={width ? "center" : undefined}
         style={getCellStyle(width, fontScale)}
       >
