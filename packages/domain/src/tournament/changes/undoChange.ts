@@ -80,7 +80,7 @@ function restoreCourts(
     ...assignments.filter(({ matchId }) => begunMatchIds.includes(matchId)),
     ...followAssignments(lostAssignments, origin, target),
     ...assignments
-  ];
+  ].filter(({ matchId }) => findMatchState(target, matchId)?.status === "ready");
   return applyCourtPlan({ ...tournament, liveScores }, { ...tournament.courtPlan, assignments: claims });
 }
 

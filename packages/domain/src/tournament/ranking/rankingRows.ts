@@ -60,7 +60,7 @@ function listPoolPhaseRows(tournament: Tournament): RankingRow[] {
     playerId: tournament.entrants[seed.entrantIndex].playerId,
     position: index + 1,
     isShared: false,
-    reason: describePoolRank(tournament, seed)
+    reason: describePoolRank(tournament, seed) + (tournament.isFinishedEarly ? ", on points per match" : "")
   }));
 }
 

@@ -1,0 +1,95 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import {
+  clearLiveScore,
+  finalizeTournament,
+  listMatches,
+  listRankingRows,
+  previewFinalRanking,
+  recordResult,
+  reopenTournament,
+  setLiveScore,
+  withdrawPlayers
+} from "../../src";
+import { drawTestTournament, getPosition, listPositions, listReadyMatches } from "../support/tournaments";
+import {
+  drawNamedPools,
+  getSeed,
+  getSeededId,
+  playSeedWins,
+  playWins,
+  reachFinalPhase,
+  reverseResult
+} from "./scenarios";
+
+function listRankedIds(tournament) {
+  return tournament.finalRanking.map(({ playerId }) => playerId);
+}
+
+test("Finish now needs a played match, and an absence forfeit is not one", () => {
+  const { tournament } = withdrawPlayers(drawTestTournament(8), ["p1"]);
+  assert.throws(() => finalizeTournament(tournament), { code: "noPlayedMatch" });
+  assert.deepEqual(previewFinalRanking(tournament), []);
+});
+
+test("during the pools, points per match rank the players, with 2 for a player without a result", () => {
+  // B has the most pool points, at 2.33 per match against 3 for A.
+  const started = playWins(drawNamedPools([[..."ABCDE"]]), [
+    ["A", "B"],
+    ["B", "D", 9],
+    ["B", "E", 0]
+  ]);
+  const { tournament } = finalizeTournament(started);
+  assert.deepEqual(listRankedIds(tournament), [..."ABCDE"]);
+  assert.deepEqual(listPositions(tournament), [1, 2, 3, 4, 5]);
+  assert.deepEqual(previewFinalRanking(started), listRankingRows(tournament));
+});
+
+test("in the final phase, a withdrawn player forfeits and the better seed wins, for the ranking only", () => {
+  const started = playSeedWins(reachFinalPhase(24, { poolSize: 3, qualifiersPerPool: 1, placement: "all" }), [
+    [1, 8],
+    [7, 2]
+  ]);
+  const { tournament } = finalizeTournament(withdrawPlayers(started, [getSeededId(started, 1)]).tournament);
+  assert.deepEqual(
+    listRankedIds(tournament)
+      .slice(0, 9)
+      .map((playerId) => getSeed(tournament, playerId)),
+    [3, 4, 7, 1, 2, 6, 5, 8, 9]
+  );
+  assert.deepEqual(tournament.results, started.results);
+});
+
+test("Finish now can take each live score that has a leader", () => {
+  const drawn = drawTestTournament(4);
+  const [led, tied] = listMatches(drawn);
+  const live = setLiveScore(setLiveScore(drawn, led.id, { scoreA: 2, scoreB: 6 }), tied.id, {
+    scoreA: 3,
+    scoreB: 3
+  });
+  const { tournament } = finalizeTournament(live, { takesLiveScores: true });
+  assert.deepEqual(
+    tournament.results.map(({ outcome }) => outcome),
+    [{ scoreA: 2, scoreB: 6 }]
+  );
+  assert.equal(getPosition(tournament, led.playerBId), 1);
+  assert.throws(() => finalizeTournament(live), { code: "noPlayedMatch" });
+  assert.throws(() => finalizeTournament(clearLiveScore(live, led.id), { takesLiveScores: true }), {
+    code: "noPlayedMatch"
+  });
+  assert.throws(() => setLiveScore(drawn, led.id, { scoreA: -1, scoreB: 0 }), { code: "scoreOutOfRange" });
+});
+
+test("a tournament finished early takes corrections but no new result, until it is reopened", () => {
+  const started = playWins(drawNamedPools([[..."ABC"]]), [["A", "C"]]);
+  const finished = finalizeTournament(started).tournament;
+  assert.deepEqual([finished.status, listReadyMatches(finished)], ["done", []]);
+  assert.throws(() => recordResult(finished, listReadyMatches(started)[0].id, { forfeit: "A" }), {
+    code: "tournamentFinished"
+  });
+  assert.deepEqual(listRankedIds(reverseResult(finished, finished.results[0].matchId).tournament), [
+    ..."CBA"
+  ]);
+  assert.deepEqual(reopenTournament(finished).tournament, started);
+});
