@@ -2,6 +2,10 @@
 export { SettingsScreen } from "./settings/SettingsScreen";
 export { BoardScreen } from "./board/BoardScreen";
 export { RankingScreen } from "./ranking/RankingScreen";
+export { CycleScreen } from "./cycles/CycleScreen";
+export { CyclesScreen } from "./cycles/CyclesScreen";
+export { GroupStatsScreen } from "./stats/GroupStatsScreen";
+export { PlayerStatsScreen } from "./stats/PlayerStatsScreen";
 export { BackupsScreen } from "./backups/BackupsScreen";
 export { GroupScreen } from "./group/GroupScreen";
 export { NewGroupScreen } from "./group/NewGroupScreen";

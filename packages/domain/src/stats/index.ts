@@ -5,3 +5,4 @@ export { OPPONENT_LEVELS, type OpponentLevel, type PlayerMatch } from "./playerM
 export * from "./playerStats";
 export type { PlayerSummary } from "./playerSummary";
 export * from "./scope";
+export * from "./standings";

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { createStyleHook, radius, spacing } from "../../theme";
 import { AppText } from "../ui";
 
-const PODIUM_SIZE = 3;
+export const PODIUM_SIZE = 3;
 
 /** A rank: filled for the first, outlined for the rest of the podium, plain after it. */
 export function PositionMark({ position }: { position: number }): ReactElement {

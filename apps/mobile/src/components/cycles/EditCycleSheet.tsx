@@ -1,0 +1,57 @@
+import type { Cycle, CycleInput } from "@classcourt/domain";
+import type { ReactElement } from "react";
+
+import { useAction } from "../../hooks/common/useAction";
+import { useCycleForm } from "../../hooks/cycles/useCycleForm";
+import { navigateBack } from "../../navigation/navigateBack";
+import { useApp } from "../../providers/AppProvider";
+import { deleteCycle, editCycle } from "../../state/cycleCommands";
+import { requestConfirmation, showToast } from "../../state/feedback";
+import { Button, Divider, ErrorNotice, Sheet } from "../ui";
+import { CycleFields } from "./CycleFields";
+
+export function EditCycleSheet({ cycle, onClose }: { cycle: Cycle; onClose(): void }): ReactElement {
+  const app = useApp();
+  const { runAction, isPending, error } = useAction("inline");
+  const { form, requestClose } = useCycleForm(cycle, onClose);
+
+  async function saveCycle(input: CycleInput): Promise<void> {
+    await editCycle(app, cycle, input);
+    onClose();
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete ${cycle.name}?`,
+      message: "Its ATP ranking will be lost. Its tournaments and their results stay in the group.",
+      confirmLabel: "Delete",
+      isDestructive: true
+    });
+    if (!isConfirmed || !(await runAction(() => deleteCycle(app, cycle)))) return;
+    navigateBack();
+    showToast({ message: `${cycle.name} deleted` });
+  }
+
+  return (
+    <Sheet
+      title="Edit cycle"
+      onClose={requestClose}
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button
+            variant="primary"
+            label="Save"
+            isPending={isPending}
+            blocksDoubleTap
+            onPress={() => runAction(form.handleSubmit(saveCycle))}
+          />
+        </>
+      }
+    >
+      <CycleFields control={form.control} />
+      <Divider />
+      <Button variant="danger" icon="trash-outline" label="Delete cycle" onPress={confirmDeletion} />
+    </Sheet>
+  );
+}

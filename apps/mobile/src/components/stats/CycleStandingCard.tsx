@@ -1,0 +1,63 @@
+import {
+  formatDayAndMonth,
+  formatList,
+  formatOrdinal,
+  MAX_GRADE,
+  type CycleStanding
+} from "@classcourt/domain";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { spacing } from "../../theme";
+import { formatMean } from "../cycles/cycleText";
+import { describeTrend, TrendMark } from "../cycles/TrendMark";
+import { AppText, Card, Column, Row } from "../ui";
+import { AtpChart } from "./AtpChart";
+import { Figure } from "./Figure";
+import { GradeSummary } from "./GradeSummary";
+
+export function CycleStandingCard({ standing }: { standing: CycleStanding }): ReactElement {
+  const { cycle, sessions, playerCount, totalRow, meanRow } = standing;
+  const { rank, rankChange, grade, attendedCount, missedSessionIndexes } = totalRow;
+  const missedDates = missedSessionIndexes.map((index) => formatDayAndMonth(sessions[index].date));
+  return (
+    <Card padding="none">
+      <GradeSummary
+        title={cycle.name}
+        positionLabel="ATP rank"
+        position={rank}
+        playerCount={playerCount}
+        grade={grade}
+      >
+        {sessions.length > 1 && (
+          <Row gap="xs" accessible role="group" aria-label={`Trend ${describeTrend(rankChange)}`}>
+            <TrendMark rankChange={rankChange} />
+            <AppText variant="caption" color="muted">
+              {rankChange === 0 ? "no change" : "last session"}
+            </AppText>
+          </Row>
+        )}
+      </GradeSummary>
+      <Column style={styles.body}>
+        <Row justify="between" wrap>
+          <Figure label="ATP points" value={totalRow.totalPoints} />
+          <Figure
+            label="Sessions"
+            value={attendedCount}
+            suffix={`of ${attendedCount + missedDates.length}`}
+          />
+          <Figure label="Mean points" value={formatMean(totalRow.meanPoints)} />
+        </Row>
+        <AtpChart sessions={sessions} row={totalRow} maxPoints={cycle.atpScale[0]} />
+        {(missedDates.length > 0 || meanRow.rank !== rank) && (
+          <AppText color="muted">
+            {missedDates.length > 0 && <AppText color="warning">Missed {formatList(missedDates)}. </AppText>}
+            By mean points: {formatOrdinal(meanRow.rank)}, which gives {meanRow.grade}/{MAX_GRADE}.
+          </AppText>
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ body: { padding: spacing.lg } });

@@ -1,0 +1,124 @@
+import type { Player } from "@classcourt/domain";
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+
+import { useLayout } from "../../layout/useLayout";
+import { createStyleHook, radius, spacing } from "../../theme";
+import { Column, CONTENT_PADDING, TableHeader, TableRow, type TableColumn } from "../ui";
+
+const NAME_MIN_WIDTH = 120;
+/** The margins, borders and padding of a row. */
+const ROW_INSET = 2 * (spacing.lg + 1 + spacing.sm);
+/** By default FlashList scrolls to follow the first visible row when the rows are reordered. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+/** The narrowest pane that shows `columns` with a readable name. */
+export function getMinTableWidth(columns: readonly { width?: number }[], fontScale: number): number {
+  return ROW_INSET + fontScale * columns.reduce((sum, { width = NAME_MIN_WIDTH }) => sum + width, 0);
+}
+
+interface PlayerTableProps<Item, ItemColumn extends TableColumn<Item>> {
+  columns: readonly ItemColumn[];
+  rows: readonly Item[];
+  onPress(row: Item): void;
+  sort?: { label: string; isDescending: boolean; onSort(column: ItemColumn): void };
+  selectedPlayerId?: string;
+  /** Above the table. On a phone they scroll away, with the headings. */
+  controls?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A virtualized table with one row per player. On a tablet it scrolls sideways when `columns` do not fit. */
+export function PlayerTable<Item extends { player: Player }, ItemColumn extends TableColumn<Item>>({
+  columns,
+  rows,
+  onPress,
+  sort,
+  selectedPlayerId,
+  controls,
+  footer
+}: PlayerTableProps<Item, ItemColumn>): ReactElement {
+  const styles = useStyles();
+  const { isTablet, width, fontScale } = useLayout();
+  const minWidth = getMinTableWidth(columns, fontScale);
+  const isHeaderFixed = isTablet || !controls;
+  const controlsView = controls ? <Column style={styles.controls}>{controls}</Column> : null;
+  const headings = (
+    <View style={[styles.frame, styles.top]}>
+      <TableHeader columns={columns} sort={sort} />
+    </View>
+  );
+  const table = (
+    <>
+      {isHeaderFixed && headings}
+      <FlashList
+        data={rows}
+        keyExtractor={({ player }) => player.id}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        renderItem={({ item }) => (
+          <View style={styles.frame}>
+            <TableRow
+              columns={columns}
+              item={item}
+              isHighlighted={item.player.id === selectedPlayerId}
+              onPress={onPress}
+            />
+          </View>
+        )}
+        ListHeaderComponent={
+          isHeaderFixed ? null : (
+            <>
+              {controlsView}
+              {headings}
+            </>
+          )
+        }
+        ListFooterComponent={
+          <>
+            <View style={[styles.frame, styles.bottom]} />
+            <View style={CONTENT_PADDING}>{footer}</View>
+          </>
+        }
+      />
+    </>
+  );
+  return (
+    <>
+      {isHeaderFixed && controlsView}
+      {isTablet && minWidth > width ? (
+        <ScrollView horizontal style={styles.fill}>
+          <View style={{ width: minWidth }}>{table}</View>
+        </ScrollView>
+      ) : (
+        table
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  fill: { flex: 1 },
+  controls: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  frame: {
+    marginHorizontal: spacing.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card
+  },
+  top: {
+    marginTop: spacing.sm,
+    paddingVertical: 2,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg
+  },
+  bottom: {
+    height: radius.lg,
+    marginBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.lg,
+    borderBottomRightRadius: radius.lg
+  }
+}));

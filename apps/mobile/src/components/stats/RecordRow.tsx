@@ -1,0 +1,48 @@
+import type { MatchTotals } from "@classcourt/domain";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../theme";
+import { AppText, Column, ProgressBar, Row, Touchable } from "../ui";
+import { formatRecord, formatWinRate } from "./statsText";
+
+interface RecordRowProps {
+  title: string;
+  totals: MatchTotals;
+  onPress?(): void;
+}
+
+/** Wins, losses and points against one opponent or one class of opponents. */
+export function RecordRow({ title, totals, onPress }: RecordRowProps): ReactElement {
+  const { matchCount, winRate, pointsFor, pointsAgainst } = totals;
+  const points = pointsFor + pointsAgainst > 0 ? ` · points ${pointsFor}–${pointsAgainst}` : "";
+  const description = matchCount > 0 ? formatRecord(totals) + points : "No match";
+  const label = `${title}, ${description}`;
+  const content = (
+    <>
+      <Row>
+        <Column gap="none" flex>
+          <AppText variant="label">{title}</AppText>
+          <AppText variant="caption" color="muted">
+            {description}
+          </AppText>
+        </Column>
+        <AppText variant="cardTitle">{formatWinRate(winRate)}</AppText>
+      </Row>
+      {winRate !== undefined && <ProgressBar fraction={winRate} />}
+    </>
+  );
+  return onPress ? (
+    <Touchable label={label} onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={label} style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md }
+});

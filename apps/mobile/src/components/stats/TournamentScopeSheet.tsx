@@ -1,0 +1,47 @@
+import { formatDate, isEntrant, listTournaments, type Group } from "@classcourt/domain";
+import type { ReactElement } from "react";
+
+import { EmptyState, ListRow, Sheet } from "../ui";
+import { PagedListCard } from "./PagedListCard";
+
+interface TournamentScopeSheetProps {
+  group: Group;
+  playerId?: string;
+  selectedId?: string;
+  onSelect(tournamentId: string): void;
+  onClose(): void;
+}
+
+export function TournamentScopeSheet({
+  group,
+  playerId,
+  selectedId,
+  onSelect,
+  onClose
+}: TournamentScopeSheetProps): ReactElement {
+  const tournaments = listTournaments(group)
+    .filter((tournament) => playerId === undefined || isEntrant(tournament, playerId))
+    .reverse();
+  return (
+    <Sheet title="Choose a tournament" onClose={onClose}>
+      {tournaments.length === 0 ? (
+        <EmptyState icon="trophy-outline" title="No tournament yet" message="Start one from Home." />
+      ) : (
+        <PagedListCard
+          items={tournaments}
+          itemsName="tournaments"
+          renderItem={({ id, name, createdAt, status }) => (
+            <ListRow
+              key={id}
+              icon={id === selectedId ? "checkmark" : "trophy-outline"}
+              title={name}
+              description={formatDate(createdAt) + (status === "done" ? "" : " · running")}
+              isHighlighted={id === selectedId}
+              onPress={() => onSelect(id)}
+            />
+          )}
+        />
+      )}
+    </Sheet>
+  );
+}

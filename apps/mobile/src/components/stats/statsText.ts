@@ -1,0 +1,20 @@
+import { formatOrdinal, type MatchTotals } from "@classcourt/domain";
+
+/** Stands for a figure that does not exist, which is never shown as 0. */
+export const NO_VALUE = "–";
+
+export function formatWinRate(winRate: number | undefined): string {
+  return winRate === undefined ? NO_VALUE : `${Math.round(winRate * 100)}%`;
+}
+
+export function formatPosition(position: number | undefined): string {
+  return position === undefined ? NO_VALUE : formatOrdinal(position);
+}
+
+export function formatSigned(value: number): string {
+  return value > 0 ? `+${value}` : String(value).replace("-", "−");
+}
+
+export function formatRecord({ winCount, lossCount }: MatchTotals): string {
+  return `${winCount} won, ${lossCount} lost`;
+}
