@@ -17,6 +17,7 @@ function createTextMetrics(size: number, lineHeight: number, fontWeight: FontWei
 }
 
 export const typography = {
+  timer: createTextMetrics(52, 56, "800"),
   score: createTextMetrics(36, 44, "800"),
   title: createTextMetrics(24, 30, "700"),
   section: createTextMetrics(18, 24, "700"),
