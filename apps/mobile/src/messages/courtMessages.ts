@@ -1,13 +1,18 @@
 import {
   formatCount,
   formatList,
+  formatOrdinal,
+  formatScore,
   MAX_COURT_COUNT,
   type Booking,
   type CourtErrorValues,
   type LessonChange,
   type LessonSuggestion,
+  type Match,
+  type PlayerActivity,
   type PlayerNames,
-  type ReadyMatch
+  type ReadyMatch,
+  type Tournament
 } from "@classcourt/domain";
 
 import type { ErrorMessages } from "./ErrorMessages";
@@ -39,6 +44,53 @@ export function formatCourtCalls(calls: readonly Booking[], names: PlayerNames):
   if (calls.length > lines.length)
     lines.push(`and ${formatCount(calls.length - lines.length, "more court")}`);
   return lines.length > 0 ? lines.join("\n") : undefined;
+}
+
+/** "Pool A", or "Upper · Pool A" in a pair. */
+export function formatMatchOrigin({ name, linkedTournamentId }: Tournament, { label }: Match): string {
+  return linkedTournamentId ? `${name} · ${label}` : label;
+}
+
+/** "court 3", "courts 1, 2 and 4". */
+export function formatCourts(courtNumbers: readonly number[]): string {
+  const numbers = [...courtNumbers].sort((first, second) => first - second).map(String);
+  return `${numbers.length === 1 ? "court" : "courts"} ${formatList(numbers)}`;
+}
+
+/** The accessible name of a match on court. */
+export function describeCourtMatch(tournament: Tournament, match: ReadyMatch, names: PlayerNames): string {
+  return [
+    `Court ${match.court}: ${formatPairing(match, names)}`,
+    formatMatchOrigin(tournament, match),
+    match.liveScore && `live ${formatScore(match.liveScore)}`,
+    match.refereeId && `referee ${names.getShortName(match.refereeId)}`
+  ]
+    .filter(Boolean)
+    .join(", ");
+}
+
+/** The answer to "where do I play?". */
+export function describeActivity(activity: PlayerActivity, hasCourts: boolean): string {
+  switch (activity.kind) {
+    case "playing":
+      return `Playing on court ${activity.court}`;
+    case "refereeing":
+      return `Refereeing on court ${activity.court}`;
+    case "next":
+      return activity.poolCourt
+        ? `Next on court ${activity.poolCourt}`
+        : `${formatOrdinal(activity.queuePosition)} in the queue`;
+    case "ready":
+      return hasCourts ? "Waiting for a court" : "Ready to play";
+    case "pending":
+      return "Waiting for other results";
+    case "refereeOnly":
+      return "Referee only: no match now";
+    case "finished":
+      return `Finished ${formatOrdinal(activity.position)}`;
+    case "withdrawn":
+      return "Withdrawn";
+  }
 }
 
 function describeChange(change: LessonChange): string {

@@ -41,6 +41,7 @@ export function resizeCourts(
   settings: CourtSettings,
   courtCount: number
 ): CourtSettings {
+  if (courtCount === settings.courtCount) return settings;
   const matchCounts = sides.map(countRemainingMatches);
   const keptCourts = settings.courtNumbersBySide.map((courts) =>
     courts.filter((court) => court <= courtCount)
@@ -50,8 +51,7 @@ export function resizeCourts(
     keptCourts[loads.indexOf(Math.max(...loads))].push(court);
   }
   const canShare = courtCount >= sides.length && !matchCounts.includes(0);
-  const needsSharing =
-    getCourtSettings(sides).courtCount === 0 || keptCourts.some(({ length }) => length === 0);
+  const needsSharing = settings.courtCount === 0 || keptCourts.some(({ length }) => length === 0);
   const courtNumbersBySide = canShare && needsSharing ? shareCourts(courtCount, matchCounts) : keptCourts;
   return { ...settings, courtCount, courtNumbersBySide };
 }

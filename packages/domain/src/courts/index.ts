@@ -7,7 +7,7 @@ export * from "./matchTimer";
 export * from "./overrides";
 export * from "./playerSchedule";
 export * from "./queue";
-export type { Booking, ReadyMatch } from "./readyMatches";
+export { isReadyMatch, type Booking, type ReadyMatch } from "./readyMatches";
 export * from "./refereeOnly";
 export * from "./schema";
 export * from "./shareCourts";

@@ -3,15 +3,32 @@ import { applyCourtPlan } from "../tournament/changes/settleChange";
 import { findMatch } from "../tournament/derive/listMatches";
 import type { Tournament } from "../tournament/types";
 import { getPoolCourts } from "./courtPerPool";
+import { listGymCourts, type GymCourt } from "./gymCourts";
 import { listBookings, listWaitingMatches } from "./queue";
-import { hasAnyPlayer, isReadyMatch, listMatchPlayerIds, type ReadyMatch } from "./readyMatches";
+import {
+  hasAnyPlayer,
+  isReadyMatch,
+  listMatchPlayerIds,
+  type Booking,
+  type ReadyMatch
+} from "./readyMatches";
 import { sortByKeys } from "./sortByKeys";
 
-/** The waiting matches that could start on `court` if it were free, in priority order. */
-export function listStartableMatches(tournament: Tournament, court: number): ReadyMatch[] {
-  const otherBookings = listBookings(tournament).filter((booking) => booking.court !== court);
-  const busyPlayerIds = new Set(otherBookings.flatMap(({ match }) => listMatchPlayerIds(match)));
-  return listWaitingMatches(tournament).filter((match) => !hasAnyPlayer(match, busyPlayerIds));
+/** The booking, on a court other than `court`, that holds a player of `match`. */
+function findConflict(bookings: readonly Booking[], match: ReadyMatch, court: number): Booking | undefined {
+  const playerIds = new Set(listMatchPlayerIds(match));
+  return bookings.find(
+    (booking) =>
+      booking.match.id !== match.id && booking.court !== court && hasAnyPlayer(booking.match, playerIds)
+  );
+}
+
+/** The courts that `moveMatchToCourt` accepts for `match`, other than its own. */
+export function listTargetCourts(tournament: Tournament, match: ReadyMatch): GymCourt[] {
+  const bookings = listBookings(tournament);
+  return listGymCourts([tournament]).filter(
+    ({ court }) => court !== match.court && !findConflict(bookings, match, court)
+  );
 }
 
 /**
@@ -26,11 +43,7 @@ export function moveMatchToCourt(tournament: Tournament, matchId: string, court:
   if (!courtPlan.courtNumbers.includes(court)) {
     throw new DomainError("courtNotFound", { court }, `tournament ${tournament.id} has no court ${court}`);
   }
-  const playerIds = new Set(listMatchPlayerIds(match));
-  const conflict = listBookings(tournament).find(
-    (booking) =>
-      booking.match.id !== matchId && booking.court !== court && hasAnyPlayer(booking.match, playerIds)
-  );
+  const conflict = findConflict(listBookings(tournament), match, court);
   if (conflict) {
     throw new DomainError(
       "playerOnCourt",
@@ -54,15 +67,16 @@ export function moveMatchToCourt(tournament: Tournament, matchId: string, court:
  */
 export function findReplacementMatch(tournament: Tournament, court: number): ReadyMatch | undefined {
   const { deferredMatchIds = [] } = tournament.courtPlan;
-  const booking = listBookings(tournament).find((candidate) => candidate.court === court);
-  const leavingPlayerIds = new Set(booking && listMatchPlayerIds(booking.match));
+  const bookings = listBookings(tournament);
+  const busyPlayerIds = new Set(bookings.flatMap(({ match }) => listMatchPlayerIds(match)));
   const poolCourts = getPoolCourts(tournament);
-  return sortByKeys(
-    listStartableMatches(tournament, court).filter(
-      ({ poolId }) => (poolCourts.get(poolId) ?? court) === court
-    ),
-    (match) => [deferredMatchIds.indexOf(match.id), Number(hasAnyPlayer(match, leavingPlayerIds))]
-  ).at(0);
+  const candidates = listWaitingMatches(tournament).filter(
+    (match) => (poolCourts.get(match.poolId) ?? court) === court && !findConflict(bookings, match, court)
+  );
+  return sortByKeys(candidates, (match) => [
+    deferredMatchIds.indexOf(match.id),
+    Number(hasAnyPlayer(match, busyPlayerIds))
+  ]).at(0);
 }
 
 /** Sends a match from its court to the back of the queue. Its live score is kept. */

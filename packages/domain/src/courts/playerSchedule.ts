@@ -9,7 +9,7 @@ export type PlayerActivity =
   | { kind: "next"; queuePosition: number; poolCourt?: number }
   | { kind: "finished"; position: number }
   /** "ready" has an opponent and no court; "pending" waits for other results. */
-  | { kind: "ready" | "pending" | "withdrawn" };
+  | { kind: "ready" | "pending" | "refereeOnly" | "withdrawn" };
 
 function isMatchOf({ playerAId, playerBId }: Match, playerId: string): boolean {
   return playerAId === playerId || playerBId === playerId;
@@ -37,5 +37,6 @@ export function getPlayerActivity(tournament: Tournament, playerId: string): Pla
   if (listWaitingMatches(tournament).some((match) => isMatchOf(match, playerId))) return { kind: "ready" };
   const entry = getFinalRanking(tournament).entries.find((candidate) => candidate.playerId === playerId);
   if (entry) return { kind: "finished", position: entry.position };
+  if (tournament.courtPlan.refereeOnlyIds?.includes(playerId)) return { kind: "refereeOnly" };
   return { kind: tournament.withdrawnPlayerIds.includes(playerId) ? "withdrawn" : "pending" };
 }

@@ -1,0 +1,100 @@
+import { findTournament, listGymCourts, listLinkedTournaments } from "@classcourt/domain";
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+
+import { useTournament } from "../../hooks/common/useTournament";
+import { useLayout } from "../../layout/useLayout";
+import { paths } from "../../navigation/paths";
+import { AccentProvider } from "../../theme";
+import { Button, Column, EmptyState, Grid, Row } from "../ui";
+import { CourtCard } from "./CourtCard";
+import { CourtHandoverNotice } from "./CourtHandoverNotice";
+import { CourtSettingsSheet } from "./CourtSettingsSheet";
+import type { MatchHandlers } from "./MatchHandlers";
+import { MoveMatchSheet } from "./MoveMatchSheet";
+import { QueueSection } from "./QueueSection";
+
+const MIN_COLUMN_WIDTH = 340;
+
+interface CourtsPanelProps extends Pick<MatchHandlers, "onOpenMatch"> {
+  tournamentId: string;
+}
+
+/** The content of the Courts tab. For a pair it covers the whole gym. The parent scrolls it. */
+export function CourtsPanel({ tournamentId, onOpenMatch }: CourtsPanelProps): ReactElement | null {
+  const context = useTournament(tournamentId);
+  const { width, fontScale } = useLayout();
+  const [isSettingsOpen, setIsSettingsOpen] = useState(false);
+  const [movedMatch, setMovedMatch] = useState<{ sideId: string; matchId: string }>();
+  if (!context) return null;
+
+  const { group, tournament, names } = context;
+  const sides = listLinkedTournaments(group, tournament);
+  const gymCourts = listGymCourts(sides);
+  const queueSides = sides.filter(
+    ({ status, courtPlan }) => status !== "done" && courtPlan.courtNumbers.length > 0
+  );
+  const movedSide = findTournament(group, movedMatch?.sideId);
+  const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
+  const handlers: MatchHandlers = {
+    onOpenMatch,
+    onMoveMatch: (sideId, matchId) => setMovedMatch({ sideId, matchId })
+  };
+
+  return (
+    <Column gap="lg">
+      {gymCourts.length === 0 ? (
+        <EmptyState
+          icon="grid-outline"
+          title="No courts yet"
+          message="Say how many courts you have, and each match is called to a free one."
+        >
+          <Button variant="primary" label="Set up courts" onPress={() => setIsSettingsOpen(true)} />
+        </EmptyState>
+      ) : (
+        <>
+          <CourtHandoverNotice tournamentId={tournamentId} />
+          <Grid columnCount={columnCount} gap={columnCount > 1 ? "md" : "sm"}>
+            {gymCourts.map((gymCourt) => (
+              <AccentProvider key={gymCourt.court} accentIndex={gymCourt.tournament.split?.sideIndex}>
+                <CourtCard {...gymCourt} {...handlers} names={names} />
+              </AccentProvider>
+            ))}
+          </Grid>
+          <Row wrap>
+            <Button
+              icon="tv-outline"
+              label="Gym display"
+              flex={columnCount === 1}
+              onPress={() => router.navigate(paths.toGymDisplay(tournamentId))}
+            />
+            <Button
+              icon="options-outline"
+              label="Court settings"
+              flex={columnCount === 1}
+              onPress={() => setIsSettingsOpen(true)}
+            />
+          </Row>
+          <Grid columnCount={Math.max(1, Math.min(columnCount, queueSides.length))}>
+            {queueSides.map((side) => (
+              <AccentProvider key={side.id} accentIndex={side.split?.sideIndex}>
+                <QueueSection {...handlers} tournament={side} names={names} />
+              </AccentProvider>
+            ))}
+          </Grid>
+        </>
+      )}
+      {isSettingsOpen && (
+        <CourtSettingsSheet tournamentId={tournamentId} onClose={() => setIsSettingsOpen(false)} />
+      )}
+      {movedMatch && movedSide && (
+        <MoveMatchSheet
+          tournament={movedSide}
+          matchId={movedMatch.matchId}
+          names={names}
+          onClose={() => setMovedMatch(undefined)}
+        />
+      )}
+    </Column>
+  );
+}
