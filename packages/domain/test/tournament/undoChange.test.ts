@@ -1,7 +1,16 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { findMatch, listMatches, recordResult, setLiveScore, undoChange, withdrawPlayers } from "../../src";
+import {
+  clearResult,
+  findMatch,
+  listMatches,
+  recordResult,
+  returnPlayers,
+  setLiveScore,
+  undoChange,
+  withdrawPlayers
+} from "../../src";
 import {
   createFormula,
   drawTestTournament,
@@ -67,4 +76,17 @@ test("undo of a withdrawal reopens its forfeits, and keeps a later withdrawal", 
   const { tournament } = undoChange(withdrawPlayers(after, ["p2"]).tournament, { before, after });
   assert.deepEqual(listMatches(tournament), listMatches(withdrawPlayers(before, ["p2"]).tournament));
   assert.equal(listReadyMatches(tournament).length, 3);
+});
+
+test("undo does not restore the absence forfeit of a player who has returned since then", () => {
+  const generated = reachFinalPhase(8);
+  const before = withdrawPlayers(generated, [
+    getMatchByLabel(generated, "Semi-final 1").playerAId
+  ]).tournament;
+  const after = clearResult(before, before.results[0].matchId).tournament;
+  const { tournament } = undoChange(returnPlayers(after, after.withdrawnPlayerIds).tournament, {
+    before,
+    after
+  });
+  assert.deepEqual(listMatches(tournament), listMatches(generated));
 });

@@ -7,6 +7,7 @@ import { isPlayed, swapOutcomeSides } from "../outcomes";
 import type { StoredResult, Tournament, TournamentChange } from "../types";
 import { findSameMatch, followAssignments, followLiveScores } from "./followMatches";
 import { applyCourtPlan, settleResults } from "./settleChange";
+import { returnPlayers } from "./withdrawals";
 
 /** The tournament on each side of one `recordResult`, `clearResult` or `withdrawPlayers`. */
 export interface UndoableChange {
@@ -59,6 +60,13 @@ function revertResults(tournament: Tournament, { before, after }: UndoableChange
   return [...results.values()];
 }
 
+/** The restored results can include absence forfeits of players who have returned since `before`. */
+function reopenReturnedForfeits(tournament: Tournament, before: Tournament): Tournament {
+  const returnedIds = before.withdrawnPlayerIds.filter((id) => !tournament.withdrawnPlayerIds.includes(id));
+  if (returnedIds.length === 0 || tournament.isFinishedEarly) return tournament;
+  return returnPlayers(tournament, returnedIds).tournament;
+}
+
 /** Puts each match that the change took off its court back on it, with its live score. */
 function restoreCourts(
   tournament: Tournament,
@@ -107,5 +115,8 @@ export function undoChange(tournament: Tournament, change: UndoableChange): Tour
   const begunMatchIds = Object.keys(tournament.liveScores).filter(
     (matchId) => !isJsonEqual(tournament.liveScores[matchId], after.liveScores[matchId])
   );
-  return { tournament: restoreCourts(reverted, change, begunMatchIds), discardedMatches };
+  return {
+    tournament: restoreCourts(reopenReturnedForfeits(reverted, before), change, begunMatchIds),
+    discardedMatches
+  };
 }

@@ -1,7 +1,7 @@
 import { findPlayerCountError } from "../../draw/playerCount";
 import { getPoolSizes } from "../../draw/poolSizes";
 import type { Formula } from "../../draw/schema";
-import { addFinalPhase, listUndecidedSeeds } from "../plan/finalPhase";
+import { addFinalPhase, listUndecidedSeeds, type PlanSeed } from "../plan/finalPhase";
 import { createEmptyPlan } from "../plan/nodes";
 import { countAdvancingWinners } from "../plan/repechage";
 import type { Plan, RepechageGate, Source } from "../plan/types";
@@ -44,6 +44,15 @@ function chooseSampleTargets({ holders, challengers }: RepechageGate): Repechage
   }));
 }
 
+function buildFinalPlan(formula: Formula, seeds: readonly PlanSeed[]): Plan {
+  const [gatePlan, plan] = [createEmptyPlan(), createEmptyPlan()];
+  if (formula.kind === "full" && formula.repechage) {
+    addFinalPhase(gatePlan, { ...formula, consolation: false, placement: "none" }, seeds);
+  }
+  addFinalPhase(plan, formula, seeds, gatePlan.repechage && chooseSampleTargets(gatePlan.repechage));
+  return plan;
+}
+
 /** The fewest and the most matches on any path from a seed to a final position. */
 function getMatchCountRange({ nodes, tiers }: Plan, seedRanges: ReadonlyMap<Source, Range>): Range {
   const nodeRanges: Range[] = [];
@@ -71,14 +80,8 @@ export function summarizeFormula(playerCount: number, formula: Formula): Formula
   // A player of a quick bracket enters it like the only member of a pool.
   const seedPoolSizes = poolSizes.length > 0 ? poolSizes : Array<number>(playerCount).fill(1);
   const seeds = listUndecidedSeeds(seedPoolSizes);
-
-  function buildFinalPlan(targets?: RepechageTarget[]): Plan {
-    const plan = createEmptyPlan();
-    if (formula.kind === "full" || poolSizes.length === 0) addFinalPhase(plan, formula, seeds, targets);
-    return plan.repechage && !targets ? buildFinalPlan(chooseSampleTargets(plan.repechage)) : plan;
-  }
-
-  const plan = buildFinalPlan();
+  const isRoundRobin = formula.kind === "quick" && poolSizes.length > 0;
+  const plan = isRoundRobin ? createEmptyPlan() : buildFinalPlan(formula, seeds);
   const poolMatchCount = poolSizes.reduce((sum, size) => sum + (size * (size - 1)) / 2, 0);
   const matchCounts = { pool: poolMatchCount, main: 0, repechage: 0, consolation: 0, placement: 0 };
   for (const { phase } of plan.nodes) matchCounts[phase]++;
