@@ -4,6 +4,7 @@ import { BROWSER_FONT_SCALE } from "../theme/browserFontScale";
 
 const TABLET_MIN_WIDTH = 768;
 const WIDE_MIN_WIDTH = 1024;
+const LARGE_TEXT_MIN_SCALE = 1.25;
 
 export interface Layout {
   width: number;
@@ -13,6 +14,8 @@ export interface Layout {
   isWide: boolean;
   /** The user's text size; multiply any fixed dimension that holds text by it. */
   fontScale: number;
+  /** A dense row should stack its parts. */
+  hasLargeText: boolean;
 }
 
 export function useLayout(): Layout {
@@ -22,6 +25,7 @@ export function useLayout(): Layout {
     height,
     isTablet: width >= TABLET_MIN_WIDTH,
     isWide: width >= WIDE_MIN_WIDTH,
-    fontScale: fontScale * BROWSER_FONT_SCALE
+    fontScale: fontScale * BROWSER_FONT_SCALE,
+    hasLargeText: fontScale * BROWSER_FONT_SCALE >= LARGE_TEXT_MIN_SCALE
   };
 }
