@@ -1,6 +1,7 @@
 // Every screen but Home. The web build loads this module as one chunk, after Home has rendered.
 export { SettingsScreen } from "./settings/SettingsScreen";
 export { BoardScreen } from "./board/BoardScreen";
+export { GymDisplayScreen } from "./display/GymDisplayScreen";
 export { RankingScreen } from "./ranking/RankingScreen";
 export { CycleScreen } from "./cycles/CycleScreen";
 export { CyclesScreen } from "./cycles/CyclesScreen";

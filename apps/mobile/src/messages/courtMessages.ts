@@ -51,10 +51,12 @@ export function formatMatchOrigin({ name, linkedTournamentId }: Tournament, { la
   return linkedTournamentId ? `${name} · ${label}` : label;
 }
 
-/** "court 3", "courts 1, 2 and 4". */
+/** "court 3", "courts 1, 2 and 4", "courts 5–7". */
 export function formatCourts(courtNumbers: readonly number[]): string {
-  const numbers = [...courtNumbers].sort((first, second) => first - second).map(String);
-  return `${numbers.length === 1 ? "court" : "courts"} ${formatList(numbers)}`;
+  const [first, last] = [Math.min(...courtNumbers), Math.max(...courtNumbers)];
+  if (first === last) return `court ${first}`;
+  if (courtNumbers.length > 2 && last - first + 1 === courtNumbers.length) return `courts ${first}–${last}`;
+  return `courts ${formatList([...courtNumbers].sort((left, right) => left - right).map(String))}`;
 }
 
 /** The accessible name of a match on court. */

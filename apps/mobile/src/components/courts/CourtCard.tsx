@@ -110,7 +110,7 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.card
   },
   freeCard: { borderStyle: "dashed", borderColor: colors.buttonBorder, backgroundColor: colors.background },
-  match: { flex: 1, alignSelf: "stretch", flexDirection: "row", alignItems: "center", outlineOffset: -3 },
+  match: { flex: 1, alignSelf: "stretch", flexDirection: "row", alignItems: "center" },
   number: {
     minWidth: touchSize.primary,
     alignSelf: "stretch",

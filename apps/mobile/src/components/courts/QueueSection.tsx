@@ -93,8 +93,7 @@ const styles = StyleSheet.create({
     minHeight: touchSize.primary,
     flexDirection: "row",
     alignItems: "center",
-    paddingVertical: spacing.sm,
-    outlineOffset: -3
+    paddingVertical: spacing.sm
   },
   position: { minWidth: touchSize.standard, flexShrink: 0 }
 });

@@ -1,0 +1,110 @@
+import { getTournamentProgress, listTimedSides, type Tournament } from "@classcourt/domain";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useProjectedFinish } from "../../hooks/courts/useProjectedFinish";
+import { useMatchTimer } from "../../hooks/timer/useMatchTimer";
+import { AccentProvider, radius, spacing, touchSize } from "../../theme";
+import { TimerControls } from "../timer/TimerControls";
+import { TIMER_STATUSES } from "../timer/timerStatuses";
+import { Column, ProgressBar, Row, useToneStyles } from "../ui";
+import { DisplayText } from "./DisplayText";
+import { fitFontSize, type Size } from "./fitText";
+
+const CAPTION_SHARE = 0.22;
+
+interface CellProps {
+  tournament: Tournament;
+  size: Size;
+  /** True when the tile has a cell for each side. */
+  isNamed: boolean;
+}
+
+function TimerCell({ tournament, size, isNamed }: CellProps): ReactElement {
+  const { status, remainingText } = useMatchTimer(tournament);
+  const { label, tone, color } = TIMER_STATUSES[status];
+  const width = size.width - touchSize.primary - 2 * spacing.md;
+  const captionBox = { width, height: size.height * CAPTION_SHARE };
+  const timeBox = { width, height: size.height - captionBox.height };
+  const caption = isNamed ? `${tournament.name} · ${label}` : label;
+  return (
+    <Row gap="none" style={[styles.cell, styles.timer, useToneStyles()[tone]]}>
+      <Column gap="none" align="center" flex>
+        <DisplayText
+          role="timer"
+          variant="score"
+          color={color}
+          fontSize={fitFontSize(remainingText, timeBox)}
+        >
+          {remainingText}
+        </DisplayText>
+        <DisplayText
+          color={color}
+          align="center"
+          fontSize={fitFontSize(caption, captionBox, captionBox.height / 2)}
+        >
+          {caption}
+        </DisplayText>
+      </Column>
+      <Column gap="xs" align="center">
+        <TimerControls tournament={tournament} status={status} />
+      </Column>
+    </Row>
+  );
+}
+
+function ProgressCell({ tournament, size, isNamed }: CellProps): ReactElement {
+  const { doneCount, totalCount, percent } = getTournamentProgress(tournament);
+  const finishText = useProjectedFinish(tournament);
+  const width = size.width - 2 * spacing.lg;
+  const captionBox = { width, height: size.height * CAPTION_SHARE };
+  const title = isNamed ? tournament.name : "Matches played";
+  const figure = `${doneCount}/${totalCount}`;
+  const caption = tournament.status === "done" ? "Finished" : finishText;
+  return (
+    <Column gap="xs" justify="center" style={[styles.cell, styles.progress, useToneStyles().neutral]}>
+      <DisplayText color="accentText" fontSize={fitFontSize(title, captionBox, captionBox.height / 2)}>
+        {title}
+      </DisplayText>
+      <DisplayText
+        variant="score"
+        fontSize={fitFontSize(`${totalCount}/${totalCount}`, { width, height: size.height * 0.35 })}
+      >
+        {figure}
+      </DisplayText>
+      <ProgressBar fraction={percent / 100} />
+      {caption !== undefined && (
+        <DisplayText
+          variant="label"
+          color="muted"
+          fontSize={fitFontSize(caption, captionBox, captionBox.height / 2)}
+        >
+          {caption}
+        </DisplayText>
+      )}
+    </Column>
+  );
+}
+
+/** The timers of `sides`, or their progress when neither is in time mode. */
+export function StatusTile({ sides, size }: { sides: readonly Tournament[]; size: Size }): ReactElement {
+  const timedSides = listTimedSides(sides);
+  const [Cell, cellSides] = timedSides.length > 0 ? [TimerCell, timedSides] : [ProgressCell, sides];
+  const cellSize = { width: (size.width + spacing.sm) / cellSides.length - spacing.sm, height: size.height };
+  return (
+    <View style={[styles.tile, size]}>
+      {cellSides.map((side) => (
+        <AccentProvider key={side.id} accentIndex={side.split?.sideIndex}>
+          <Cell tournament={side} size={cellSize} isNamed={cellSides.length > 1} />
+        </AccentProvider>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexDirection: "row", gap: spacing.sm },
+  cell: { flex: 1, borderWidth: 1, borderRadius: radius.lg },
+  timer: { paddingHorizontal: spacing.sm },
+  progress: { paddingHorizontal: spacing.md }
+});
