@@ -1,3 +1,4 @@
+export * from "./attendance";
 export * from "./common";
 export * from "./courts";
 export * from "./cycle";

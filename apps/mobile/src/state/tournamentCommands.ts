@@ -1,9 +1,18 @@
 import {
+  admitLatePlayer,
+  changeAttendance,
+  confirmAttendance,
+  finalizeTournament,
   getTournament,
   putTournament,
   removeTournaments,
+  reopenTournament,
   titleSchema,
+  withdrawDeletedPlayers,
+  type Attendance,
+  type FinishOptions,
   type Group,
+  type LateArrival,
   type Tournament
 } from "@classcourt/domain";
 
@@ -45,4 +54,39 @@ export async function deleteTournaments(
   tournamentIds: readonly string[]
 ): Promise<void> {
   await app.updateGroup(groupId, (group) => removeTournaments(group, tournamentIds));
+}
+
+export async function finishTournament(
+  app: App,
+  reference: TournamentReference,
+  options: FinishOptions
+): Promise<void> {
+  await updateTournament(app, reference, (tournament) => finalizeTournament(tournament, options).tournament);
+}
+
+export async function resumeTournament(app: App, reference: TournamentReference): Promise<void> {
+  await updateTournament(app, reference, (tournament, { players }) =>
+    withdrawDeletedPlayers(reopenTournament(tournament).tournament, players)
+  );
+}
+
+function getTimestamp(app: App): string {
+  return app.services.clock.getNow().toISOString();
+}
+
+export async function saveLateArrival(app: App, groupId: string, arrival: LateArrival): Promise<void> {
+  await app.updateGroup(groupId, (group) => admitLatePlayer(group, arrival, getTimestamp(app)));
+}
+
+export async function saveAttendance(
+  app: App,
+  { id, groupId }: TournamentReference,
+  attendance: Attendance
+): Promise<void> {
+  await app.updateGroup(groupId, (group) => changeAttendance(group, id, attendance, getTimestamp(app)).group);
+}
+
+/** Declines today's offer to take attendance again. */
+export async function skipAttendance(app: App, { id, groupId }: TournamentReference): Promise<void> {
+  await app.updateGroup(groupId, (group) => confirmAttendance(group, id, getTimestamp(app)));
 }

@@ -5,8 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { AccentProvider, spacing } from "../../theme";
 import { BracketTab } from "../bracket/BracketTab";
 import { PlacementTab } from "../bracket/PlacementTab";
+import { CourtsPanel } from "../courts/CourtsPanel";
 import { TabBar } from "../ui";
-import { BoardProvider } from "./BoardContext";
+import { BoardProvider, useBoard } from "./BoardContext";
+import { BoardList } from "./BoardList";
 import { OverviewTab } from "./OverviewTab";
 import { PoolTab } from "./PoolTab";
 import { PositionsTab } from "./PositionsTab";
@@ -15,8 +17,14 @@ import type { BoardSide, SelectTab } from "./useBoardSides";
 const MAX_UNVIRTUALIZED_PLAYER_COUNT = 40;
 
 function TabContent({ tournament, tabKey }: { tournament: Tournament; tabKey: string }): ReactElement {
+  const { onOpenMatch } = useBoard();
   switch (tabKey) {
     case "courts":
+      return (
+        <BoardList viewKey="courts">
+          <CourtsPanel tournamentId={tournament.id} onOpenMatch={onOpenMatch} />
+        </BoardList>
+      );
     case "overview":
       return <OverviewTab tournament={tournament} />;
     case "main":

@@ -1,5 +1,5 @@
 import { formatCount, getTournamentProgress, listLinkedTournaments } from "@classcourt/domain";
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -10,10 +10,13 @@ import { useLayout } from "../../layout/useLayout";
 import { paths } from "../../navigation/paths";
 import { AccentProvider } from "../../theme";
 import { MatchScoreSheet } from "../score/MatchScoreSheet";
-import { IconButton, MissingRecordScreen, Row, Screen } from "../ui";
+import { MissingRecordScreen, Row, Screen } from "../ui";
+import { BoardActions } from "./BoardActions";
 import { BoardPane } from "./BoardPane";
 import { BoardToolbar } from "./BoardToolbar";
 import { hasNextStep, NextStepFooter } from "./NextStepFooter";
+import { BoardSheet } from "./options/BoardSheet";
+import type { BoardSheetName } from "./options/types";
 import { useBoardSides } from "./useBoardSides";
 
 function Board({ group, tournament, names }: TournamentContext): ReactElement {
@@ -21,6 +24,7 @@ function Board({ group, tournament, names }: TournamentContext): ReactElement {
   const insets = useSafeAreaInsets();
   const [viewOffsets] = useState(() => new Map<string, number>());
   const [scoredMatch, setScoredMatch] = useState<{ tournamentId: string; matchId: string }>();
+  const [sheetName, setSheetName] = useState<BoardSheetName>();
   const [prefersSideBySide, setPrefersSideBySide] = useState(false);
   const tournaments = listLinkedTournaments(group, tournament);
   const canShowBoth = isWide && tournaments.length > 1;
@@ -47,17 +51,20 @@ function Board({ group, tournament, names }: TournamentContext): ReactElement {
       subtitle={`${doneCount} of ${formatCount(totalCount, "match", "matches")} · ${group.name}`}
       layout="fill"
       actions={
-        <>
-          {canShowBoth && (
-            <IconButton
-              icon={isSideBySide ? "tablet-landscape-outline" : "book-outline"}
-              label={isSideBySide ? "Show one board" : "Show both boards"}
-              onPress={() => setPrefersSideBySide(!isSideBySide)}
-            />
-          )}
-        </>
+        <BoardActions
+          isRunning={tournament.status !== "done"}
+          isSideBySide={isSideBySide}
+          onChangeSideBySide={canShowBoth ? setPrefersSideBySide : undefined}
+          onOpenSheet={setSheetName}
+        />
       }
-      toolbar={<BoardToolbar tournament={tournament} tournaments={tournaments} />}
+      toolbar={
+        <BoardToolbar
+          tournament={tournament}
+          tournaments={tournaments}
+          onTakeAttendance={() => setSheetName("attendance")}
+        />
+      }
       footer={
         visibleSides.some(hasNextStep) && <NextStepFooter sides={visibleSides} onSelectTab={selectTab} />
       }
@@ -75,15 +82,28 @@ function Board({ group, tournament, names }: TournamentContext): ReactElement {
           />
         ))}
       </Row>
+      {sheetName && (
+        <BoardSheet
+          sheetName={sheetName}
+          group={group}
+          tournament={tournament}
+          names={names}
+          onOpenSheet={setSheetName}
+          onOpenMatch={openMatch}
+          onClose={() => setSheetName(undefined)}
+        />
+      )}
       {scoredMatch && <MatchScoreSheet {...scoredMatch} onClose={() => setScoredMatch(undefined)} />}
     </Screen>
   );
 }
 
 /** The route parameter selects the side of a pair, so a restart reopens the same side. */
-export function BoardScreen({ tournamentId }: { tournamentId: string }): ReactElement {
+export function BoardScreen({ tournamentId }: { tournamentId: string }): ReactElement | null {
   const context = useTournament(tournamentId);
-  if (!context) return <MissingRecordScreen recordName="tournament" />;
+  const isFocused = useIsFocused();
+  // The board of a deleted tournament stays mounted during its exit transition.
+  if (!context) return isFocused ? <MissingRecordScreen recordName="tournament" /> : null;
   return (
     <AccentProvider accentIndex={context.tournament.split?.sideIndex}>
       <Board {...context} />

@@ -1,10 +1,9 @@
 import type { PoolStanding } from "@classcourt/domain";
-import { router } from "expo-router";
 import { Fragment, memo, useState, type ReactElement } from "react";
 import { View } from "react-native";
 
+import { usePlayerStatsLink } from "../../hooks/board/usePlayerStatsLink";
 import { useLayout } from "../../layout/useLayout";
-import { paths } from "../../navigation/paths";
 import { createStyleHook, spacing } from "../../theme";
 import { AppText, IconButton, Row, TableHeader, TableRow } from "../ui";
 import { useBoard } from "./BoardContext";
@@ -33,6 +32,7 @@ export const StandingsTable = memo(function StandingsTable({
   const styles = useStyles();
   const { fontScale } = useLayout();
   const { groupId, tournamentId, names } = useBoard();
+  const getStatsLink = usePlayerStatsLink(groupId, tournamentId);
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const columns = listStandingColumns(names, width < ALL_COLUMNS_MIN_WIDTH * fontScale);
   const qualifierCount = standings.filter(({ isQualified }) => isQualified).length;
@@ -68,7 +68,7 @@ export const StandingsTable = memo(function StandingsTable({
             columns={columns}
             item={standing}
             testID="standing-row"
-            onPress={({ playerId }) => router.push(paths.toPlayerStats(groupId, playerId, { tournamentId }))}
+            onPress={getStatsLink(standing.playerId)}
           />
         </Fragment>
       ))}

@@ -11,8 +11,6 @@ export interface TreeCell {
   feeders: TreeCell[];
   /** Absent when the cell leads to no cell of the next column. */
   branch?: Branch;
-  /** True for a repechage match in the main tree, whose winner has no fixed slot. */
-  isDetached?: boolean;
 }
 
 export interface TreeColumn {
@@ -20,8 +18,10 @@ export interface TreeColumn {
   cells: TreeCell[];
 }
 
-interface DraftCell extends Pick<TreeCell, "content" | "isDetached"> {
+interface DraftCell extends Pick<TreeCell, "content"> {
   nextIndex?: number;
+  /** True for a repechage match in the main tree, whose winner has no fixed slot. */
+  isDetached?: boolean;
 }
 
 interface DraftColumn {
@@ -77,10 +77,9 @@ export function listTreeColumns(view: BracketView, repechage?: BracketView): Tre
   const drafts: DraftColumn[] = repechage ? insertRepechage(roundColumns, view, repechage) : roundColumns;
   const columns = drafts.map(({ name, cells }, columnIndex) => ({
     name,
-    cells: cells.map(({ content, isDetached }, index): TreeCell => ({
+    cells: cells.map(({ content }, index): TreeCell => ({
       key: `${columnIndex}-${index}`,
       content,
-      isDetached,
       feeders: []
     }))
   }));

@@ -2,6 +2,7 @@ import { listRankingRows } from "@classcourt/domain";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 
+import { usePlayerStatsLink } from "../../hooks/board/usePlayerStatsLink";
 import type { TournamentContext } from "../../hooks/common/useTournament";
 import { CONTENT_PADDING } from "../ui";
 import { PositionRow } from "./PositionRow";
@@ -14,12 +15,15 @@ interface RankingListProps extends Omit<TournamentContext, "group"> {
 }
 
 export function RankingList({ tournament, names, header }: RankingListProps): ReactElement {
+  const getStatsLink = usePlayerStatsLink(tournament.groupId, tournament.id);
   return (
     <FlashList
       key={tournament.id}
       data={listRankingRows(tournament)}
       keyExtractor={({ playerId }) => playerId}
-      renderItem={({ item }) => <PositionRow row={item} names={names} tournament={tournament} />}
+      renderItem={({ item }) => (
+        <PositionRow row={item} names={names} hasDivider onPress={getStatsLink(item.playerId)} />
+      )}
       ListHeaderComponent={header}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={{ disabled: true }}

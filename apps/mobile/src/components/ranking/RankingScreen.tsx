@@ -8,7 +8,8 @@ import { useLayout } from "../../layout/useLayout";
 import { paths } from "../../navigation/paths";
 import { AccentProvider } from "../../theme";
 import { SideSwitch } from "../board/SideSwitch";
-import { Button, MissingRecordScreen, Screen, ScrollPane, SplitView } from "../ui";
+import { MissingRecordScreen, Screen, ScrollPane, SplitView } from "../ui";
+import { RankingFooter } from "./RankingFooter";
 import { RankingList } from "./RankingList";
 import { RankingSummary } from "./RankingSummary";
 
@@ -22,7 +23,7 @@ function Ranking({ group, tournament, names }: TournamentContext): ReactElement 
   const { isTablet } = useLayout();
   const tournaments = listLinkedTournaments(group, tournament);
   const isDone = tournament.status === "done";
-  const summary = <RankingSummary tournament={tournament} names={names} />;
+  const summary = <RankingSummary group={group} tournament={tournament} names={names} />;
 
   // Undoing the last result returns to the board.
   useFinishChange(tournaments, showTournament);
@@ -37,9 +38,7 @@ function Ranking({ group, tournament, names }: TournamentContext): ReactElement 
           <SideSwitch tournaments={tournaments} selectedId={tournament.id} onSelect={showTournament} />
         )
       }
-      footer={
-        !isDone && <Button variant="primary" label="Match board" onPress={() => showTournament(tournament)} />
-      }
+      footer={<RankingFooter tournament={tournament} />}
     >
       {isTablet ? (
         <SplitView

@@ -1,0 +1,75 @@
+import { changeAttendance, formatList, getLessonAttendance, listLinkedTournaments } from "@classcourt/domain";
+import { useState, type ReactElement } from "react";
+
+import { confirmDiscard } from "../../../hooks/common/useUnsavedChangesGuard";
+import { useApp } from "../../../providers/AppProvider";
+import { showToast } from "../../../state/feedback";
+import { saveAttendance } from "../../../state/tournamentCommands";
+import { AttendanceGrid } from "../../setup/AttendanceGrid";
+import { AppText, Notice, Sheet } from "../../ui";
+import type { OptionSheetProps } from "./types";
+import { SubmitFooter } from "./SubmitFooter";
+
+export function AttendanceSheet({ group, tournament, names, onClose }: OptionSheetProps): ReactElement {
+  const app = useApp();
+  const [openedAt] = useState(() => app.services.clock.getNow().toISOString());
+  const [initialAttendance] = useState(() => getLessonAttendance(group, tournament.id, openedAt));
+  const [attendance, setAttendance] = useState(initialAttendance);
+  const sides = listLinkedTournaments(group, tournament);
+  const change = changeAttendance(group, tournament.id, attendance, openedAt);
+  const formatNames = (playerIds: string[]): string => formatList(playerIds.map(names.getShortName));
+  const consequences = [
+    { label: "Out of play", playerIds: change.withdrawnIds },
+    { label: "Back in play", playerIds: change.returnedIds },
+    ...sides.map(({ id, name }) => ({
+      label: sides.length > 1 ? `Joining ${name}` : "Joining",
+      playerIds: change.arrivals
+        .filter(({ tournamentId }) => tournamentId === id)
+        .map(({ playerId }) => playerId)
+    }))
+  ].filter(({ playerIds }) => playerIds.length > 0);
+
+  async function submitAttendance(): Promise<void> {
+    await saveAttendance(app, tournament, attendance);
+    onClose();
+    showToast({ message: "Attendance saved" });
+  }
+
+  async function requestClose(): Promise<void> {
+    if (attendance === initialAttendance || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      title="Absence and return"
+      isWide
+      onClose={requestClose}
+      footer={
+        <>
+          {consequences.map(({ label, playerIds }) => (
+            <AppText key={playerIds[0]} variant="label" numberOfLines={2}>
+              {`${label}: ${formatNames(playerIds)}`}
+            </AppText>
+          ))}
+          <SubmitFooter label="Save attendance" onSubmit={submitAttendance} />
+        </>
+      }
+    >
+      <AppText color="muted">
+        An absent pupil forfeits their remaining matches. A return reopens them, unless a later match is
+        played.
+      </AppText>
+      <AttendanceGrid
+        group={group}
+        attendance={attendance}
+        hasRefereeOption={
+          initialAttendance.refereeOnlyIds.length > 0 || sides.some(({ courtPlan }) => courtPlan.hasReferees)
+        }
+        onChange={setAttendance}
+      />
+      {change.nonEntrantIds.length > 0 && (
+        <Notice title="Present, but not in the tournament" message={formatNames(change.nonEntrantIds)} />
+      )}
+    </Sheet>
+  );
+}

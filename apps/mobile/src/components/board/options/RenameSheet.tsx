@@ -1,0 +1,61 @@
+import { titleSchema } from "@classcourt/domain";
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useForm, useFormState } from "react-hook-form";
+import { z } from "zod";
+
+import { useAction } from "../../../hooks/common/useAction";
+import { confirmDiscard } from "../../../hooks/common/useUnsavedChangesGuard";
+import { useApp } from "../../../providers/AppProvider";
+import { renameTournament } from "../../../state/tournamentCommands";
+import { Button, ErrorNotice, Sheet } from "../../ui";
+import { FormTextField } from "../../ui/FormTextField";
+import type { OptionSheetProps } from "./types";
+
+const renameFormSchema = z.object({ name: titleSchema });
+
+export function RenameSheet({ tournament, onClose }: OptionSheetProps): ReactElement {
+  const app = useApp();
+  const { runAction, isPending, error } = useAction("inline");
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(renameFormSchema),
+    mode: "onChange",
+    defaultValues: { name: tournament.name }
+  });
+  const { isDirty } = useFormState({ control });
+
+  function submitName(): Promise<boolean> {
+    return runAction(
+      handleSubmit(async ({ name }) => {
+        await renameTournament(app, tournament, name);
+        onClose();
+      })
+    );
+  }
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      title="Rename"
+      onClose={requestClose}
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button variant="primary" label="Save" isPending={isPending} blocksDoubleTap onPress={submitName} />
+        </>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Tournament name"
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={submitName}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Tournament } from "@classcourt/domain";
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+
+import { paths } from "../../navigation/paths";
+import { AddToCycleSheet } from "../cycles/AddToCycleSheet";
+import { ExportSheet } from "../export";
+import { Button, Row } from "../ui";
+
+export function RankingFooter({ tournament }: { tournament: Tournament }): ReactElement {
+  const [sheetName, setSheetName] = useState<"export" | "cycle">();
+  const { id: tournamentId, groupId, status } = tournament;
+  const closeSheet = (): void => setSheetName(undefined);
+
+  if (status !== "done")
+    return (
+      <Button
+        variant="primary"
+        label="Match board"
+        onPress={() => router.dismissTo(paths.toBoard(tournamentId))}
+      />
+    );
+  return (
+    <Row align="stretch">
+      <Button label="Export" icon="share-outline" onPress={() => setSheetName("export")} />
+      <Button variant="primary" label="Add to cycle" flex onPress={() => setSheetName("cycle")} />
+      {sheetName === "export" && (
+        <ExportSheet subject={{ kind: "tournament", groupId, tournamentId }} onClose={closeSheet} />
+      )}
+      {sheetName === "cycle" && <AddToCycleSheet tournamentId={tournamentId} onClose={closeSheet} />}
+    </Row>
+  );
+}

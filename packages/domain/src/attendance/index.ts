@@ -1,0 +1,2 @@
+export * from "./latePlayers";
+export * from "./lessonAttendance";
