@@ -14,6 +14,8 @@ export interface CycleStanding {
   playerCount: number;
   totalRow: AtpRow;
   meanRow: AtpRow;
+  /** The rows of the other players who have the same `totalPoints`. */
+  tiedRows: AtpRow[];
 }
 
 /** Undefined for a player without a result in `cycle`. */
@@ -23,10 +25,9 @@ export function findCycleStanding(group: Group, cycle: Cycle, playerId: string):
   const table = getAtpTable(group, cycle, "total");
   const totalRow = findRow(table);
   const meanRow = findRow(getAtpTable(group, cycle, "mean"));
-  return (
-    totalRow &&
-    meanRow && { cycle, sessions: table.sessions, playerCount: table.rows.length, totalRow, meanRow }
-  );
+  if (!totalRow || !meanRow) return undefined;
+  const tiedRows = table.rows.filter((row) => row !== totalRow && row.totalPoints === totalRow.totalPoints);
+  return { cycle, sessions: table.sessions, playerCount: table.rows.length, totalRow, meanRow, tiedRows };
 }
 
 /** A pair split by level is graded on the `PairScale` of its first cycle. Undefined without a final position. */

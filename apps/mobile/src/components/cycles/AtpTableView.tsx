@@ -1,23 +1,23 @@
 import { formatFullName, formatList, type AtpTable, type Cycle, type RankingBasis } from "@classcourt/domain";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import { useLayout } from "../../layout/useLayout";
 import { paths } from "../../navigation/paths";
 import { PlayerTable } from "../stats/PlayerTable";
 import { Notice } from "../ui";
 import { listAtpColumns } from "./atpColumns";
-import { RankingBasisToggle } from "./RankingBasisToggle";
 import { ScaleOfferNotice } from "./ScaleOfferNotice";
 
 interface AtpTableViewProps {
   cycle: Cycle;
   table: AtpTable;
   basis: RankingBasis;
-  onChangeBasis(basis: RankingBasis): void;
+  /** Shown above the table. */
+  controls: ReactNode;
 }
 
-export function AtpTableView({ cycle, table, basis, onChangeBasis }: AtpTableViewProps): ReactElement {
+export function AtpTableView({ cycle, table, basis, controls }: AtpTableViewProps): ReactElement {
   const layout = useLayout();
   const { sessions, rows, unrankedPlayers } = table;
   return (
@@ -30,7 +30,7 @@ export function AtpTableView({ cycle, table, basis, onChangeBasis }: AtpTableVie
       controls={
         <>
           <ScaleOfferNotice cycle={cycle} />
-          <RankingBasisToggle table={table} basis={basis} onChange={onChangeBasis} />
+          {controls}
         </>
       }
       footer={

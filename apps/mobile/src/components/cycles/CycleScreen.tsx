@@ -2,6 +2,7 @@ import { getAtpTable, listCycleSessions, type RankingBasis } from "@classcourt/d
 import { useState, type ReactElement } from "react";
 
 import { useCycle, type CycleContext } from "../../hooks/cycles/useCycle";
+import { useLayout } from "../../layout/useLayout";
 import { ExportButton } from "../export";
 import { UpdateLevelsSheet } from "../stats/UpdateLevelsSheet";
 import {
@@ -20,8 +21,11 @@ import { AtpHelpSheet } from "./AtpHelpSheet";
 import { AtpTableView } from "./AtpTableView";
 import { formatCyclePeriod } from "./cycleText";
 import { EditCycleSheet } from "./EditCycleSheet";
+import { RankingBasisToggle } from "./RankingBasisToggle";
 import { ScaleOfferNotice } from "./ScaleOfferNotice";
 import { SessionList } from "./SessionList";
+
+const TOGGLE_WIDTH = 250;
 
 export function CycleScreen({ cycleId }: { cycleId: string }): ReactElement {
   const context = useCycle(cycleId);
@@ -29,6 +33,7 @@ export function CycleScreen({ cycleId }: { cycleId: string }): ReactElement {
 }
 
 function LoadedCycleScreen({ group, cycle }: CycleContext): ReactElement {
+  const { isTablet, fontScale } = useLayout();
   const [tabKey, setTabKey] = useState<"ranking" | "sessions">("ranking");
   const [basis, setBasis] = useState<RankingBasis>("total");
   const [openSheet, setOpenSheet] = useState<"edit" | "sessions" | "levels" | "help">();
@@ -37,6 +42,7 @@ function LoadedCycleScreen({ group, cycle }: CycleContext): ReactElement {
   const table = getAtpTable(group, cycle, basis);
   const hasRanking = table.rows.length > 0;
   const isRankingShown = hasRanking && tabKey === "ranking";
+  const basisToggle = <RankingBasisToggle table={table} basis={basis} onChange={setBasis} />;
 
   return (
     <Screen
@@ -63,6 +69,9 @@ function LoadedCycleScreen({ group, cycle }: CycleContext): ReactElement {
                 onSelect={(key) => setTabKey(key)}
               />
             </Column>
+            {isTablet && isRankingShown && (
+              <Column style={{ width: TOGGLE_WIDTH * fontScale }}>{basisToggle}</Column>
+            )}
             <IconButton
               icon="help-circle-outline"
               label="How the ranking works"
@@ -90,7 +99,7 @@ function LoadedCycleScreen({ group, cycle }: CycleContext): ReactElement {
       }
     >
       {isRankingShown ? (
-        <AtpTableView cycle={cycle} table={table} basis={basis} onChangeBasis={setBasis} />
+        <AtpTableView cycle={cycle} table={table} basis={basis} controls={!isTablet && basisToggle} />
       ) : (
         <ScrollPane>
           {!hasRanking && (

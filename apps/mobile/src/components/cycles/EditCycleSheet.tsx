@@ -1,7 +1,7 @@
 import type { Cycle, CycleInput } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
-import { useAction } from "../../hooks/common/useAction";
+import { showErrorToast, useAction } from "../../hooks/common/useAction";
 import { useCycleForm } from "../../hooks/cycles/useCycleForm";
 import { navigateBack } from "../../navigation/navigateBack";
 import { useApp } from "../../providers/AppProvider";
@@ -27,9 +27,10 @@ export function EditCycleSheet({ cycle, onClose }: { cycle: Cycle; onClose(): vo
       confirmLabel: "Delete",
       isDestructive: true
     });
-    if (!isConfirmed || !(await runAction(() => deleteCycle(app, cycle)))) return;
+    if (!isConfirmed) return;
+    // Navigating first keeps the "Not found" state out of the closing transition.
     navigateBack();
-    showToast({ message: `${cycle.name} deleted` });
+    await deleteCycle(app, cycle).then(() => showToast({ message: `${cycle.name} deleted` }), showErrorToast);
   }
 
   return (

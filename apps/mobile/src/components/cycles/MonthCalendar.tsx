@@ -6,6 +6,7 @@ import { useToday } from "../../hooks/cycles/useToday";
 import { createStyleHook, radius, touchSize } from "../../theme";
 import { AppText, Card, IconButton, Row, Touchable } from "../ui";
 
+const MAX_WEEK_COUNT = 6;
 const WEEKDAY_LABELS = ["Mo", "Tu", "We", "Th", "Fr", "Sa", "Su"];
 
 interface MonthCalendarProps {
@@ -49,7 +50,7 @@ export function MonthCalendar({
           </AppText>
         ))}
       </Row>
-      <View role="radiogroup" aria-label={label}>
+      <View role="radiogroup" aria-label={label} style={styles.weeks}>
         {listMonthWeeks(monthStart).map((dates, weekIndex) => (
           <Row key={weekIndex} gap="none">
             {dates.map((date, dayIndex) => {
@@ -61,6 +62,7 @@ export function MonthCalendar({
                   role="radio"
                   label={formatDate(date)}
                   isSelected={isSelected}
+                  blocksDoubleTap
                   onPress={() => onSelect(date)}
                   style={[styles.day, date === today && styles.today, isSelected && styles.selected]}
                 >
@@ -78,6 +80,8 @@ export function MonthCalendar({
 }
 
 const useStyles = createStyleHook((colors) => ({
+  // A constant height keeps the month buttons under the finger.
+  weeks: { minHeight: MAX_WEEK_COUNT * touchSize.standard },
   day: {
     flex: 1,
     minHeight: touchSize.standard,

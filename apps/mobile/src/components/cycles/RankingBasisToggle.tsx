@@ -15,7 +15,7 @@ export function RankingBasisToggle({ table, basis, onChange }: RankingBasisToggl
   return (
     <ToggleRow
       label="Rank by mean points"
-      description="A missed session costs nothing"
+      description="Leave out missed sessions"
       value={basis === "mean"}
       onChange={(isMean) => onChange(isMean ? "mean" : "total")}
     />

@@ -33,7 +33,7 @@ export function ScaleOfferNotice({ cycle }: { cycle: Cycle }): ReactElement | nu
   }
 
   return (
-    <Card isHighlighted padding="none">
+    <Card padding="none">
       <ListRow
         title="Settings has a different ATP scale"
         trailing={

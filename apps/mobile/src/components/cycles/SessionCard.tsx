@@ -1,6 +1,7 @@
 import { formatDate, getPairScale, getPlayerNames, isSplitByLevel, type Session } from "@classcourt/domain";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { useAction } from "../../hooks/common/useAction";
 import type { CycleContext } from "../../hooks/cycles/useCycle";
@@ -9,7 +10,7 @@ import { useApp } from "../../providers/AppProvider";
 import { removeSessionFromCycle } from "../../state/cycleCommands";
 import { requestConfirmation } from "../../state/feedback";
 import { AccentProvider } from "../../theme";
-import { IconButton, ListCard, ListRow } from "../ui";
+import { Card, Divider, IconButton, ListRow } from "../ui";
 import { formatSessionSize, PAIR_SCALE_LABELS } from "./cycleText";
 
 interface SessionCardProps extends CycleContext {
@@ -34,7 +35,7 @@ export function SessionCard({ group, cycle, session, title, onEditScale }: Sessi
   }
 
   return (
-    <ListCard>
+    <Card padding="none" style={styles.card}>
       <ListRow
         title={title}
         description={`${formatDate(session.date)} · ${formatSessionSize(session)}`}
@@ -47,6 +48,7 @@ export function SessionCard({ group, cycle, session, title, onEditScale }: Sessi
           />
         }
       />
+      <Divider />
       {session.tournaments.map(({ id, name, split, finalRanking }) => (
         <AccentProvider key={id} accentIndex={split?.sideIndex}>
           <ListRow
@@ -69,6 +71,8 @@ export function SessionCard({ group, cycle, session, title, onEditScale }: Sessi
           onPress={onEditScale}
         />
       )}
-    </ListCard>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

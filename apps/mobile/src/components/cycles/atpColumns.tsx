@@ -30,6 +30,17 @@ const TREND_COLUMN: AtpColumn = {
   renderCell: ({ rankChange }) => <TrendMark rankChange={rankChange} />
 };
 
+const RANK_AND_TREND_COLUMN: AtpColumn = {
+  ...RANK_COLUMN,
+  getText: ({ rank, rankChange }) => `${rank}, ${describeTrend(rankChange)}`,
+  renderCell: ({ rank, rankChange }) => (
+    <>
+      <PositionMark position={rank} />
+      <TrendMark rankChange={rankChange} />
+    </>
+  )
+};
+
 const BEST_COLUMN: AtpColumn = {
   label: "Best",
   fullLabel: "Best finish",
@@ -80,7 +91,7 @@ function createSessionColumn({ date }: Session, index: number, width: number): A
 export function listAtpColumns(
   sessions: readonly Session[],
   basis: RankingBasis,
-  { isTablet, isWide }: Layout
+  { isTablet, isWide, hasLargeText }: Layout
 ): AtpColumn[] {
   const trendColumns = sessions.length > 1 ? [TREND_COLUMN] : [];
   const pointsColumns: Record<RankingBasis, AtpColumn> = {
@@ -97,6 +108,8 @@ export function listAtpColumns(
       getText: ({ meanPoints }) => formatMean(meanPoints)
     }
   };
+  if (!isTablet && hasLargeText && trendColumns.length > 0)
+    return [RANK_AND_TREND_COLUMN, createCompactPlayerColumn(basis), pointsColumns[basis]];
   if (!isTablet)
     return [RANK_COLUMN, createCompactPlayerColumn(basis), ...trendColumns, pointsColumns[basis]];
   return [

@@ -31,10 +31,10 @@ function describeSession({ records, missedSessionIndexes }: AtpRow, index: numbe
 /** The bars are SVG in percentages of the width. The labels are native text, which follows the text size. */
 export function AtpChart({ sessions, row, maxPoints }: AtpChartProps): ReactElement {
   const { colors } = useTheme();
-  const { fontScale } = useLayout();
+  const { fontScale, width: windowWidth } = useLayout();
   const formatPercent = (columnCount: number): string => `${(100 * columnCount) / sessions.length}%`;
   const widthLimits = {
-    minWidth: sessions.length * COLUMN_MIN_WIDTH * fontScale,
+    width: sessions.length * COLUMN_MIN_WIDTH * fontScale,
     maxWidth: sessions.length * COLUMN_MAX_WIDTH * fontScale
   };
   return (
@@ -53,7 +53,8 @@ export function AtpChart({ sessions, row, maxPoints }: AtpChartProps): ReactElem
         ))}
       </View>
       <View aria-hidden style={styles.plot}>
-        <Svg width="100%" height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
+        {/* Android caches the path of a shape, so percentages need a remount after a rotation. */}
+        <Svg key={windowWidth} width="100%" height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
           {row.records.flatMap((record, index) => {
             const shape = {
               x: formatPercent(index + (1 - BAR_WIDTH_FRACTION) / 2),
@@ -87,7 +88,7 @@ export function AtpChart({ sessions, row, maxPoints }: AtpChartProps): ReactElem
                 {...shape}
                 y={PLOT_HEIGHT - height}
                 height={height}
-                fill={colors.accentBorder}
+                fill={colors.accent}
               />
             ];
           })}

@@ -1,4 +1,5 @@
 import {
+  formatCount,
   formatDayAndMonth,
   formatList,
   formatOrdinal,
@@ -15,6 +16,14 @@ import { AppText, Card, Column, Row } from "../ui";
 import { AtpChart } from "./AtpChart";
 import { Figure } from "./Figure";
 import { GradeSummary } from "./GradeSummary";
+
+function describeTie({ totalRow: { rank, bestPosition }, tiedRows }: CycleStanding): string {
+  const sharedCount = tiedRows.filter((row) => row.rank === rank).length;
+  const bestFinish = `best finish (${formatOrdinal(bestPosition)})`;
+  return sharedCount > 0
+    ? `Shares this rank with ${formatCount(sharedCount, "player")}: same points, same ${bestFinish}.`
+    : `Tied on points with ${formatCount(tiedRows.length, "player")}: the ${bestFinish} decides.`;
+}
 
 export function CycleStandingCard({ standing }: { standing: CycleStanding }): ReactElement {
   const { cycle, sessions, playerCount, totalRow, meanRow } = standing;
@@ -49,6 +58,7 @@ export function CycleStandingCard({ standing }: { standing: CycleStanding }): Re
           <Figure label="Mean points" value={formatMean(totalRow.meanPoints)} />
         </Row>
         <AtpChart sessions={sessions} row={totalRow} maxPoints={cycle.atpScale[0]} />
+        {standing.tiedRows.length > 0 && <AppText color="muted">{describeTie(standing)}</AppText>}
         {(missedDates.length > 0 || meanRow.rank !== rank) && (
           <AppText color="muted">
             {missedDates.length > 0 && <AppText color="warning">Missed {formatList(missedDates)}. </AppText>}

@@ -23,7 +23,7 @@ export function GroupStatsTable({
   onSort,
   onOpenPlayer
 }: GroupStatsTableProps): ReactElement {
-  const columns = listVisibleColumns(sort.column, paneWidth, useLayout().fontScale);
+  const columns = listVisibleColumns(sort.column, paneWidth, useLayout());
   return (
     <PlayerTable
       columns={columns}

@@ -68,7 +68,7 @@ export function LevelPreviewSheet({
   return (
     <Sheet
       title="Update levels"
-      subtitle="One level per quarter of the ranking. Levels seed the next draw."
+      subtitle="Levels seed the next draw"
       onClose={requestClose}
       footer={
         <>
@@ -85,7 +85,7 @@ export function LevelPreviewSheet({
       }
     >
       <Card isHighlighted padding="compact">
-        <AppText variant="label">Players per level</AppText>
+        <AppText variant="label">Each quarter of the ranking gets one level</AppText>
         <Grid columnCount={LEVELS.length} gap="xs">
           {[...LEVELS].reverse().map((level) => (
             <Figure

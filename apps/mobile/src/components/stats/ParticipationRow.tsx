@@ -55,7 +55,7 @@ export const ParticipationRow = memo(function ParticipationRow({
       {isExpanded && (
         <View style={styles.matches}>
           {/* Only the name of the round is derived, and only for an expanded tournament. */}
-          {matches.map((match) => (
+          {[...matches].reverse().map((match) => (
             <MatchRow
               key={match.id}
               match={match}

@@ -1,21 +1,25 @@
 import type { Player } from "@classcourt/domain";
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
-import { useLayout } from "../../layout/useLayout";
+import { useLayout, type Layout } from "../../layout/useLayout";
 import { createStyleHook, radius, spacing } from "../../theme";
 import { Column, CONTENT_PADDING, TableHeader, TableRow, type TableColumn } from "../ui";
 
-const NAME_MIN_WIDTH = 120;
+const NAME_MIN_WIDTHS = { phone: 120, tablet: 160 };
 /** The margins, borders and padding of a row. */
 const ROW_INSET = 2 * (spacing.lg + 1 + spacing.sm);
 /** By default FlashList scrolls to follow the first visible row when the rows are reordered. */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** The narrowest pane that shows `columns` with a readable name. */
-export function getMinTableWidth(columns: readonly { width?: number }[], fontScale: number): number {
-  return ROW_INSET + fontScale * columns.reduce((sum, { width = NAME_MIN_WIDTH }) => sum + width, 0);
+export function getMinTableWidth(
+  columns: readonly { width?: number }[],
+  { isTablet, fontScale }: Layout
+): number {
+  const nameWidth = NAME_MIN_WIDTHS[isTablet ? "tablet" : "phone"];
+  return ROW_INSET + fontScale * columns.reduce((sum, { width = nameWidth }) => sum + width, 0);
 }
 
 interface PlayerTableProps<Item, ItemColumn extends TableColumn<Item>> {
@@ -40,8 +44,15 @@ export function PlayerTable<Item extends { player: Player }, ItemColumn extends 
   footer
 }: PlayerTableProps<Item, ItemColumn>): ReactElement {
   const styles = useStyles();
-  const { isTablet, width, fontScale } = useLayout();
-  const minWidth = getMinTableWidth(columns, fontScale);
+  const layout = useLayout();
+  const { isTablet } = layout;
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const sortKey = sort && `${sort.label} ${sort.isDescending}`;
+
+  useEffect(() => {
+    if (sortKey) listRef.current?.scrollToTop({ animated: false });
+  }, [sortKey]);
+
   const isHeaderFixed = isTablet || !controls;
   const controlsView = controls ? <Column style={styles.controls}>{controls}</Column> : null;
   const headings = (
@@ -53,6 +64,7 @@ export function PlayerTable<Item extends { player: Player }, ItemColumn extends 
     <>
       {isHeaderFixed && headings}
       <FlashList
+        ref={listRef}
         data={rows}
         keyExtractor={({ player }) => player.id}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
@@ -86,9 +98,9 @@ export function PlayerTable<Item extends { player: Player }, ItemColumn extends 
   return (
     <>
       {isHeaderFixed && controlsView}
-      {isTablet && minWidth > width ? (
-        <ScrollView horizontal style={styles.fill}>
-          <View style={{ width: minWidth }}>{table}</View>
+      {isTablet ? (
+        <ScrollView horizontal bounces={false} style={styles.fill} contentContainerStyle={styles.grow}>
+          <View style={[styles.grow, { width: getMinTableWidth(columns, layout) }]}>{table}</View>
         </ScrollView>
       ) : (
         table
@@ -99,7 +111,8 @@ export function PlayerTable<Item extends { player: Player }, ItemColumn extends 
 
 const useStyles = createStyleHook((colors) => ({
   fill: { flex: 1 },
-  controls: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  grow: { flexGrow: 1 },
+  controls: { paddingHorizontal: spacing.lg },
   frame: {
     marginHorizontal: spacing.lg,
     borderLeftWidth: 1,

@@ -10,11 +10,13 @@ import { WinRateRing } from "./WinRateRing";
 
 const RECENT_MATCH_COUNT = 5;
 const SUMMARY_MIN_WIDTH = 160;
-const LARGE_FONT_SCALE = 1.2;
 
 export function RecordCard({ stats, level }: { stats: PlayerStats; level: Level }): ReactElement {
-  const { fontScale } = useLayout();
-  const recentWinFlags = stats.matches.slice(-RECENT_MATCH_COUNT).map(({ isWin }) => isWin);
+  const { fontScale, hasLargeText } = useLayout();
+  const recentWinFlags = stats.matches
+    .slice(-RECENT_MATCH_COUNT)
+    .map(({ isWin }) => isWin)
+    .reverse();
   const formLabel = recentWinFlags.map((isWin) => (isWin ? "won" : "lost")).join(", ");
   return (
     <Card>
@@ -26,9 +28,9 @@ export function RecordCard({ stats, level }: { stats: PlayerStats; level: Level 
             <Figure label="Wins" value={stats.winCount} variant="title" />
             <Figure label="Losses" value={stats.lossCount} variant="title" />
           </Grid>
-          <Column gap="xs" accessible role="group" aria-label={`Recent form, oldest first: ${formLabel}`}>
+          <Column gap="xs" accessible role="group" aria-label={`Recent form, latest first: ${formLabel}`}>
             <AppText variant="caption" color="muted">
-              Recent form, latest last
+              Recent form, latest first
             </AppText>
             <Row gap="xs">
               {recentWinFlags.map((isWin, index) => (
@@ -39,15 +41,16 @@ export function RecordCard({ stats, level }: { stats: PlayerStats; level: Level 
         </Column>
       </Row>
       <Divider />
-      <Grid columnCount={fontScale > LARGE_FONT_SCALE ? 2 : 3}>
+      <Grid columnCount={hasLargeText ? 2 : 3}>
         <Figure label="Points for" value={stats.pointsFor} />
         <Figure label="Points against" value={stats.pointsAgainst} />
         <Figure label="Difference" value={formatSigned(stats.pointsFor - stats.pointsAgainst)} />
         <Figure label="Best finish" value={formatPosition(stats.bestPosition)} />
+        <Figure label="Tournaments" value={stats.participations.length} />
         <Figure label="Level" value={level} />
         <Figure label="Forfeits" value={stats.forfeitLossCount} />
-        {stats.forfeitWinCount > 0 && <Figure label="Wins by forfeit" value={stats.forfeitWinCount} />}
-        {stats.refereeDutyCount > 0 && <Figure label="Refereed" value={stats.refereeDutyCount} />}
+        <Figure label="Wins by forfeit" value={stats.forfeitWinCount} />
+        <Figure label="Refereed" value={stats.refereeDutyCount} />
       </Grid>
     </Card>
   );

@@ -35,7 +35,7 @@ export function WinRateRing({ winRate }: { winRate: number | undefined }): React
         {winRate ? (
           <Circle
             {...RING}
-            stroke={colors.accentBorder}
+            stroke={colors.accent}
             strokeLinecap="round"
             strokeDasharray={[winRate * CIRCUMFERENCE, CIRCUMFERENCE]}
             transform={`rotate(-90 ${CENTER} ${CENTER})`}

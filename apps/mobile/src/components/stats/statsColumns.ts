@@ -1,5 +1,6 @@
 import { formatFullName, type GroupStatsRow } from "@classcourt/domain";
 
+import type { Layout } from "../../layout/useLayout";
 import type { TableColumn } from "../ui";
 import { getMinTableWidth } from "./PlayerTable";
 import { formatPosition, formatSigned, formatWinRate, NO_VALUE } from "./statsText";
@@ -111,13 +112,13 @@ export const DEFAULT_SORT: StatsSort = { column: COLUMNS.name, isDescending: fal
 export function listVisibleColumns(
   sortedColumn: StatsColumn,
   paneWidth: number,
-  fontScale: number
+  layout: Layout
 ): StatsColumn[] {
   const requiredColumn = sortedColumn.getValue ? sortedColumn : COLUMNS.winRate;
   const columns = [
     ...new Set<StatsColumn>([COLUMNS.name, requiredColumn, ...KEYS_BY_PRIORITY.map((key) => COLUMNS[key])])
   ];
-  while (columns.at(-1) !== requiredColumn && getMinTableWidth(columns, fontScale) > paneWidth) columns.pop();
+  while (columns.at(-1) !== requiredColumn && getMinTableWidth(columns, layout) > paneWidth) columns.pop();
   return STATS_COLUMNS.filter((column) => columns.includes(column));
 }
 

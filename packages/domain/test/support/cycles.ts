@@ -1,0 +1,65 @@
+import { addCycle, addCycleSession, getAtpTable, getCycle, putTournament } from "../../src";
+import { createPlayers, createTestGroup } from "./players";
+import { createWin, drawTestTournament, hasPlayer, playAllMatches, QUICK_FORMULA } from "./tournaments";
+
+export const CYCLE_ID = "cycle";
+
+/** Players p1 to p<playerCount>, and an empty open-ended cycle that starts on 1 January 2027. */
+export function createCycleGroup(playerCount, atpScale?) {
+  const input = { name: "Winter", startDate: "2027-01-01" };
+  return addCycle(createTestGroup(createPlayers(playerCount)), CYCLE_ID, input, atpScale);
+}
+
+/** Local noon on a day of January 2027, so that its calendar date is the same in every time zone. */
+export function getJanuaryTimestamp(day) {
+  return new Date(2027, 0, day, 12).toISOString();
+}
+
+/** Adds a finished quick tournament in which each of `rankedIds` beats the later ones 11–5. */
+export function addRankedTournament(group, id, rankedIds, overrides = {}) {
+  const tournament = drawTestTournament(0, QUICK_FORMULA, {
+    id,
+    name: `Lesson ${id}`,
+    createdAt: getJanuaryTimestamp(group.tournamentEntries.length + 1),
+    players: group.players.filter((player) => rankedIds.includes(player.id)),
+    ...overrides
+  });
+  const getResult = (match) =>
+    createWin(
+      match,
+      rankedIds.find((playerId) => hasPlayer(match, playerId))
+    );
+  return putTournament(group, playAllMatches(tournament, getResult));
+}
+
+/** Adds the finished pair "upper" and "lower". */
+export function addRankedPair(group, criterion, ...rankings) {
+  const ids = ["upper", "lower"];
+  return ids.reduce(
+    (nextGroup, id, sideIndex) =>
+      addRankedTournament(nextGroup, id, rankings[sideIndex], {
+        linkedTournamentId: ids[1 - sideIndex],
+        split: { criterion, sideIndex }
+      }),
+    group
+  );
+}
+
+/** Adds one session per ranking to the cycle, as tournaments t1, t2 and so on. */
+export function addRankedSessions(group, ...rankings) {
+  return rankings.reduce((nextGroup, rankedIds) => {
+    const id = `t${nextGroup.tournamentEntries.length + 1}`;
+    return addCycleSession(addRankedTournament(nextGroup, id, rankedIds), CYCLE_ID, id);
+  }, group);
+}
+
+export function getTestTable(group, basis?) {
+  return getAtpTable(group, getCycle(group, CYCLE_ID), basis);
+}
+
+/** "rank playerId totalPoints" for each row. */
+export function formatTableRows(group, basis?) {
+  return getTestTable(group, basis).rows.map(
+    ({ rank, player, totalPoints }) => `${rank} ${player.id} ${totalPoints}`
+  );
+}
