@@ -58,7 +58,8 @@ export interface TreeSlot {
   /** Absent when one side is a bye. */
   label?: string;
   sides: TreeSide[];
-  nextSlotIndex?: number;
+  /** True when the slot at index i feeds the slot at floor(i / 2) of the next round. */
+  hasConnector: boolean;
 }
 
 export interface TreeSection {

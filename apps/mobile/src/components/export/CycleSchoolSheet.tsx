@@ -1,8 +1,17 @@
-import { getAtpTable, type Cycle, type Group, type RankingBasis } from "@classcourt/domain";
+import {
+  formatCount,
+  getAtpTable,
+  listCycleSessions,
+  type Cycle,
+  type Group,
+  type RankingBasis
+} from "@classcourt/domain";
 import { getCycleSchoolList } from "@classcourt/domain/report";
 import { useState, type ReactElement } from "react";
 
 import { RankingBasisToggle } from "../cycles/RankingBasisToggle";
+import { Notice } from "../ui";
+import { RunningTournamentNotice } from "./RunningTournamentNotice";
 import { SchoolExportSheet } from "./SchoolExportSheet";
 
 interface CycleSchoolSheetProps {
@@ -13,8 +22,18 @@ interface CycleSchoolSheetProps {
 
 export function CycleSchoolSheet({ group, cycle, onClose }: CycleSchoolSheetProps): ReactElement {
   const [basis, setBasis] = useState<RankingBasis>("total");
+  const list = getCycleSchoolList(group, cycle, basis);
+  const flaggedCount = list.rows.filter(({ missedSessionCount }) => missedSessionCount).length;
+  const tournaments = listCycleSessions(group, cycle).flatMap((session) => session.tournaments);
   return (
-    <SchoolExportSheet list={getCycleSchoolList(group, cycle, basis)} onClose={onClose}>
+    <SchoolExportSheet list={list} onClose={onClose}>
+      <RunningTournamentNotice tournaments={tournaments} />
+      {flaggedCount > 0 && (
+        <Notice
+          tone="warning"
+          message={`${formatCount(flaggedCount, "player")} missed at least one session. See the preview.`}
+        />
+      )}
       <RankingBasisToggle table={getAtpTable(group, cycle)} basis={basis} onChange={setBasis} />
     </SchoolExportSheet>
   );

@@ -2,6 +2,7 @@ import { formatCount, formatDate, listCycles, listRosterPlayers } from "@classco
 import type { ReactElement } from "react";
 
 import { useGroup } from "../../hooks/common/useGroups";
+import { TOURNAMENT_STATUS_LABELS } from "../../messages/statusLabels";
 import { Column, Notice } from "../ui";
 import { SubjectCard, type SubjectChoice } from "./SubjectCard";
 
@@ -20,7 +21,7 @@ export function ExportPanel({ groupId }: { groupId: string }): ReactElement | nu
     .map(({ id, name, createdAt, status }): SubjectChoice => ({
       id,
       name,
-      description: `${formatDate(createdAt)} · ${status === "done" ? "Finished" : "Running"}`,
+      description: `${formatDate(createdAt)} · ${TOURNAMENT_STATUS_LABELS[status]}`,
       subject: { kind: "tournament", groupId, tournamentId: id }
     }))
     .reverse();

@@ -10,7 +10,7 @@ import { useState, type ReactElement } from "react";
 
 import { useAppState } from "../../providers/AppProvider";
 import { PairScaleChoice } from "../cycles/PairScaleChoice";
-import { Notice } from "../ui";
+import { RunningTournamentNotice } from "./RunningTournamentNotice";
 import { SchoolExportSheet } from "./SchoolExportSheet";
 
 interface TournamentSchoolSheetProps {
@@ -28,18 +28,12 @@ export function TournamentSchoolSheet({
   const cycle = listTournamentCycles(group, tournament.id).at(0);
   const atpScale = useAppState(({ settings }) => cycle?.atpScale ?? settings.atpScale);
   const [pairScale, setPairScale] = useState(getPairScale(cycle, tournament.id));
-  const runningSide = listLinkedTournaments(group, tournament).find(({ status }) => status !== "done");
   return (
     <SchoolExportSheet
       list={getTournamentSchoolList(group, tournament, pairScale, atpScale)}
       onClose={onClose}
     >
-      {runningSide && (
-        <Notice
-          tone="warning"
-          message={`${runningSide.name} is still running. Its players get an empty value until it is finished.`}
-        />
-      )}
+      <RunningTournamentNotice tournaments={listLinkedTournaments(group, tournament)} />
       <PairScaleChoice group={group} tournament={tournament} value={pairScale} onChange={setPairScale} />
     </SchoolExportSheet>
   );

@@ -5,6 +5,7 @@ import {
   type BracketSide,
   type BracketSlot,
   type BracketView,
+  type KnockoutPhase,
   type Tournament
 } from "../../tournament";
 import type { Report, TreeSection, TreeSlot } from "../types";
@@ -15,11 +16,16 @@ function getSideText(side: BracketSide, names: PlayerNames): string {
   return side.kind === "bye" ? "Bye" : side.text;
 }
 
-function createSlot({ sides, match, nextSlotIndex }: BracketSlot, names: PlayerNames): TreeSlot {
+function createSlot(
+  { sides, match, nextSlotIndex }: BracketSlot,
+  phase: KnockoutPhase,
+  names: PlayerNames
+): TreeSlot {
   return {
     // Placeholders refer to a match by its short label.
     label: match?.shortLabel,
-    nextSlotIndex,
+    // The winners of the repechage are ranked before the play-in, so its connectors would cross.
+    hasConnector: phase !== "repechage" && nextSlotIndex !== undefined,
     sides: sides.map((side, index) => ({
       text: getSideText(side, names),
       isPlaceholder: side.kind !== "player",
@@ -30,14 +36,12 @@ function createSlot({ sides, match, nextSlotIndex }: BracketSlot, names: PlayerN
 }
 
 function createTree({ phase, title, rounds }: BracketView, names: PlayerNames): TreeSection {
-  // The winners of the repechage are ranked before the play-in, so its connectors would cross.
-  const overrides = phase === "repechage" ? { nextSlotIndex: undefined } : {};
   return {
     kind: "tree",
     title,
     rounds: rounds.map(({ name, slots }) => ({
       name,
-      slots: slots.map((slot) => createSlot({ ...slot, ...overrides }, names))
+      slots: slots.map((slot) => createSlot(slot, phase, names))
     }))
   };
 }

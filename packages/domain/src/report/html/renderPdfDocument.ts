@@ -1,4 +1,4 @@
-import { formatDate, formatTime } from "../../common";
+import { formatDate, formatDateTime } from "../../common";
 import { getReportFileStem } from "../fileName";
 import type { Report } from "../types";
 import { renderFittedText } from "./fitText";
@@ -32,7 +32,7 @@ export function renderPdfDocument(report: Report, exportedAt: string): PdfDocume
   const orientation = report.sections.some(({ kind }) => kind === "tree") ? "landscape" : "portrait";
   const contentSize = getContentSize(orientation);
   const header = renderHeader(report, report.date ?? exportedAt, contentSize.width);
-  const origin = `ClassCourt · ${formatDate(exportedAt)}, ${formatTime(exportedAt)}`;
+  const origin = `ClassCourt · ${formatDateTime(exportedAt)}`;
   const pages = paginateBlocks(layoutSections(report.sections, contentSize), contentSize).map(
     (blocks, index, { length }) => markup`<section class="page">${header}
 <main>${blocks.map(({ content }) => content)}</main>

@@ -7,19 +7,9 @@ const MAX_SLOT_COUNT = 8;
 const MAX_ROUND_COUNT = 4;
 
 function sliceRounds(rounds: Rounds, partIndex: number, partCount: number): Rounds {
-  return rounds.slice(0, MAX_ROUND_COUNT).map(({ name, slots }, roundIndex) => {
+  return rounds.slice(0, MAX_ROUND_COUNT).map(({ name, slots }) => {
     const slotCount = Math.ceil(slots.length / partCount);
-    const startIndex = partIndex * slotCount;
-    return {
-      name,
-      slots: slots
-        .slice(startIndex, startIndex + slotCount)
-        .map(({ nextSlotIndex, ...slot }) =>
-          nextSlotIndex === undefined || roundIndex === MAX_ROUND_COUNT - 1
-            ? slot
-            : { ...slot, nextSlotIndex: nextSlotIndex - startIndex / 2 }
-        )
-    };
+    return { name, slots: slots.slice(partIndex * slotCount, (partIndex + 1) * slotCount) };
   });
 }
 

@@ -44,11 +44,11 @@ function renderRound(slots: readonly TreeSlot[], roundIndex: number, treeTitle: 
 
 /** An SVG path whose x is in pixels and whose y is a percentage of the height. */
 function getConnectorPath(rounds: TreeSection["rounds"]): string {
-  const commands = rounds.flatMap(({ slots }, roundIndex) =>
-    slots.map(({ nextSlotIndex }, slotIndex) => {
-      if (nextSlotIndex === undefined) return "";
+  const commands = rounds.slice(0, -1).flatMap(({ slots }, roundIndex) =>
+    slots.map(({ hasConnector }, slotIndex) => {
+      if (!hasConnector) return "";
       const start = getCenterPercent(slotIndex, slots.length);
-      const end = getCenterPercent(nextSlotIndex, rounds[roundIndex + 1].slots.length);
+      const end = getCenterPercent(Math.floor(slotIndex / 2), slots.length / 2);
       return `M${roundIndex * COLUMN_WIDTH + MATCH_WIDTH} ${start}h${COLUMN_GAP / 2}V${end}h${COLUMN_GAP / 2}`;
     })
   );
