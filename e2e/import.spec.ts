@@ -41,8 +41,8 @@ test("acceptance 11: exported players come back, and a row with no first name is
     Buffer.concat([exportedBytes, Buffer.from("Durand;;M;2\r\n")])
   );
   await openPreview(page);
-  await expect(getText(page, "Line 14 skipped")).toBeVisible();
-  await expect(getText(page, "No first name for “Durand”")).toBeVisible();
+  await expect(getText(page, "Line 14 skipped: Durand")).toBeVisible();
+  await expect(getText(page, "No first name")).toBeVisible();
   await getButton(page, "Import 12 players").click();
   await expect(getText(page, "Enter a name")).toBeVisible();
   await getTextbox(page, "New group name").fill("5B");
@@ -101,7 +101,7 @@ test("a changed mapping imports into an existing group, and no other column is s
     .click();
   await openPreview(page);
   await page.getByRole("radio", { name: "5B" }).click();
-  await getButton(page, "Import 8 players").click();
+  await getButton(page, "Import 8 players to 5B").click();
   await expect(getButton(page, "Edit Anne Charlotte")).toBeVisible();
   expect(await readStoredPlayers(page)).toContain("Loïc||M|2");
   expect(JSON.stringify(await readStoredGroups(page))).not.toMatch(/\/2014|GUERVAZEC/);
@@ -120,7 +120,7 @@ test("an oversized file, a workbook and a 401st player are refused with the next
     Buffer.from(Array.from({ length: 401 }, (_, index) => `Léa${index}`).join("\n"))
   );
   await openPreview(page);
-  await getButton(page, "Import 401 players").click();
+  await getButton(page, "Import 401 players to 5B").click();
   await expect(getText(page, "400 players at most")).toBeVisible();
   expect(await readStoredPlayers(page)).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { MAX_PLAYER_NAME_LENGTH } from "../common";
-import { getNameKey } from "../roster/names";
+import { formatFullName, getNameKey } from "../roster/names";
 import { DEFAULT_GENDER, DEFAULT_LEVEL } from "../roster/schema";
 import { isMissingValue, parseGender, parseLevel } from "./cellValues";
 import { decodeRoster } from "./decodeRoster";
@@ -49,6 +49,7 @@ function createRow(record: TableRecord, mapping: ColumnMapping, name: NameSplit)
   const createInvalidRow = (reason: RowError["reason"], value: string): RosterRow => ({
     lineNumber,
     status: "invalid",
+    name: formatFullName(name),
     error: { reason, value }
   });
   const genderCell = getCell(cells, mapping.gender);
@@ -58,7 +59,7 @@ function createRow(record: TableRecord, mapping: ColumnMapping, name: NameSplit)
   const longName = [firstName, lastName].find(({ length }) => length > MAX_PLAYER_NAME_LENGTH);
 
   if (record.hasQuoteError) return createInvalidRow("unbalancedQuote", cells[cells.length - 1]);
-  if (!firstName) return createInvalidRow("missingFirstName", lastName);
+  if (!firstName) return createInvalidRow("missingFirstName", firstName);
   if (longName) return createInvalidRow("nameTooLong", longName);
   if (!gender && !isMissingValue(genderCell)) return createInvalidRow("unreadableGender", genderCell);
   if (!level && !isMissingValue(levelCell)) return createInvalidRow("unreadableLevel", levelCell);

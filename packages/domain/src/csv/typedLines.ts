@@ -8,6 +8,7 @@ import type { TableRecord, TextLine } from "./types";
 /** The cell index of each value in the records of `splitTypedLines`. */
 export const TYPED_COLUMNS = { name: 0, gender: 1, level: 2 } as const;
 
+const MIN_SERIES_LENGTH = 3;
 const BULLET_PATTERN = /^\s*(?:[-–—*•◦▪■●○·‣⁃➢►→☐☑✓✔\uf0a7\uf0b7]+|[+>](?=\s))\s*(?:\[[ x]?\]\s*)?/i;
 const NUMBERING_PATTERN = /^\s*(?:[(#]|n°\s?)?\d{1,4}(?:\s?[-–—.,):/]+(?!\d)\s*|°?\s+)/i;
 const SEPARATOR_PATTERN = /^[-–—,/:]+$/;
@@ -83,9 +84,22 @@ function splitTokens(tokens: readonly string[], hasInitials: boolean): string[] 
   return [tokens.slice(0, nameTokenCount).join(" ").replace(" , ", ", "), gender, level ?? ""];
 }
 
+/** In a series such as "Player 1", "Player 2", "Player 3", the number is part of the name and not a level. */
+function mergeSerialNumbers(tokenLists: readonly string[][]): string[][] {
+  const isNumbered = (tokens: readonly string[]): boolean => /^\d+$/.test(tokens[1] ?? "");
+  const countsByWord = new Map<string, number>();
+  for (const [word] of tokenLists.filter(isNumbered))
+    countsByWord.set(word, (countsByWord.get(word) ?? 0) + 1);
+  return tokenLists.map((tokens) =>
+    isNumbered(tokens) && !parseGender(tokens[0]) && (countsByWord.get(tokens[0]) ?? 0) >= MIN_SERIES_LENGTH
+      ? [tokens.slice(0, 2).join(" "), ...tokens.slice(2)]
+      : tokens
+  );
+}
+
 /** Cuts free-text lines such as "3. MARTIN Léa F 2" into `TYPED_COLUMNS`. Other details are dropped. */
 export function splitTypedLines(lines: readonly TextLine[]): TableRecord[] {
-  const tokenLists = lines.map(({ text }) => tokenizeLine(text));
+  const tokenLists = mergeSerialNumbers(lines.map(({ text }) => tokenizeLine(text)));
   // Beside "Tom B" and "Zoé D", the letter of "Léa M" is an initial.
   const letters = tokenLists.map((tokens) => tokens[1] ?? "").filter((token) => /^[a-z]$/i.test(token));
   const hasInitials = letters.filter(parseGender).length <= letters.length / 2;

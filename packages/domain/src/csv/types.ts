@@ -40,7 +40,7 @@ export interface RosterColumn {
 
 export interface RowError {
   reason: "missingFirstName" | "nameTooLong" | "unreadableGender" | "unreadableLevel" | "unbalancedQuote";
-  /** The offending cell; for a missing first name, the last name. */
+  /** The offending cell. */
   value: string;
 }
 
@@ -48,6 +48,8 @@ export interface InvalidRosterRow {
   lineNumber: number;
   status: "invalid";
   player?: undefined;
+  /** As much of the name as could be read. */
+  name: string;
   error: RowError;
 }
 

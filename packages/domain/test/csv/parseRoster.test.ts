@@ -7,15 +7,20 @@ import { DomainError, playerInputSchema } from "../../src";
 import { parseRoster } from "../../src/csv";
 import { summarizeRoster } from "../support/rosters";
 
-test("each invalid row has its line, reason and value", () => {
+test("each invalid row has its line, name, reason and value", () => {
   const text = `Nom;Prénom;Sexe;Niveau\nA;;F;1\nB;Léa;?;1\nC;Tom;M;7\n${"x".repeat(61)};Zoé;F;1`;
   assert.deepEqual(
-    parseRoster(text).rows.map(({ lineNumber, error }) => [lineNumber, error.reason, error.value]),
+    parseRoster(text).rows.map(({ lineNumber, name, error }) => [
+      lineNumber,
+      name,
+      error.reason,
+      error.value
+    ]),
     [
-      [2, "missingFirstName", "A"],
-      [3, "unreadableGender", "?"],
-      [4, "unreadableLevel", "7"],
-      [5, "nameTooLong", "x".repeat(61)]
+      [2, "A", "missingFirstName", ""],
+      [3, "Léa B", "unreadableGender", "?"],
+      [4, "Tom C", "unreadableLevel", "7"],
+      [5, `Zoé ${"x".repeat(61)}`, "nameTooLong", "x".repeat(61)]
     ]
   );
 });

@@ -79,6 +79,14 @@ test("titles, headings and totals of a typed list are ignored and reported", () 
   assert.deepEqual(summarizeRoster("Léa\nTom\n2 élèves"), ["Léa||X|2", "Tom||X|2"]);
 });
 
+test("the numbers of a series of names are not levels", () => {
+  assert.deepEqual(summarizeRoster("Player 1\nPlayer 2 F 4\nPlayer 12"), [
+    "Player|1|X|2",
+    "Player|2|F|4",
+    "Player|12|X|2"
+  ]);
+});
+
 test("a lone line of names is a list", () => {
   assert.deepEqual(summarizeRoster("Léa Martin, Tom Durand, Zoé"), [
     "Léa|Martin|X|2",

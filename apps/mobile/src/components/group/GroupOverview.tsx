@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { TOURNAMENT_STATUS_LABELS } from "../../messages/statusLabels";
 import { paths } from "../../navigation/paths";
 import { spacing } from "../../theme";
 import { Card, Column, CONTENT_PADDING, ListCard, ListRow, Section, type IconName } from "../ui";
@@ -20,11 +21,10 @@ const PLAY_LINKS: readonly GroupLink[] = [
   { icon: "swap-vertical-outline", title: "Challenges", getPath: paths.toChallenges }
 ];
 const RESULT_LINKS: readonly GroupLink[] = [
-  { icon: "calendar-outline", title: "Cycles", getPath: paths.toCycles },
+  { icon: "podium-outline", title: "Cycles", getPath: paths.toCycles },
   { icon: "stats-chart-outline", title: "Statistics", getPath: paths.toGroupStats },
   { icon: "share-outline", title: "Import/Export", getPath: paths.toImportExport }
 ];
-const STATUS_LABELS = { pools: "Pools", final: "Final phase", done: "Finished" };
 
 function LinkCard({ groupId, links }: { groupId: string; links: readonly GroupLink[] }): ReactElement {
   return (
@@ -43,7 +43,7 @@ function TournamentEntryCard({ entry }: { entry: TournamentEntry }): ReactElemen
       <ListRow
         icon={isFinished ? "trophy-outline" : "play-circle-outline"}
         title={entry.name}
-        description={`${STATUS_LABELS[entry.status]} · ${formatDate(entry.createdAt)}`}
+        description={`${formatDate(entry.createdAt)} · ${TOURNAMENT_STATUS_LABELS[entry.status]}`}
         onPress={() => router.navigate(isFinished ? paths.toRanking(entry.id) : paths.toBoard(entry.id))}
       />
     </Card>

@@ -64,7 +64,7 @@ export function GroupScreen({ groupId }: { groupId: string }): ReactElement | nu
             <Button
               flex
               variant="primary"
-              icon="add"
+
               label="Add player"
               onPress={() => setOpenSheet("addPlayer")}
             />

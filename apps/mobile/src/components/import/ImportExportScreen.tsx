@@ -1,10 +1,12 @@
+import { listRosterPlayers } from "@classcourt/domain";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { useSelectedGroup } from "../../hooks/common/useGroups";
+import { useGroup, useSelectedGroup } from "../../hooks/common/useGroups";
 import { useRosterFile } from "../../hooks/import/useRosterFile";
 import { useLayout } from "../../layout/useLayout";
 import { paths } from "../../navigation/paths";
+import { ExportPanel } from "../export";
 import {
   AppText,
   Button,
@@ -23,6 +25,9 @@ export function ImportExportScreen({ groupId }: { groupId?: string }): ReactElem
   const { isTablet } = useLayout();
   const [exportGroup, setExportGroupId] = useSelectedGroup(groupId);
   const { file, action, pickFile, closeFile } = useRosterFile();
+  const group = useGroup(groupId);
+  // A list is usually a new class, and merging it into a group that has players is hard to undo.
+  const importGroupId = group && listRosterPlayers(group.players).length === 0 ? groupId : undefined;
 
   if (file) {
     return (
@@ -30,7 +35,7 @@ export function ImportExportScreen({ groupId }: { groupId?: string }): ReactElem
         title="Import players"
         subtitle={file.fileName}
         input={file.bytes}
-        groupId={groupId}
+        groupId={importGroupId}
         emptyMessage="This file lists no pupils. Go back and choose another one."
         onBack={closeFile}
       />
@@ -55,16 +60,17 @@ export function ImportExportScreen({ groupId }: { groupId?: string }): ReactElem
         <Button
           icon="clipboard-outline"
           label="Paste a list"
-          onPress={() => router.navigate(paths.toPasteList(groupId))}
+          onPress={() => router.navigate(paths.toPasteList(importGroupId))}
         />
       </Card>
     </Section>
   );
   const exportSection = (
-    <Section title={exportGroup ? `Export ${exportGroup.name}` : "Export"}>
+    <Section title="Export">
       {exportGroup ? (
         <>
           <GroupPicker groupId={exportGroup.id} onChange={setExportGroupId} />
+          <ExportPanel groupId={exportGroup.id} />
         </>
       ) : (
         <Notice message="Once you have a group, export its players, results and grades from here." />

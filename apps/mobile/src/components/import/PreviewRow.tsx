@@ -5,14 +5,16 @@ import { StyleSheet } from "react-native";
 
 import { spacing, touchSize } from "../../theme";
 import { AppText, Card, Column, Icon, IconButton, Touchable, useToneStyles } from "../ui";
-import { describeRowError } from "./importText";
+import { describeRowError, formatExcerpt } from "./importText";
 
 export function InvalidPreviewRow({ row }: { row: InvalidRosterRow }): ReactElement {
   return (
     <Card padding="none" style={[styles.card, styles.content, useToneStyles().danger]}>
       <Icon name="close-circle-outline" size={24} color="danger" />
       <Column gap="none" flex>
-        <AppText variant="cardTitle">Line {row.lineNumber} skipped</AppText>
+        <AppText variant="cardTitle">
+          Line {row.lineNumber} skipped{row.name ? `: ${formatExcerpt(row.name)}` : ""}
+        </AppText>
         <AppText>{describeRowError(row.error)}</AppText>
       </Column>
     </Card>

@@ -33,7 +33,7 @@ export function RosterImportScreen({
 }: RosterImportScreenProps): ReactElement {
   const { isTablet } = useLayout();
   const rosterImport = useRosterImport(input, groupId);
-  const { preview, action, confirmImport } = rosterImport;
+  const { preview, group, action, confirmImport } = rosterImport;
   const isFile = typeof input !== "string";
   const initialStep = isFile ? "columns" : "preview";
   const [step, setStep] = useState<"columns" | "preview">(initialStep);
@@ -60,7 +60,9 @@ export function RosterImportScreen({
 
   const selectedCount = preview.selectedRows.size;
   // A list that is pasted from a group's screen has that group as its only destination.
-  const isDestinationFixed = !isFile && groupId !== undefined && rosterImport.group?.id === groupId;
+  const isDestinationFixed = !isFile && groupId !== undefined && group?.id === groupId;
+  const playersText = selectedCount > 0 ? formatCount(selectedCount, "player") : "players";
+  const destinationText = group && !isDestinationFixed ? ` to ${group.name}` : "";
   const settings = (
     <>
       {children}
@@ -83,7 +85,7 @@ export function RosterImportScreen({
             <Button
               flex
               variant="primary"
-              label={`${isFile ? "Import" : "Add"} ${selectedCount > 0 ? formatCount(selectedCount, "player") : "players"}`}
+              label={`${isFile ? "Import" : "Add"} ${playersText}${destinationText}`}
               isDisabled={selectedCount === 0}
               isPending={action.isPending}
               blocksDoubleTap

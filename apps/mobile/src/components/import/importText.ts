@@ -2,7 +2,7 @@ import { formatList, MAX_PLAYER_NAME_LENGTH } from "@classcourt/domain";
 import type { RosterColumn, RosterField, RowError } from "@classcourt/domain/csv";
 
 const SAMPLE_COUNT = 3;
-const MAX_EXCERPT_LENGTH = 24;
+const MAX_EXCERPT_LENGTH = 32;
 const MAX_LISTED_LINE_COUNT = 8;
 
 export const FIELD_LABELS: Record<RosterField, string> = {
@@ -13,7 +13,7 @@ export const FIELD_LABELS: Record<RosterField, string> = {
   level: "Level"
 };
 
-function formatExcerpt(text: string): string {
+export function formatExcerpt(text: string): string {
   return text.length > MAX_EXCERPT_LENGTH ? `${[...text].slice(0, MAX_EXCERPT_LENGTH - 1).join("")}…` : text;
 }
 
@@ -36,9 +36,9 @@ export function describeRowError({ reason, value }: RowError): string {
   const excerpt = `“${formatExcerpt(value)}”`;
   switch (reason) {
     case "missingFirstName":
-      return value ? `No first name for ${excerpt}` : "No first name";
+      return "No first name";
     case "nameTooLong":
-      return `${excerpt} is longer than ${MAX_PLAYER_NAME_LENGTH} characters`;
+      return `A name is longer than ${MAX_PLAYER_NAME_LENGTH} characters`;
     case "unreadableGender":
       return `Gender ${excerpt} is not F, M or X`;
     case "unreadableLevel":
