@@ -100,11 +100,21 @@ test("a round robin that late arrivals enlarge prints with nothing cut", async (
   }
 });
 
+function listReportsWithNames(names) {
+  const group = createClass();
+  const players = group.players.map((player) => ({ ...player, ...names }));
+  return Object.values(buildAllReports(addHistory({ ...group, players })));
+}
+
+test("names of the maximum length stay inside their boxes", async ({ page }) => {
+  for (const report of listReportsWithNames({ firstName: "Maximilian".repeat(6), lastName: "WOLF-MONTAGU".repeat(5) })) {
+    await expectIntactPages(page, report);
+  }
+});
+
 test("HTML in a name prints as text", async ({ page }) => {
   const firstName = "<img src=x onerror=alert(1)>";
-  const group = createClass();
-  const players = group.players.map((player) => ({ ...player, firstName }));
-  for (const report of Object.values(buildAllReports(addHistory({ ...group, players })))) {
+  for (const report of listReportsWithNames({ firstName })) {
     await expectIntactPages(page, report);
     await expect(page.locator("main").first()).toContainText(firstName);
     await expect(page.locator("img")).toHaveCount(0);

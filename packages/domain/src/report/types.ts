@@ -9,7 +9,7 @@ export type CellStyle =
   | "rightAlignedName"
   | "note"
   | "number"
-  | "signedNumber"
+  | "minorNumber" | "signedNumber"
   | "keyNumber"
   | "scoreBox"
   | "grid"
@@ -54,12 +54,14 @@ export interface TreeSide {
   score: Cell;
 }
 
+export type ConnectorStyle = "solid" | "dashed";
+
 export interface TreeSlot {
   /** Absent when one side is a bye. */
   label?: string;
   sides: TreeSide[];
-  /** True when the slot at index i feeds the slot at floor(i / 2) of the next round. */
-  hasConnector: boolean;
+  /** The line from the slot at index i to the slot at floor(i / 2) of the next round. */
+  connector?: ConnectorStyle;
 }
 
 export interface TreeSection {

@@ -16,6 +16,7 @@ function createSessionColumns(sessions: readonly Session[]): ColumnDefinition<At
     label: `Session ${index + 1} (${formatDate(date)})`,
     shortLabel: formatDayAndMonth(date),
     format: index < sessions.length - MAX_PDF_SESSION_COUNT ? "csv" : undefined,
+    style: "minorNumber",
     width: 43,
     getCell: ({ records }) => records?.[index]?.points
   }));

@@ -8,12 +8,22 @@ import {
   type KnockoutPhase,
   type Tournament
 } from "../../tournament";
-import type { Report, TreeSection, TreeSlot } from "../types";
+import { formatPlacement } from "../../tournament/plan/roundNames";
+import type { ConnectorStyle, Report, TreeSection, TreeSlot } from "../types";
 import { FORFEIT_LEGEND, getScoreCell, getTournamentHeader } from "./tournamentParts";
+
+const THIRD_PLACE_TITLE = formatPlacement(3, 2);
+const PLAY_IN_LEGEND = " Dashed line: the winner of a play-in goes on.";
 
 function getSideText(side: BracketSide, names: PlayerNames): string {
   if (side.kind === "player") return names.getFullName(side.playerId);
   return side.kind === "bye" ? "Bye" : side.text;
+}
+
+function getConnectorStyle(phase: KnockoutPhase, nextSlotIndex?: number): ConnectorStyle | undefined {
+  // The winners of the repechage are ranked before the play-in, so its connectors would cross.
+  if (phase === "repechage") return undefined;
+  return nextSlotIndex === undefined ? "dashed" : "solid";
 }
 
 function createSlot(
@@ -24,8 +34,7 @@ function createSlot(
   return {
     // Placeholders refer to a match by its short label.
     label: match?.shortLabel,
-    // The winners of the repechage are ranked before the play-in, so its connectors would cross.
-    hasConnector: phase !== "repechage" && nextSlotIndex !== undefined,
+    connector: getConnectorStyle(phase, nextSlotIndex),
     sides: sides.map((side, index) => ({
       text: getSideText(side, names),
       isPlaceholder: side.kind !== "player",
@@ -46,13 +55,21 @@ function createTree({ phase, title, rounds }: BracketView, names: PlayerNames): 
   };
 }
 
+/** The main bracket, the third-place match beside it, then the others in their order. */
+function listViewsInPrintOrder(tournament: Tournament): BracketView[] {
+  const views = listBracketViews(tournament);
+  const isPodiumView = ({ phase, title }: BracketView): boolean => phase === "main" || title === THIRD_PLACE_TITLE;
+  return [...views.filter(isPodiumView), ...views.filter((view) => !isPodiumView(view))];
+}
+
 /** During the pools, the brackets are blank forms whose sides are placeholders. */
 export function buildBracketsReport(group: Group, tournament: Tournament): Report {
   const names = getPlayerNames(group.players);
+  const views = listViewsInPrintOrder(tournament);
   return {
     ...getTournamentHeader(group, tournament),
     title: "Brackets",
-    note: `Winners are in bold. ${FORFEIT_LEGEND}`,
-    sections: listBracketViews(tournament).map((view) => createTree(view, names))
+    note: `Winners are in bold. ${FORFEIT_LEGEND}${tournament.repechageTargets ? PLAY_IN_LEGEND : ""}`,
+    sections: views.map((view) => createTree(view, names))
   };
 }

@@ -33,7 +33,7 @@ const TABLE_RULES = `
 main div.name, main div.note, main div.bar { justify-content: flex-start; }
 main div.rightAlignedName { justify-content: flex-end; text-align: right; }
 .row .name, .row .rightAlignedName { font-weight: 600; }
-.row .note { color: ${COLORS.muted}; }
+.row .note, .row .minorNumber { font-size: 13px; color: ${COLORS.muted}; }
 .row .keyNumber, .row .bar { font-weight: 800; }
 .row .keyNumber { background: ${COLORS.fill}; }
 .row .bar i { height: 45%; margin-right: 8px; border: 1px solid; border-radius: 3px; background: ${COLORS.accent}; }
@@ -58,12 +58,13 @@ const TREE_RULES = `
 .slots { position: absolute; top: ${TREE_HEADER_HEIGHT + MATCH_LABEL_HEIGHT / 2}px; bottom: -${MATCH_LABEL_HEIGHT / 2}px; width: 100%; }
 .slots svg { position: absolute; width: 100%; height: 100%; }
 .slots path { fill: none; stroke: ${COLORS.text}; stroke-width: 1.5; vector-effect: non-scaling-stroke; }
+.dashed { stroke-dasharray: 4 3; }
 .match, .bye { position: absolute; width: ${MATCH_WIDTH}px; max-height: 84px; transform: translateY(-50%); }
 .slots small { position: absolute; bottom: 100%; font-size: 9px; line-height: ${MATCH_LABEL_HEIGHT}px; color: ${COLORS.muted}; white-space: nowrap; }
 .side { display: flex; align-items: center; height: 50%; border: 1px solid ${COLORS.text}; border-radius: 6px 6px 0 0; overflow: hidden; }
 .side + .side { border-top: 0; border-radius: 0 0 6px 6px; }
 .side span { flex: 1; padding: 0 6px; }
-.side b { display: flex; flex: none; align-items: center; justify-content: center; width: ${SCORE_WIDTH}px; height: 100%; border-left: 1px solid; font-size: 14px; font-weight: inherit; }
+.side b { display: flex; flex: none; align-items: center; justify-content: center; width: ${SCORE_WIDTH}px; height: 100%; border-left: 1px solid; font-size: 16px; font-weight: inherit; }
 .winner { background: ${COLORS.accentTint}; font-weight: 800; }
 .placeholder span { color: ${COLORS.muted}; }
 .bye .side { border-color: ${COLORS.border}; }

@@ -1,4 +1,4 @@
-import type { TreeSection, TreeSide, TreeSlot } from "../types";
+import type { ConnectorStyle, TreeSection, TreeSide, TreeSlot } from "../types";
 import { renderFittedText } from "./fitText";
 import { markup, type Markup } from "./markup";
 import { COLUMN_HEADER_HEIGHT, SECTION_TITLE_HEIGHT } from "./page";
@@ -43,16 +43,16 @@ function renderRound(slots: readonly TreeSlot[], roundIndex: number, treeTitle: 
 }
 
 /** An SVG path whose x is in pixels and whose y is a percentage of the height. */
-function getConnectorPath(rounds: TreeSection["rounds"]): string {
+function renderConnectors(rounds: TreeSection["rounds"], style: ConnectorStyle): Markup {
   const commands = rounds.slice(0, -1).flatMap(({ slots }, roundIndex) =>
-    slots.map(({ hasConnector }, slotIndex) => {
-      if (!hasConnector) return "";
+    slots.map(({ connector }, slotIndex) => {
+      if (connector !== style) return "";
       const start = getCenterPercent(slotIndex, slots.length);
       const end = getCenterPercent(Math.floor(slotIndex / 2), slots.length / 2);
       return `M${roundIndex * COLUMN_WIDTH + MATCH_WIDTH} ${start}h${COLUMN_GAP / 2}V${end}h${COLUMN_GAP / 2}`;
     })
   );
-  return commands.join("");
+  return markup`<path class="${style}" d="${commands.join("")}"/>`;
 }
 
 export function createTreeBlock({ title, rounds }: TreeSection): Block {
@@ -60,11 +60,12 @@ export function createTreeBlock({ title, rounds }: TreeSection): Block {
   const width = rounds.length * COLUMN_WIDTH;
   const height = TREE_HEADER_HEIGHT + slotCount * MIN_SLOT_HEIGHT;
   const maxHeight = TREE_HEADER_HEIGHT + slotCount * MAX_SLOT_HEIGHT;
+  const connectors = [renderConnectors(rounds, "solid"), renderConnectors(rounds, "dashed")];
   const content = markup`<div class="tree" style="width:${width}px;min-height:${height}px;max-height:${maxHeight}px">
 <h2>${title}</h2>
 <div class="rounds">${rounds.map(({ name }) => markup`<div>${name === title ? "" : name}</div>`)}</div>
 <div class="slots">
-<svg viewBox="0 0 ${width} 100" preserveAspectRatio="none"><path d="${getConnectorPath(rounds)}"/></svg>
+<svg viewBox="0 0 ${width} 100" preserveAspectRatio="none">${connectors}</svg>
 ${rounds.flatMap(({ slots }, roundIndex) => renderRound(slots, roundIndex, title))}
 </div></div>`;
   return { width, height, content };

@@ -90,7 +90,7 @@ test("the brackets show every knockout match with its winner, and the byes", () 
   const { sections } = buildBracketsReport(group, playAllMatches(drawTestTournament(12, formula)));
   assert.deepEqual(
     sections.map(({ title }) => title),
-    ["Main bracket", "Repechage", "Consolation", "3rd place"]
+    ["Main bracket", "3rd place", "Repechage", "Consolation"]
   );
   const sides = sections.flatMap(({ rounds }) =>
     rounds.flatMap(({ slots }) => slots.flatMap((slot) => slot.sides))

@@ -20,8 +20,8 @@ function listSlotSides({ rounds }) {
 /** Maps the `sides` of each slot to the `sides` of the slot that it feeds. */
 function listConnectors({ rounds }) {
   return rounds.flatMap(({ slots }, roundIndex) =>
-    slots.flatMap(({ sides, hasConnector }, index) =>
-      hasConnector && roundIndex + 1 < rounds.length
+    slots.flatMap(({ sides, connector }, index) =>
+      connector && roundIndex + 1 < rounds.length
         ? [[sides, rounds[roundIndex + 1].slots[Math.floor(index / 2)].sides]]
         : []
     )
