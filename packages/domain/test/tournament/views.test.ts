@@ -85,6 +85,14 @@ test("a bracket view shows seeds, byes and connectors, and placeholders during t
   );
 });
 
+test("in the preview, each bye connects to its own slot of round 2", () => {
+  const [{ rounds }] = listBracketViews(drawTestTournament(12, createFormula({ qualifiersPerPool: 3 })));
+  assert.deepEqual(
+    rounds[0].slots.map(({ nextSlotIndex }) => nextSlotIndex),
+    [0, 0, 1, 1, 2, 2, 3, 3]
+  );
+});
+
 test("positions appear once they are decided, each with its reason", () => {
   const formatRows = (tournament) =>
     listRankingRows(tournament).map(

@@ -49,8 +49,6 @@ export function addLatePlayer(tournament: Tournament, player: Player, poolId?: s
     pools: tournament.pools.map((pool) =>
       pool.id === joinedPoolId ? { ...pool, playerIds: [...pool.playerIds, player.id] } : pool
     ),
-    // Derivations are cached by `results`, so a shared array would evict the derivation of `tournament`.
-    results: [...tournament.results],
     seedOrder: undefined,
     repechageTargets: undefined
   });

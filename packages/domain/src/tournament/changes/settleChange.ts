@@ -45,7 +45,9 @@ export function settleResults(
   keptTargetPairs?: readonly TargetPair[]
 ): TournamentChange {
   const previousDerivation = deriveTournament(previous);
-  const advanced = advancePhases(draft, { previous, previousDerivation, keptTargetPairs });
+  // Derivations are cached by `results`, so a shared array would evict the derivation of `previous`.
+  const unshared = draft.results === previous.results ? { ...draft, results: [...draft.results] } : draft;
+  const advanced = advancePhases(unshared, { previous, previousDerivation, keptTargetPairs });
   const { tournament: aligned, discardedMatches } = alignResults(advanced, previousDerivation);
   const derivation = deriveTournament(aligned, previousDerivation);
   const isComplete = aligned.results.length === derivation.states.length;

@@ -1,5 +1,5 @@
 import type { Source } from "../plan/types";
-import type { Match, Tournament } from "../types";
+import type { Match, MatchStatus, Tournament } from "../types";
 import type { MatchState } from "./resolvePlan";
 
 /** The text of a side whose player is not known yet. */
@@ -11,6 +11,10 @@ export function formatPlaceholder(source: Source): string | undefined {
 
 function getPlayerId({ entrants }: Tournament, entrantIndex: number | undefined): string | undefined {
   return entrantIndex === undefined ? undefined : entrants[entrantIndex].playerId;
+}
+
+export function getMatchStatus({ isFinishedEarly }: Tournament, { status }: MatchState): MatchStatus {
+  return isFinishedEarly && status === "ready" ? "pending" : status;
 }
 
 /** The match of `state`, without its court, referee and live score. */
@@ -37,7 +41,7 @@ export function createMatch(tournament: Tournament, state: MatchState): Match {
     forfeit: outcome && "forfeit" in outcome ? outcome.forfeit : null,
     isAbsence: result?.isAbsence ?? false,
     winnerId: getPlayerId(tournament, state.winnerIndex),
-    status: state.status,
+    status: getMatchStatus(tournament, state),
     nextMatchId: node.exits.winner?.matchId,
     nextSlot: node.exits.winner?.side,
     loserNextMatchId: node.exits.loser?.matchId,

@@ -3,7 +3,7 @@ import { createInputCache } from "../createInputCache";
 import { buildPlan, hasFinalPhase } from "../plan/buildPlan";
 import type { Plan } from "../plan/types";
 import type { Match, Tournament } from "../types";
-import { createMatch } from "./createMatch";
+import { createMatch, getMatchStatus } from "./createMatch";
 import { resolvePlan, type MatchState, type ResolvedPlan } from "./resolvePlan";
 
 export interface Derivation extends ResolvedPlan {
@@ -23,7 +23,12 @@ export function findMatchState({ plan, states }: ResolvedPlan, matchId: string):
 
 function reuseMatch(tournament: Tournament, state: MatchState, base: Derivation): Match {
   const { node } = state;
-  if (state === base.states[node.index]) return base.matches[node.index];
+  if (
+    state === base.states[node.index] &&
+    base.matches[node.index].status === getMatchStatus(tournament, state)
+  ) {
+    return base.matches[node.index];
+  }
   // A new plan has new nodes, although most of its matches are unchanged.
   const match = createMatch(tournament, state);
   const baseNode = base.plan.nodesById.get(node.id);
@@ -39,7 +44,7 @@ export function deriveTournament(tournament: Tournament, base?: Derivation): Der
   const { id, formula, entrants, pools, seedOrder, repechageTargets, results } = tournament;
   const planKey = repechageTargets ?? seedOrder ?? pools;
   const plan = cachePlan([planKey, seedOrder, pools, entrants, formula, id], () => buildPlan(tournament));
-  return cacheDerivation([results, plan], (staleDerivation) => {
+  return cacheDerivation([results, plan, tournament.isFinishedEarly], (staleDerivation) => {
     const reusable = base ?? staleDerivation;
     const { states } = resolvePlan(tournament, plan, { baseStates: reusable?.states });
     const matches = states.map((state) =>

@@ -6,8 +6,7 @@ import { deriveTournament } from "./deriveTournament";
 const cacheMatches = createInputCache<Match[]>();
 const cacheReadyMatch = createInputCache<Match>();
 
-function addLiveFields({ courtPlan, liveScores, isFinishedEarly }: Tournament, match: Match): Match {
-  if (isFinishedEarly) return cacheReadyMatch([match], () => ({ ...match, status: "pending" }));
+function addLiveFields({ courtPlan, liveScores }: Tournament, match: Match): Match {
   const assignment = courtPlan.assignments.find(({ matchId }) => matchId === match.id);
   const liveScore = liveScores[match.id];
   if (!assignment && !liveScore) return match;
@@ -26,9 +25,9 @@ function addLiveFields({ courtPlan, liveScores, isFinishedEarly }: Tournament, m
  */
 export const listMatches = memoizeByIdentity((tournament: Tournament): Match[] => {
   const matches = deriveTournament(tournament).generatedMatches;
-  const { courtPlan, liveScores, isFinishedEarly } = tournament;
-  if (!isFinishedEarly && courtPlan.assignments.length + Object.keys(liveScores).length === 0) return matches;
-  return cacheMatches([matches, courtPlan.assignments, liveScores, isFinishedEarly], () =>
+  const { courtPlan, liveScores } = tournament;
+  if (courtPlan.assignments.length + Object.keys(liveScores).length === 0) return matches;
+  return cacheMatches([matches, courtPlan.assignments, liveScores], () =>
     matches.map((match) => (match.status === "ready" ? addLiveFields(tournament, match) : match))
   );
 });

@@ -31,8 +31,11 @@ export interface PlanSeed {
 export function listUndecidedSeeds(poolSizes: readonly number[]): PlanSeed[] {
   const seeds: PlanSeed[] = [];
   for (let poolRank = 1; poolRank <= Math.max(...poolSizes); poolRank++) {
-    const source: Source = { kind: "undecided", placeholder: `${formatOrdinal(poolRank)} in a pool` };
-    for (const poolSize of poolSizes) if (poolRank <= poolSize) seeds.push({ source, poolRank });
+    const placeholder = `${formatOrdinal(poolRank)} in a pool`;
+    for (const poolSize of poolSizes) {
+      // One source object per seed: a bracket view follows a bye by the identity of its source.
+      if (poolRank <= poolSize) seeds.push({ source: { kind: "undecided", placeholder }, poolRank });
+    }
   }
   return seeds;
 }
