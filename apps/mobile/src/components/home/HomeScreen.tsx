@@ -7,13 +7,14 @@ import { useLayout } from "../../layout/useLayout";
 import { paths } from "../../navigation/paths";
 import { Logo } from "../shell/Logo";
 import { Button, IconButton, ListCard, Screen, ScrollPane, Section, SplitView } from "../ui";
+import { BackupReminder } from "./BackupReminder";
 import { GroupDetail } from "./GroupDetail";
 import { GroupRow } from "./GroupRow";
-import { HomeNotices } from "./HomeNotices";
 import { SessionCard } from "./SessionCard";
 import { SessionDetail } from "./SessionDetail";
 import { ShortcutBar } from "./ShortcutBar";
 import { StartActions } from "./StartActions";
+import { UnreadableDataNotice } from "./UnreadableDataNotice";
 import { Welcome } from "./Welcome";
 
 export function HomeScreen(): ReactElement {
@@ -36,7 +37,7 @@ export function HomeScreen(): ReactElement {
 
   const list = (
     <>
-      <HomeNotices />
+      <UnreadableDataNotice />
       {sessions.length > 0 && (
         <Section title="In play">
           {sessions.map((item) => (
@@ -51,6 +52,7 @@ export function HomeScreen(): ReactElement {
       )}
       {!group && <Welcome />}
       <StartActions groupId={isTablet ? group?.id : undefined} isProminent={group !== undefined} />
+      <BackupReminder />
       {group && (
         <Section
           title="Groups"

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useApp, useAppState } from "../../providers/AppProvider";
 import { useTheme } from "../../theme";
+import { TimerAlarm } from "../timer/TimerAlarm";
 import { Button, EmptyState } from "../ui";
 import { OverlayHost, useHasOverlay } from "../ui/overlays";
 import { TapBlocker } from "../ui/TapBlocker";
@@ -70,6 +71,7 @@ export function AppShell(): ReactElement {
       <OverlayHost />
       <TapBlocker />
       <ToastTimer />
+      <TimerAlarm />
     </ThemeProvider>
   );
 }
