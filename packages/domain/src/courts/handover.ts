@@ -1,6 +1,7 @@
 import type { Group } from "../group/schema";
 import type { Tournament } from "../tournament/types";
 import { listSides, updateCourtPlans } from "./linkedSides";
+import { listRefereeOnlyIds, setRefereeOnlyPlayers } from "./refereeOnly";
 
 export interface CourtHandover {
   finishedSide: Tournament;
@@ -16,17 +17,15 @@ export function findCourtHandover(sides: readonly Tournament[]): CourtHandover |
   return finishedSide && runningSide && { finishedSide, runningSide };
 }
 
-/** Moves the courts and the referee-only players of the finished side to the running side. */
+/** Moves the finished side's courts to the running side, with its referee-only players who are not entrants. */
 export function handOverCourts(group: Group, tournamentId: string): Group {
   const handover = findCourtHandover(listSides(group, tournamentId));
   if (!handover) return group;
+  const { runningSide, finishedSide } = handover;
   // The running side's courts come first, so that each of its pools keeps its court.
-  const plans = [handover.runningSide.courtPlan, handover.finishedSide.courtPlan];
-  return updateCourtPlans(group, tournamentId, (side) => {
-    const ownPlans = side === handover.runningSide ? plans : [];
-    return {
-      courtNumbers: ownPlans.flatMap(({ courtNumbers }) => courtNumbers),
-      refereeOnlyIds: ownPlans.flatMap(({ refereeOnlyIds = [] }) => refereeOnlyIds)
-    };
-  });
+  const courtNumbers = [...runningSide.courtPlan.courtNumbers, ...finishedSide.courtPlan.courtNumbers];
+  const changedGroup = updateCourtPlans(group, tournamentId, (side) => ({
+    courtNumbers: side === runningSide ? courtNumbers : []
+  }));
+  return setRefereeOnlyPlayers(changedGroup, tournamentId, listRefereeOnlyIds(group, tournamentId));
 }

@@ -22,8 +22,7 @@ function createChainCounter(matches: readonly Match[]): (matchId: string | undef
 
 /**
  * By player id, the rotations since their latest played result, at one result per court and rotation. The
- * order of entry within a rotation is arbitrary: ranking by it would break up the rounds of a round robin,
- * and a pool of 6 on 3 courts would take 7 rotations instead of 5.
+ * order of entry within a rotation is arbitrary, and ranking by it would break up the rounds of a pool.
  */
 function countWaitedRotations({ entrants, results, courtPlan }: Tournament): Map<string, number> {
   const playedResults = results.filter(({ isAbsence }) => !isAbsence);

@@ -22,7 +22,8 @@ export function listRefereeOnlyIds(group: Group, tournamentId: string): string[]
 
 /**
  * Replaces the referee-only players of `tournamentId` and of its linked side, ignoring anyone who plays.
- * Each joins one side: a running one, where possible the one that they were in, otherwise the one with fewer.
+ * Each joins one side. A withdrawn player stays in their own, where they may return; anyone else keeps their
+ * side while it runs, or joins the one with fewer.
  */
 export function setRefereeOnlyPlayers(
   group: Group,
@@ -38,6 +39,7 @@ export function setRefereeOnlyPlayers(
   ]);
   for (const playerId of membersFirst) {
     const [share] = sortByKeys(shares, ({ side, refereeOnlyIds }) => [
+      Number(!isEntrant(side, playerId)),
       Number(side.status === "done"),
       Number(!isMember(side, playerId)),
       refereeOnlyIds.length

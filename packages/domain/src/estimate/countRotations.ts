@@ -19,6 +19,21 @@ function listSkippableMatches(tournament: Tournament, busyCourtCount: number): M
   return queue.slice(0, Math.max(0, rotationCount) * busyCourtCount);
 }
 
+function playMatches(tournament: Tournament, matches: readonly Match[]): Tournament {
+  return recordResults(tournament, new Map(matches.map(({ id }) => [id, SIMULATED_SCORE]))).tournament;
+}
+
+/**
+ * A teacher enters results one by one. That changes the pool pairings when most players are on court, since
+ * each freed court must take the few who are free. Otherwise one derivation per rotation is enough.
+ */
+function dependsOnEntryOrder(
+  { status, entrants, withdrawnPlayerIds }: Tournament,
+  busyCourtCount: number
+): boolean {
+  return status === "pools" && 2 * busyCourtCount > (entrants.length - withdrawnPlayerIds.length) / 2;
+}
+
 function simulateRotations(start: Tournament): number {
   // Referees never delay play, so the simulation omits them.
   const courtPlan = { ...start.courtPlan, hasReferees: false, refereeIdsByMatchKey: undefined };
@@ -28,11 +43,11 @@ function simulateRotations(start: Tournament): number {
     const onCourt = listBookings(tournament).map(({ match }) => match);
     if (onCourt.length === 0) return rotationCount;
     const matches = [...onCourt, ...listSkippableMatches(tournament, onCourt.length)];
+    const batches = dependsOnEntryOrder(tournament, onCourt.length)
+      ? matches.map((match) => [match])
+      : [matches];
     rotationCount += matches.length / onCourt.length;
-    tournament = recordResults(
-      tournament,
-      new Map(matches.map(({ id }) => [id, SIMULATED_SCORE]))
-    ).tournament;
+    tournament = batches.reduce(playMatches, tournament);
   }
 }
 

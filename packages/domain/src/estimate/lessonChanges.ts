@@ -1,4 +1,5 @@
 import { MAX_COURT_COUNT } from "../common";
+import { getPoolSizes } from "../draw/poolSizes";
 import { MIN_POOL_SIZE, type FullFormula } from "../draw/schema";
 import type { Scoring } from "../score";
 import type { LessonPlan } from "./lessonPlan";
@@ -57,8 +58,13 @@ export function listStructureChanges({ sides, courtCount, isCourtPerPool }: Less
   if (formulas.some(({ placement }) => placement === "all"))
     changes.push({ kind: "placement", placement: "third" });
   if (formulas.some(({ repechage }) => repechage)) changes.push({ kind: "noRepechage" });
-  for (const poolSize of listLowerValues("poolSize", MIN_POOL_SIZE))
-    changes.push({ kind: "poolSize", poolSize });
+  for (const poolSize of listLowerValues("poolSize", MIN_POOL_SIZE)) {
+    // 12 players at a poolSize of 5 form pools of 4, so the suggestion must say 4.
+    const isActualSize = sides.some(({ playerCount }) =>
+      getPoolSizes(playerCount, poolSize).includes(poolSize)
+    );
+    if (isActualSize) changes.push({ kind: "poolSize", poolSize });
+  }
   if (formulas.some(({ consolation }) => consolation)) changes.push({ kind: "noConsolation" });
   for (const qualifiersPerPool of listLowerValues("qualifiersPerPool", 1)) {
     changes.push({ kind: "qualifiersPerPool", qualifiersPerPool });
