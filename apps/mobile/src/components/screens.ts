@@ -13,3 +13,4 @@ export { NewGroupScreen } from "./group/NewGroupScreen";
 export { PlayerEditorScreen } from "./group/PlayerEditorScreen";
 export { ImportExportScreen } from "./import/ImportExportScreen";
 export { PasteListScreen } from "./import/PasteListScreen";
+export { SetupScreen } from "./setup/SetupScreen";

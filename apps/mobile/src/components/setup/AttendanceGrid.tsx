@@ -12,9 +12,18 @@ import {
 import { useState, type ReactElement } from "react";
 
 import { useApp } from "../../providers/AppProvider";
-import { AppText, Button, Column, Notice, Row, SegmentedControl } from "../ui";
-import { AttendanceChip } from "./AttendanceChip";
+import { AppText, Button, Chip, Column, Notice, Row } from "../ui";
+import { ATTENDANCE_APPEARANCES, AttendanceChip } from "./AttendanceChip";
 import { NameGrid } from "./NameGrid";
+import { usePaneWidths } from "./SetupPanes";
+
+/** The content width of a tablet's dialog, which can also hold this grid. */
+const MAX_GRID_WIDTH = 488;
+
+const MARKING_OPTIONS = [
+  { status: "absent", label: "Absent" },
+  { status: "refereeOnly", label: "Referee only" }
+] as const;
 
 interface AttendanceGridProps {
   group: Group;
@@ -31,6 +40,7 @@ export function AttendanceGrid({
   hasRefereeOption
 }: AttendanceGridProps): ReactElement {
   const { clock } = useApp().services;
+  const { mainWidth } = usePaneWidths();
   const [markedStatus, setMarkedStatus] = useState<AttendanceStatus>("absent");
   const players = listRosterPlayers(group.players);
   const names = getPlayerNames(group.players);
@@ -62,23 +72,28 @@ export function AttendanceGrid({
           tone="warning"
           title="Still absent?"
           message={`Marked absent on an earlier day: ${formatList(stillAbsentIds.map(names.getShortName))}`}
-          action={{ label: "Back today", onPress: () => changeStatus(stillAbsentIds, "present") }}
         />
       )}
       {hasRefereeOption && (
-        <SegmentedControl<AttendanceStatus>
-          label="Tap a name to mark it as"
-          options={[
-            { value: "absent", label: `Absent · ${absentCount}` },
-            { value: "refereeOnly", label: `Referee only · ${countStatus("refereeOnly")}` }
-          ]}
-          value={markedStatus}
-          onChange={setMarkedStatus}
-        />
+        <Column gap="xs">
+          <AppText color="muted">Tap a name to mark it as</AppText>
+          <Row role="radiogroup" aria-label="Mark as" wrap>
+            {MARKING_OPTIONS.map(({ status, label }) => (
+              <Chip
+                key={status}
+                icon={ATTENDANCE_APPEARANCES[status].icon}
+                label={`${label} · ${countStatus(status)}`}
+                isSelected={status === markedStatus}
+                onPress={() => setMarkedStatus(status)}
+              />
+            ))}
+          </Row>
+        </Column>
       )}
       <NameGrid
         players={players}
         names={names}
+        width={Math.min(MAX_GRID_WIDTH, mainWidth)}
         renderChip={({ id }, name) => {
           const status = getAttendanceStatus(attendance, id);
           const nextStatus = status === markedStatus ? "present" : markedStatus;

@@ -1,0 +1,11 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { deferScreen } from "../../src/components/deferScreen";
+
+const SetupScreen = deferScreen("SetupScreen");
+
+export default function FullSetupRoute(): ReactElement {
+  const { groupId } = useLocalSearchParams<{ groupId?: string }>();
+  return <SetupScreen kind="full" groupId={groupId} />;
+}

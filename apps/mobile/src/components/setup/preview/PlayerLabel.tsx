@@ -1,0 +1,42 @@
+import type { Player } from "@classcourt/domain";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { spacing, touchSize } from "../../../theme";
+import { AppText } from "../../ui";
+
+export const HANDLE_WIDTH = 40;
+
+interface PlayerLabelProps {
+  player: Player;
+  name: string;
+  isOnAccent: boolean;
+}
+
+export function PlayerLabel({ player, name, isOnAccent }: PlayerLabelProps): ReactElement {
+  return (
+    <>
+      <AppText variant="label" color={isOnAccent ? "onAccent" : "text"} flex>
+        {name}
+      </AppText>
+      <AppText
+        variant="caption"
+        color={isOnAccent ? "onAccent" : "muted"}
+      >{`${player.gender}${player.level}`}</AppText>
+    </>
+  );
+}
+
+/** The layout that a pool's row shares with its lifted copy. */
+export const rowStyles = StyleSheet.create({
+  handle: { width: HANDLE_WIDTH, alignItems: "center", justifyContent: "center", cursor: "pointer" },
+  label: {
+    flex: 1,
+    minHeight: touchSize.standard,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingVertical: spacing.xs,
+    paddingRight: spacing.sm
+  }
+});

@@ -1,0 +1,81 @@
+import { getPoolComposition, getPoolName, type Player, type SetupSide } from "@classcourt/domain";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useStore } from "zustand";
+
+import { createStyleHook, spacing, touchSize } from "../../../theme";
+import { AppText, Card, Row, Touchable } from "../../ui";
+import { describeComposition } from "../setupTexts";
+import { DraggableRow } from "./DraggableRow";
+import { isSameZone } from "./dropZones";
+import type { PoolEditor } from "./usePoolEditor";
+
+interface PoolCardProps {
+  side: SetupSide;
+  poolIndex: number;
+  players: Player[];
+  editor: PoolEditor;
+}
+
+export function PoolCard({ side, poolIndex, players, editor }: PoolCardProps): ReactElement {
+  const styles = useStyles();
+  const { dragController, selectedZone } = editor;
+  const zone = { sideIndex: side.sideIndex, poolIndex };
+  const isHovered = useStore(dragController.state, ({ hoveredZone }) => isSameZone(hoveredZone, zone));
+  const isMoveTarget = selectedZone?.sideIndex === side.sideIndex && selectedZone.poolIndex !== poolIndex;
+  const poolName = getPoolName(side, poolIndex);
+  const header = (
+    <>
+      <Row justify="between" gap="xs">
+        <AppText variant="cardTitle" color="accentText">
+          {poolName}
+        </AppText>
+        {isMoveTarget && (
+          <AppText variant="label" numberOfLines={1}>
+            Move here
+          </AppText>
+        )}
+      </Row>
+      <AppText variant="caption" color="muted">
+        {describeComposition(getPoolComposition(players))}
+      </AppText>
+    </>
+  );
+  return (
+    <View ref={dragController.createZoneRef(zone)} collapsable={false} style={styles.fill}>
+      <Card
+        role="group"
+        aria-label={`${poolName}, ${side.name}`}
+        padding="none"
+        isHighlighted={isHovered}
+        style={styles.fill}
+      >
+        {isMoveTarget ? (
+          <Touchable
+            label={`Move here, ${poolName}`}
+            onPress={() => editor.pressZone(zone)}
+            style={[styles.header, styles.moveTarget]}
+          >
+            {header}
+          </Touchable>
+        ) : (
+          <View style={styles.header}>{header}</View>
+        )}
+        {players.map((player) => (
+          <DraggableRow
+            key={player.id}
+            player={player}
+            zone={{ ...zone, playerId: player.id }}
+            editor={editor}
+          />
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  fill: { flexGrow: 1 },
+  header: { minHeight: touchSize.standard, padding: spacing.sm, paddingLeft: spacing.md },
+  moveTarget: { backgroundColor: colors.accentTint }
+}));

@@ -1,0 +1,63 @@
+import {
+  formatCount,
+  MIN_POOL_SIZE,
+  previewPools,
+  summarizeFormula,
+  type SetupSide
+} from "@classcourt/domain";
+import type { ReactElement } from "react";
+
+import { AppText, Button, Grid, Notice, Section } from "../../ui";
+import { usePaneWidths } from "../SetupPanes";
+import { describePoolSizes, formatMatchCount } from "../setupTexts";
+import { useNameWidth } from "../useNameWidth";
+import { PoolCard } from "./PoolCard";
+import type { PoolEditor } from "./usePoolEditor";
+
+/** The handle, the gender and level, and the gap between cards. */
+const CARD_FRAME_WIDTH = 88;
+const MAX_COLUMN_COUNT = 4;
+
+export function SidePools({ side, editor }: { side: SetupSide; editor: PoolEditor }): ReactElement {
+  const { pools, hasCrossLevelExchange, isEdited } = previewPools(side);
+  const poolSizes = pools.map((pool) => pool.length);
+  const cardWidth = CARD_FRAME_WIDTH + useNameWidth(side.players, editor.names);
+  const columnCount = Math.min(
+    MAX_COLUMN_COUNT,
+    pools.length,
+    Math.floor(usePaneWidths().mainWidth / cardWidth)
+  );
+  const { matchCounts } = summarizeFormula(side.players.length, side.formula);
+  const isEditable = pools.length > 1;
+  return (
+    <Section
+      title={side.name}
+      description={`${formatCount(side.players.length, "player")} · ${formatMatchCount(matchCounts.pool, "pool")}`}
+      action={
+        isEditable && (
+          <Button
+            icon="shuffle"
+            label="Redraw"
+            accessibilityLabel={`Redraw ${side.name}`}
+            onPress={() => editor.redrawPools(side, isEdited)}
+          />
+        )
+      }
+    >
+      {Math.max(...poolSizes) > side.formula.poolSize && (
+        <Notice
+          message={`A pool needs at least ${MIN_POOL_SIZE} players, so these ${side.players.length} form ${describePoolSizes(poolSizes)}`}
+        />
+      )}
+      {hasCrossLevelExchange && (
+        <Notice message="To even out girls and boys, pupils of the nearest levels had to be exchanged" />
+      )}
+      {isEditable && <AppText color="muted">Drag or tap a pupil to change their pool</AppText>}
+      <Grid columnCount={Math.max(1, columnCount)} gap="sm">
+        {pools.map((players, poolIndex) => (
+          <PoolCard key={poolIndex} side={side} poolIndex={poolIndex} players={players} editor={editor} />
+        ))}
+      </Grid>
+    </Section>
+  );
+}

@@ -1,0 +1,48 @@
+import { changeSplitCriterion, type SetupDraft } from "@classcourt/domain";
+import type { ReactElement } from "react";
+
+import type { SetupForm } from "../../../hooks/setup/useSetupForm";
+import { AccentProvider } from "../../../theme";
+import { Section, SegmentedControl } from "../../ui";
+import { NameField } from "../NameField";
+import { EqualLevelsNotice } from "./EqualLevelsNotice";
+import { SplitSideCard } from "./SplitSideCard";
+
+const SPLIT_OPTIONS: { value: SetupDraft["splitCriterion"]; label: string }[] = [
+  { value: "none", label: "No split" },
+  { value: "level", label: "By level" },
+  { value: "gender", label: "By gender" }
+];
+
+export function SplitFields({ form }: { form: SetupForm }): ReactElement {
+  const { splitCriterion } = form.draft;
+  const { sides } = form.setup;
+  return (
+    <Section
+      title="Split into two tournaments"
+      description={
+        splitCriterion === "none" ? "Each gets its own matches and ranking" : "Tap a name to move it across"
+      }
+    >
+      <SegmentedControl
+        label="Split"
+        isLabelHidden
+        options={SPLIT_OPTIONS}
+        value={splitCriterion}
+        onChange={(criterion) => form.updateDraft((draft) => changeSplitCriterion(draft, criterion))}
+      />
+      {splitCriterion === "level" && (
+        <EqualLevelsNotice groupId={form.group.id} sides={sides} consequence="the split is random" />
+      )}
+      {sides.map((side) => (
+        <AccentProvider key={side.sideIndex} accentIndex={side.sideIndex}>
+          {splitCriterion === "none" ? (
+            <NameField form={form} side={side} />
+          ) : (
+            <SplitSideCard form={form} side={side} criterion={splitCriterion} />
+          )}
+        </AccentProvider>
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,87 @@
+import {
+  createSetupDraft,
+  optionalTitleSchema,
+  resolveSetup,
+  type Group,
+  type ResolvedSetup,
+  type SetupDraft
+} from "@classcourt/domain";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { router } from "expo-router";
+import { useState } from "react";
+import { useForm, useFormState, useWatch, type Control, type Resolver } from "react-hook-form";
+import { z } from "zod";
+
+import { paths } from "../../navigation/paths";
+import { useApp } from "../../providers/AppProvider";
+import { dismissToast } from "../../state/feedback";
+import { startTournaments } from "../../state/setupCommands";
+import { useAction } from "../common/useAction";
+import { confirmDiscard, useUnsavedChangesGuard } from "../common/useUnsavedChangesGuard";
+
+export interface SetupFormOptions {
+  group: Group;
+  onSelectGroup(groupId: string): void;
+}
+
+export interface SetupForm {
+  group: Group;
+  draft: SetupDraft;
+  setup: ResolvedSetup;
+  control: Control<SetupDraft>;
+  isSaving: boolean;
+  saveError: unknown;
+  updateDraft(getChanges: (draft: SetupDraft) => Partial<SetupDraft>): void;
+  selectGroup(groupId: string): Promise<void>;
+  submitDraft(): Promise<void>;
+}
+
+/** Only the names are free text: every other control produces valid values. */
+const namesSchema = z.object({ sides: z.array(z.object({ name: optionalTitleSchema })) });
+const resolver = zodResolver(namesSchema, undefined, { raw: true }) as unknown as Resolver<SetupDraft>;
+
+/** The draft belongs to `group`, so the calling component must be keyed by its id. */
+export function useSetupForm(
+  kind: SetupDraft["kind"],
+  { group, onSelectGroup }: SetupFormOptions
+): SetupForm {
+  const app = useApp();
+  const { clock, ids, haptics } = app.services;
+  const [defaultValues] = useState(() =>
+    createSetupDraft(group, kind, {
+      ...ids,
+      defaultPointsToWin: app.state.getState().settings.defaultPointsToWin
+    })
+  );
+  const { control, getValues, setValues } = useForm({ defaultValues, resolver, mode: "onChange" });
+  const draft = useWatch({ control }) as SetupDraft;
+  const { isDirty } = useFormState({ control });
+  const liftGuard = useUnsavedChangesGuard(isDirty);
+  const { runAction, isPending, error, clearError } = useAction("inline");
+  const setup = resolveSetup(group, draft, clock.getNow().toISOString());
+
+  async function submitDraft(): Promise<void> {
+    if (setup.error) return haptics.signalRefusal();
+    if (!(await runAction(() => startTournaments(app, group.id, draft)))) return;
+    liftGuard();
+    dismissToast();
+    router.replace(paths.toBoard(draft.sides[0].tournamentId));
+  }
+
+  return {
+    group,
+    draft,
+    setup,
+    control,
+    isSaving: isPending,
+    saveError: error,
+    submitDraft,
+    updateDraft: (getChanges) => {
+      clearError();
+      setValues(getChanges(getValues()), { shouldDirty: true });
+    },
+    selectGroup: async (groupId) => {
+      if (groupId !== group.id && (!isDirty || (await confirmDiscard()))) onSelectGroup(groupId);
+    }
+  };
+}
