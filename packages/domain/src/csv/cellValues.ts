@@ -35,6 +35,13 @@ export function parseGender(cell: string): Gender | undefined {
   return findMatchingValue(GENDER_PATTERNS, getValueKey(cell));
 }
 
+/** "G" is "garçon", except in a column of "B" and "G", where it is "girl". */
+export function createGenderParser(columnValues: readonly string[]): typeof parseGender {
+  const keys = new Set(columnValues.map(getValueKey));
+  if (!keys.has("b") || keys.has("f")) return parseGender;
+  return (cell) => parseGender(getValueKey(cell).replace(/^b$/, "boy").replace(/^g$/, "girl"));
+}
+
 export function parseMasteryLabel(cell: string): Level | undefined {
   return findMatchingValue(MASTERY_PATTERNS, getValueKey(cell));
 }

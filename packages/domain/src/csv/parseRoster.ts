@@ -1,7 +1,7 @@
 import { MAX_PLAYER_NAME_LENGTH } from "../common";
 import { formatFullName, getNameKey } from "../roster/names";
-import { DEFAULT_GENDER, DEFAULT_LEVEL } from "../roster/schema";
-import { isMissingValue, parseGender, parseLevel } from "./cellValues";
+import { DEFAULT_GENDER, DEFAULT_LEVEL, type Gender } from "../roster/schema";
+import { createGenderParser, isMissingValue, parseLevel } from "./cellValues";
 import { decodeRoster } from "./decodeRoster";
 import { getDeclaredNameOrder, matchHeader } from "./headers";
 import { proposeMapping } from "./mapping";
@@ -43,7 +43,12 @@ function createNameReader(
   };
 }
 
-function createRow(record: TableRecord, mapping: ColumnMapping, name: NameSplit): RosterRow {
+function createRow(
+  record: TableRecord,
+  mapping: ColumnMapping,
+  name: NameSplit,
+  parseGender: (cell: string) => Gender | undefined
+): RosterRow {
   const { lineNumber, cells } = record;
   const { firstName, lastName } = name;
   const createInvalidRow = (reason: RowError["reason"], value: string): RosterRow => ({
@@ -98,8 +103,9 @@ export function parseRoster(input: Uint8Array | string, options: ParseRosterOpti
   const proposedMapping = proposeMapping(table, columns);
   const { mapping = proposedMapping, existingPlayers = [], swappedLineNumbers = new Set() } = options;
   const readName = createNameReader(table.headers, mapping, mapping.firstName === proposedMapping.firstName);
+  const parseGender = createGenderParser(table.records.map(({ cells }) => getCell(cells, mapping.gender)));
   const rows = table.records.map((record) =>
-    createRow(record, mapping, readName(record.cells, swappedLineNumbers.has(record.lineNumber)))
+    createRow(record, mapping, readName(record.cells, swappedLineNumbers.has(record.lineNumber)), parseGender)
   );
   const { ignoredLineNumbers, isTypedList } = table;
   return { columns, mapping, rows: flagDuplicates(rows, existingPlayers), ignoredLineNumbers, isTypedList };

@@ -40,11 +40,11 @@ function isAttributeWord(token: string): boolean {
 function isTrailingAttribute(tokens: readonly string[], index: number, hasInitials: boolean): boolean {
   const token = tokens[index];
   if (SEPARATOR_PATTERN.test(token)) return true;
+  if (index === 0) return tokens.length > 1 && token.length === 1 && parseGender(token) !== undefined;
   if (LETTER_PATTERN.test(token))
     return index !== 1 || token === "?" || (!hasInitials && isAttributeWord(token));
   // "Léa M.", "Léa GARÇON" and "NGUYEN Man" are whole names.
-  const isNameWord =
-    token.endsWith(".") || index === 0 || (index === 1 && tokens.slice(0, 2).some(isUpperCaseWord));
+  const isNameWord = token.endsWith(".") || (index === 1 && tokens.slice(0, 2).some(isUpperCaseWord));
   return !isNameWord && isAttributeWord(token);
 }
 
@@ -113,6 +113,8 @@ export function splitTypedLines(lines: readonly TextLine[]): TableRecord[] {
 export function expandInlineList(text: string): string {
   const line = text.trim();
   if (/[\n\t\d"]/.test(line)) return text;
-  const names = line.split(/[,;] /);
-  return names.length > 2 && !names.some(isAttributeWord) ? names.join("\n") : text;
+  const names = line.split(/[,;] ?/);
+  const isList =
+    names.every(splitByLetterCase) || (line.split(/[,;] /).length > 2 && !names.some(isAttributeWord));
+  return isList && names.length > 1 ? names.join("\n") : text;
 }

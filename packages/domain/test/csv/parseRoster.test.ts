@@ -41,6 +41,19 @@ test("a missing gender or level takes the default and is flagged", () => {
   );
 });
 
+test("G is a girl beside B, and a boy beside F", () => {
+  assert.deepEqual(summarizeRoster("Name,Gender\nTom,B\nZoé,G"), ["Tom||M|2", "Zoé||F|2"]);
+  assert.deepEqual(summarizeRoster("Name,Gender\nTom,G\nZoé,F\nNoé,B"), [
+    "Tom||M|2",
+    "Zoé||F|2",
+    "line 4: unreadableGender"
+  ]);
+});
+
+test("the rule under the header of a Markdown table is not a pupil", () => {
+  assert.deepEqual(summarizeRoster("| Nom | Prénom |\n|---|---|\n| MARTIN | Léa |"), ["Léa|MARTIN|X|2"]);
+});
+
 test("a duplicate names its original line, or none for a player of the group", () => {
   const existingPlayers = [{ firstName: "Lou Anne", lastName: "d'Aubrizel" }];
   const { rows } = parseRoster("D’AUBRIZEL Lou-Anne\nVALCŒURET Zoé\nZoe Valcoeuret", { existingPlayers });

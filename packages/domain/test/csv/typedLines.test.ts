@@ -49,6 +49,7 @@ const LINES_BY_EXPECTED_ROW = {
     "MARTIN     Léa    F   3"
   ],
   "Léa|Martin|F|4": ["Léa Martin f 4", "Martin, Léa, F, 4", "Léa Martin girl très bonne maîtrise"],
+  "A||F|3": ["A F 3"],
   "Léa|M.|X|2": ["Léa M."],
   "Léa|GARÇON|X|2": ["Léa GARÇON"],
   "Man|NGUYEN|M|2": ["NGUYEN Man M"],
@@ -88,6 +89,7 @@ test("the numbers of a series of names are not levels", () => {
 });
 
 test("a lone line of names is a list", () => {
+  assert.deepEqual(summarizeRoster("MARTIN Léa;DURAND Tom"), ["Léa|MARTIN|X|2", "Tom|DURAND|X|2"]);
   assert.deepEqual(summarizeRoster("Léa Martin, Tom Durand, Zoé"), [
     "Léa|Martin|X|2",
     "Tom|Durand|X|2",
