@@ -6,6 +6,7 @@ export {
   type ColumnMapping,
   type InvalidRosterRow,
   type ParsedRoster,
+  type ParseRosterOptions,
   type PlayerRosterRow,
   type RosterColumn,
   type RosterField,
