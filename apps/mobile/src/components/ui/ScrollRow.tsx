@@ -1,14 +1,12 @@
-import { Children, useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { Children, useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { spacing } from "../../theme";
 
-const PREVIOUS_ITEM_VISIBLE_WIDTH = 96;
-
 interface ScrollRowProps {
   role: "tablist" | "radiogroup";
   label: string;
-  /** The child at this index is scrolled into view. */
+  /** The child at this index is scrolled to the centre. */
   selectedIndex: number;
   children: ReactNode;
 }
@@ -18,13 +16,14 @@ export function ScrollRow({ role, label, selectedIndex, children }: ScrollRowPro
   const scrollRef = useRef<ScrollView>(null);
   const rowRef = useRef<View>(null);
   const selectedRef = useRef<View>(null);
+  const [viewportWidth, setViewportWidth] = useState(0);
 
   useEffect(() => {
-    if (!rowRef.current) return;
-    selectedRef.current?.measureLayout(rowRef.current, (x) =>
-      scrollRef.current?.scrollTo({ x: Math.max(0, x - PREVIOUS_ITEM_VISIBLE_WIDTH), animated: false })
+    if (!rowRef.current || viewportWidth === 0) return;
+    selectedRef.current?.measureLayout(rowRef.current, (x, _y, width) =>
+      scrollRef.current?.scrollTo({ x: Math.max(0, x + (width - viewportWidth) / 2), animated: false })
     );
-  }, [selectedIndex]);
+  }, [selectedIndex, viewportWidth]);
 
   return (
     <ScrollView
@@ -32,6 +31,7 @@ export function ScrollRow({ role, label, selectedIndex, children }: ScrollRowPro
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
       style={styles.scroll}
     >
       <View ref={rowRef} role={role} aria-label={label} collapsable={false} style={styles.row}>
