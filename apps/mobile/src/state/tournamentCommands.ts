@@ -7,6 +7,7 @@ import {
   putTournament,
   removeTournaments,
   reopenTournament,
+  setLiveScore,
   titleSchema,
   withdrawDeletedPlayers,
   type Attendance,
@@ -56,12 +57,25 @@ export async function deleteTournaments(
   await app.updateGroup(groupId, (group) => removeTournaments(group, tournamentIds));
 }
 
+export function applyLiveScores(tournament: Tournament, liveScores: Tournament["liveScores"]): Tournament {
+  return Object.entries(liveScores).reduce(
+    (current, [matchId, score]) => setLiveScore(current, matchId, score),
+    tournament
+  );
+}
+
+/** "Finish now". `liveScores` replace the stored ones of their matches first. */
 export async function finishTournament(
   app: App,
   reference: TournamentReference,
+  liveScores: Tournament["liveScores"],
   options: FinishOptions
 ): Promise<void> {
-  await updateTournament(app, reference, (tournament) => finalizeTournament(tournament, options).tournament);
+  await updateTournament(
+    app,
+    reference,
+    (tournament) => finalizeTournament(applyLiveScores(tournament, liveScores), options).tournament
+  );
 }
 
 export async function resumeTournament(app: App, reference: TournamentReference): Promise<void> {

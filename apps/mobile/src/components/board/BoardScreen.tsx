@@ -1,34 +1,33 @@
 import { formatCount, getTournamentProgress, listLinkedTournaments } from "@classcourt/domain";
 import { router, useIsFocused } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { View } from "react-native";
 
 import { useFinishChange } from "../../hooks/board/useFinishChange";
 import { useScreenAwake } from "../../hooks/common/useScreenAwake";
 import { useTournament, type TournamentContext } from "../../hooks/common/useTournament";
 import { useLayout } from "../../layout/useLayout";
 import { paths } from "../../navigation/paths";
-import { AccentProvider } from "../../theme";
+import { AccentProvider, createStyleHook, spacing } from "../../theme";
 import { MatchScoreSheet } from "../score/MatchScoreSheet";
-import { MissingRecordScreen, Row, Screen } from "../ui";
+import { MissingRecordScreen, Row, Screen, ScrollPane } from "../ui";
 import { BoardActions } from "./BoardActions";
 import { BoardPane } from "./BoardPane";
 import { BoardToolbar } from "./BoardToolbar";
 import { hasNextStep, NextStepFooter } from "./NextStepFooter";
 import { BoardSheet } from "./options/BoardSheet";
 import type { BoardSheetName } from "./options/types";
+import { SIDEBAR_WIDTH, useBoardLayout } from "./useBoardLayout";
 import { useBoardSides } from "./useBoardSides";
 
 function Board({ group, tournament, names }: TournamentContext): ReactElement {
-  const { width, isTablet, isWide } = useLayout();
-  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  const { isTablet } = useLayout();
   const [viewOffsets] = useState(() => new Map<string, number>());
   const [scoredMatch, setScoredMatch] = useState<{ tournamentId: string; matchId: string }>();
   const [sheetName, setSheetName] = useState<BoardSheetName>();
-  const [prefersSideBySide, setPrefersSideBySide] = useState(false);
   const tournaments = listLinkedTournaments(group, tournament);
-  const canShowBoth = isWide && tournaments.length > 1;
-  const isSideBySide = canShowBoth && prefersSideBySide;
+  const { hasSidebar, isSideBySide, setSideBySide, paneWidth } = useBoardLayout(tournaments);
   const [sides, selectTab] = useBoardSides(tournaments, {
     hasCourtsTab: !isSideBySide,
     hasOverviewTab: isTablet
@@ -45,42 +44,53 @@ function Board({ group, tournament, names }: TournamentContext): ReactElement {
     setScoredMatch({ tournamentId, matchId });
   }
 
+  const toolbar = (
+    <BoardToolbar
+      tournament={tournament}
+      tournaments={tournaments}
+      onTakeAttendance={() => setSheetName("attendance")}
+    />
+  );
+  const footer = visibleSides.some(hasNextStep) && (
+    <NextStepFooter sides={visibleSides} onSelectTab={selectTab} />
+  );
   return (
     <Screen
       title={tournament.name}
-      subtitle={`${doneCount} of ${formatCount(totalCount, "match", "matches")} · ${group.name}`}
+      subtitle={`${group.name} · ${doneCount} of ${formatCount(totalCount, "match", "matches")}`}
       layout="fill"
       actions={
         <BoardActions
           isRunning={tournament.status !== "done"}
           isSideBySide={isSideBySide}
-          onChangeSideBySide={canShowBoth ? setPrefersSideBySide : undefined}
+          onChangeSideBySide={setSideBySide}
           onOpenSheet={setSheetName}
         />
       }
-      toolbar={
-        <BoardToolbar
-          tournament={tournament}
-          tournaments={tournaments}
-          onTakeAttendance={() => setSheetName("attendance")}
-        />
-      }
-      footer={
-        visibleSides.some(hasNextStep) && <NextStepFooter sides={visibleSides} onSelectTab={selectTab} />
-      }
+      toolbar={!hasSidebar && toolbar}
+      footer={!hasSidebar && footer}
     >
       <Row gap="none" align="stretch" flex>
+        {hasSidebar && (
+          <View style={styles.sidebar}>
+            <ScrollPane contentContainerStyle={styles.sidebarContent}>
+              {toolbar}
+              {footer}
+            </ScrollPane>
+          </View>
+        )}
         {visibleSides.map((side) => (
           <BoardPane
             key={side.tournament.id}
             {...side}
             names={names}
-            width={(width - insets.left - insets.right) / visibleSides.length}
+            width={paneWidth}
             viewOffsets={viewOffsets}
             onSelectTab={selectTab}
             onOpenMatch={openMatch}
           />
         ))}
+        {isSideBySide && <View style={styles.divider} />}
       </Row>
       {sheetName && (
         <BoardSheet
@@ -98,7 +108,7 @@ function Board({ group, tournament, names }: TournamentContext): ReactElement {
   );
 }
 
-/** The route parameter selects the side of a pair, so a restart reopens the same side. */
+/** The route parameter selects the side of a pair, so a reload reopens the same side. */
 export function BoardScreen({ tournamentId }: { tournamentId: string }): ReactElement | null {
   const context = useTournament(tournamentId);
   const isFocused = useIsFocused();
@@ -110,3 +120,16 @@ export function BoardScreen({ tournamentId }: { tournamentId: string }): ReactEl
     </AccentProvider>
   );
 }
+
+const useStyles = createStyleHook((colors) => ({
+  sidebar: { width: SIDEBAR_WIDTH },
+  sidebarContent: { gap: spacing.sm, paddingTop: 0, paddingRight: 0 },
+  divider: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    left: "50%",
+    width: 1,
+    backgroundColor: colors.buttonBorder
+  }
+}));

@@ -6,30 +6,34 @@ import { createStyleHook, radius, spacing } from "../../theme";
 import { AppText, Touchable } from "../ui";
 import { useBoard } from "./BoardContext";
 import { MatchSideRow } from "./MatchSideRow";
-import { getMatchLabel, getSideText, getStatusLabel } from "./matchText";
+import { getMatchLabel, getSideText, getStatusLabel, isInPlay } from "./matchText";
+
+const NO_BREAK_SPACE = "\u00a0";
 
 interface MatchCardProps {
   match: Match;
   width: number;
+  isLarge?: boolean;
 }
 
 function formatDestinations({ winnerDestination, loserDestination }: Match): string {
   return [winnerDestination && `Win: ${winnerDestination}`, loserDestination && `Lose: ${loserDestination}`]
     .filter(Boolean)
-    .join("\n");
+    .join("\n")
+    .replace(/ (?=\d+$)/gm, NO_BREAK_SPACE);
 }
 
 /** The engine keeps the identity of an unchanged `match`, so a score renders one card. */
-export const MatchCard = memo(function MatchCard({ match, width }: MatchCardProps): ReactElement {
+export const MatchCard = memo(function MatchCard({ match, width, isLarge }: MatchCardProps): ReactElement {
   const styles = useStyles();
   const { names, onOpenMatch } = useBoard();
   const { status, refereeId } = match;
-  const isInPlay = match.court !== undefined || match.liveScore !== undefined;
+  const isHighlighted = isInPlay(match);
   const destinations = formatDestinations(match);
   const label = getMatchLabel(match, names);
   const cardProps = {
     testID: `match-${status}`,
-    style: [styles.card, styles[status], isInPlay && styles.inPlay, { width }]
+    style: [styles.card, styles[status], isLarge && styles.large, isHighlighted && styles.inPlay, { width }]
   };
   const content = (
     <>
@@ -40,16 +44,16 @@ export const MatchCard = memo(function MatchCard({ match, width }: MatchCardProp
         {status !== "pending" && (
           <AppText
             variant="caption"
-            color={isInPlay ? "onAccent" : status === "ready" ? "accentText" : "muted"}
-            style={isInPlay && styles.inPlayStatus}
+            color={isHighlighted ? "onAccent" : status === "ready" ? "accentText" : "muted"}
+            style={isHighlighted && styles.inPlayStatus}
           >
             {getStatusLabel(match)}
           </AppText>
         )}
       </View>
-      <MatchSideRow {...getSideText(match, "A", names)} isDone={status === "done"} />
+      <MatchSideRow {...getSideText(match, "A", names)} isDone={status === "done"} isLarge={isLarge} />
       <View style={styles.divider} />
-      <MatchSideRow {...getSideText(match, "B", names)} isDone={status === "done"} />
+      <MatchSideRow {...getSideText(match, "B", names)} isDone={status === "done"} isLarge={isLarge} />
       {refereeId !== undefined && (
         <AppText variant="caption">{`Referee: ${names.getShortName(refereeId)}`}</AppText>
       )}
@@ -74,12 +78,12 @@ export const MatchCard = memo(function MatchCard({ match, width }: MatchCardProp
 const useStyles = createStyleHook((colors) => ({
   card: {
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
     borderWidth: 1,
     borderColor: colors.cardBorder,
     borderRadius: radius.md
   },
+  large: { gap: spacing.sm, padding: spacing.lg, borderRadius: radius.lg },
   pending: { borderStyle: "dashed", borderColor: colors.buttonBorder },
   ready: { backgroundColor: colors.card, borderColor: colors.controlBorder },
   done: { backgroundColor: colors.card },

@@ -5,9 +5,9 @@ import { useLayout } from "../../layout/useLayout";
 import { createStyleHook, spacing, touchSize } from "../../theme";
 import { AppText, Touchable } from "../ui";
 import { useBoard } from "./BoardContext";
-import { getMatchLabel, getSideText, getStatusLabel } from "./matchText";
+import { getMatchLabel, getSideText, getStatusLabel, isInPlay } from "./matchText";
 
-const OUTCOME_WIDTH = 64;
+const OUTCOME_WIDTH = 56;
 
 /** A pool match on one line, for the overview of all pools. */
 export const MatchLine = memo(function MatchLine({ match }: { match: Match }): ReactElement {
@@ -36,7 +36,7 @@ export const MatchLine = memo(function MatchLine({ match }: { match: Match }): R
       testID={`match-${match.status}`}
       isDisabled={match.status === "pending"}
       onPress={() => onOpenMatch(match.tournamentId, match.id)}
-      style={[styles.line, (match.court !== undefined || match.liveScore) && styles.inPlay]}
+      style={[styles.line, isInPlay(match) && styles.inPlay]}
     >
       {nameA}
       <AppText
@@ -58,7 +58,7 @@ const useStyles = createStyleHook((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.divider,

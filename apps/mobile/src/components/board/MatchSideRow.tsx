@@ -5,8 +5,14 @@ import { spacing, typography } from "../../theme";
 import { AppText, Icon } from "../ui";
 import type { SideText } from "./matchText";
 
+const TEXT_VARIANTS = {
+  standard: { name: "cardTitle", mutedName: "body", score: "section" },
+  large: { name: "section", mutedName: "input", score: "title" }
+} as const;
+
 interface MatchSideRowProps extends SideText {
   isDone: boolean;
+  isLarge?: boolean;
 }
 
 export function MatchSideRow({
@@ -15,17 +21,19 @@ export function MatchSideRow({
   isWinner,
   score,
   forfeitLabel,
-  isDone
+  isDone,
+  isLarge
 }: MatchSideRowProps): ReactElement {
+  const variants = TEXT_VARIANTS[isLarge ? "large" : "standard"];
   const isMuted = !isDecided || (isDone && !isWinner);
   const color = isMuted ? "muted" : "text";
   return (
-    <View style={styles.row}>
-      <AppText variant={isMuted ? "body" : "cardTitle"} color={color} flex>
+    <View style={[styles.row, isLarge && styles.largeRow]}>
+      <AppText variant={isMuted ? variants.mutedName : variants.name} color={color} flex>
         {name}
       </AppText>
       {score !== undefined && (
-        <AppText variant="section" color={isWinner ? "accentText" : color} style={styles.outcome}>
+        <AppText variant={variants.score} color={isWinner ? "accentText" : color} style={styles.outcome}>
           {score}
         </AppText>
       )}
@@ -46,5 +54,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.xs
   },
+  largeRow: { minHeight: typography.title.lineHeight },
   outcome: { flexShrink: 0 }
 });

@@ -9,7 +9,7 @@ import { renderGridRows } from "./gridRows";
 import { MatchLine } from "./MatchLine";
 import { StandingsTable } from "./StandingsTable";
 
-const MIN_POOL_WIDTH = 330;
+const MIN_POOL_WIDTH = 270;
 
 interface PoolCardProps {
   tournament: Tournament;
@@ -36,7 +36,11 @@ function PoolCard({ tournament, pool, width }: PoolCardProps): ReactElement {
 
 export function OverviewTab({ tournament }: { tournament: Tournament }): ReactElement {
   const { contentWidth } = useBoard();
-  const minCellWidth = MIN_POOL_WIDTH * useLayout().fontScale;
+  // The second term leaves no empty column when there are few pools.
+  const minCellWidth = Math.max(
+    MIN_POOL_WIDTH * useLayout().fontScale,
+    contentWidth / (tournament.pools.length + 1)
+  );
   return (
     <BoardList viewKey="overview">
       {renderGridRows(tournament.pools, { width: contentWidth, minCellWidth }, (pool, width) => (

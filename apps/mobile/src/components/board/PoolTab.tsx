@@ -22,7 +22,8 @@ export function PoolTab({ tournament, poolId }: PoolTabProps): ReactElement {
   const isSideBySide = contentWidth >= SIDE_BY_SIDE_MIN_WIDTH;
   const standingsWidth = isSideBySide ? Math.round(contentWidth * STANDINGS_FRACTION) : contentWidth;
   const renderMatches = useMatchGrid(
-    isSideBySide ? contentWidth - standingsWidth - spacing.lg : contentWidth
+    isSideBySide ? contentWidth - standingsWidth - spacing.lg : contentWidth,
+    isSideBySide
   );
   const matchRows = renderMatches(listMatches(tournament).filter((match) => match.poolId === poolId));
   const standingsCard = (

@@ -16,14 +16,19 @@ const PHASE_LABELS: Record<KnockoutPhase, string> = {
   placement: "Placement"
 };
 
+const COURTS_TAB: Tab = { key: "courts", label: "Courts", icon: "grid-outline" };
+const POSITIONS_TAB: Tab = { key: "positions", label: "Positions", icon: "podium-outline", count: 0 };
+
 export interface TabOptions {
   hasCourtsTab: boolean;
   hasOverviewTab: boolean;
 }
 
 /** The number of ready matches by pool id or knockout phase. */
-function countReadyMatches(tournament: Tournament): Map<string, number> {
-  const counts = new Map<string, number>();
+type ReadyCounts = Map<string, number>;
+
+function countReadyMatches(tournament: Tournament): ReadyCounts {
+  const counts: ReadyCounts = new Map();
   for (const { status, poolId, phase } of listMatches(tournament)) {
     const key = poolId ?? phase;
     if (status === "ready") counts.set(key, (counts.get(key) ?? 0) + 1);
@@ -35,30 +40,40 @@ function createMatchTab(key: string, label: string, count = 0): Tab {
   return { key, label, count, accessibilityLabel: count > 0 ? `${label}, ${count} to play` : label };
 }
 
-/** A tab's key is "courts", "overview", a pool id, a knockout phase or "positions". */
-export function listBoardTabs(tournament: Tournament, { hasCourtsTab, hasOverviewTab }: TabOptions): Tab[] {
-  const readyCounts = countReadyMatches(tournament);
-  const poolTabs = tournament.pools.map(({ id, index }) =>
+function listPoolTabs(tournament: Tournament, readyCounts: ReadyCounts, hasOverviewTab: boolean): Tab[] {
+  const tabs = tournament.pools.map(({ id, index }) =>
     createMatchTab(id, getPoolName(tournament, index), readyCounts.get(id))
   );
-  const tabs: Tab[] = [];
-  if (hasCourtsTab && tournament.status !== "done" && tournament.courtPlan.courtNumbers.length > 0)
-    tabs.push({ key: "courts", label: "Courts", icon: "grid-outline" });
-  if (hasOverviewTab && poolTabs.length > 1) {
-    const readyCount = poolTabs.reduce((sum, { count = 0 }) => sum + count, 0);
-    tabs.push(createMatchTab("overview", "All pools", readyCount));
-  }
-  tabs.push(...poolTabs);
-  for (const phase of new Set(listBracketViews(tournament).map((view) => view.phase)))
-    tabs.push(createMatchTab(phase, PHASE_LABELS[phase], readyCounts.get(phase)));
-  if (listRankingRows(tournament).length > 0)
-    tabs.push({ key: "positions", label: "Positions", icon: "podium-outline", count: 0 });
-  return tabs;
+  const readyCount = tabs.reduce((sum, { count = 0 }) => sum + count, 0);
+  return hasOverviewTab && tabs.length > 1
+    ? [createMatchTab("overview", "All pools", readyCount), ...tabs]
+    : tabs;
 }
 
-/** The Courts tab, or the first tab with a match to play, or else the main bracket. */
+function listFinalPhaseTabs(tournament: Tournament, readyCounts: ReadyCounts): Tab[] {
+  const phases = new Set(listBracketViews(tournament).map(({ phase }) => phase));
+  const tabs = [...phases].map((phase) => createMatchTab(phase, PHASE_LABELS[phase], readyCounts.get(phase)));
+  return tabs.length > 0 && listRankingRows(tournament).length > 0 ? [...tabs, POSITIONS_TAB] : tabs;
+}
+
+/**
+ * The Courts tab, the tabs of the current phase, then those of the other phase. A key is "courts", "overview",
+ * a pool id, a knockout phase or "positions".
+ */
+export function listBoardTabs(tournament: Tournament, { hasCourtsTab, hasOverviewTab }: TabOptions): Tab[] {
+  const { status, courtPlan, seedOrder } = tournament;
+  const readyCounts = countReadyMatches(tournament);
+  const poolTabs = listPoolTabs(tournament, readyCounts, hasOverviewTab);
+  const finalPhaseTabs = listFinalPhaseTabs(tournament, readyCounts);
+  const tabs = seedOrder ? [...finalPhaseTabs, ...poolTabs] : [...poolTabs, ...finalPhaseTabs];
+  return hasCourtsTab && status !== "done" && courtPlan.courtNumbers.length > 0
+    ? [COURTS_TAB, ...tabs]
+    : tabs;
+}
+
+/** The Courts tab, or the first tab with a match to play. */
 export function getDefaultTab(tabs: readonly Tab[]): Tab {
-  return tabs.find(({ count }) => count !== 0) ?? tabs.find(({ key }) => key === "main") ?? tabs[0];
+  return tabs.find(({ count }) => count !== 0) ?? tabs[0];
 }
 
 /** Where play goes on once `selectedTab` has no match to play: the next tab that has one. */

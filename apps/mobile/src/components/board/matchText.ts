@@ -1,4 +1,4 @@
-import type { Match, PlayerNames, Side } from "@classcourt/domain";
+import { SIDES, type Match, type PlayerNames, type Side } from "@classcourt/domain";
 
 export interface SideText {
   /** The player, or the placeholder of an undecided side. */
@@ -22,6 +22,11 @@ export function getSideText(match: Match, side: Side, names: PlayerNames): SideT
   };
 }
 
+/** True for a match that is on court or has a live score. */
+export function isInPlay({ court, liveScore }: Match): boolean {
+  return court !== undefined || liveScore !== undefined;
+}
+
 export function getStatusLabel({ status, court, liveScore }: Match): string {
   if (status !== "ready") return status === "done" ? "Done" : "Not ready";
   if (court === undefined) return liveScore ? "Live" : "To play";
@@ -36,7 +41,7 @@ function formatSide({ name, score, forfeitLabel }: SideText): string {
 /** The accessible name of a match: "Pool A: Léa M. 11 versus Noé B. 7, Done". */
 export function getMatchLabel(match: Match, names: PlayerNames): string {
   const { label, refereeId, winnerDestination, loserDestination } = match;
-  const [sideA, sideB] = (["A", "B"] as const).map((side) => formatSide(getSideText(match, side, names)));
+  const [sideA, sideB] = SIDES.map((side) => formatSide(getSideText(match, side, names)));
   return [
     `${label}: ${sideA} versus ${sideB}`,
     getStatusLabel(match),

@@ -6,18 +6,18 @@ import { renderGridRows } from "./gridRows";
 import { MatchCard } from "./MatchCard";
 
 /** Two cards fit across a phone. */
-const MIN_CARD_WIDTH = { phone: 148, tablet: 190 };
+const MIN_CARD_WIDTH = { phone: 148, tablet: 190, large: 260 };
 
-export function useMinCardWidth(): number {
+export function useMinCardWidth(isLarge = false): number {
   const { isTablet, fontScale } = useLayout();
-  return (isTablet ? MIN_CARD_WIDTH.tablet : MIN_CARD_WIDTH.phone) * fontScale;
+  return MIN_CARD_WIDTH[isLarge ? "large" : isTablet ? "tablet" : "phone"] * fontScale;
 }
 
 /** Returns a function that renders matches as `BoardList` rows of `width` dp. */
-export function useMatchGrid(width: number): (matches: readonly Match[]) => ReactElement[] {
-  const minCellWidth = useMinCardWidth();
+export function useMatchGrid(width: number, isLarge = false): (matches: readonly Match[]) => ReactElement[] {
+  const minCellWidth = useMinCardWidth(isLarge);
   return (matches) =>
     renderGridRows(matches, { width, minCellWidth }, (match, cellWidth) => (
-      <MatchCard key={match.id} match={match} width={cellWidth} />
+      <MatchCard key={match.id} match={match} width={cellWidth} isLarge={isLarge} />
     ));
 }

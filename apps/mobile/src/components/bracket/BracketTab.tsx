@@ -9,7 +9,7 @@ import { useMinCardWidth } from "../board/useMatchGrid";
 import { PreviewNotice } from "./PreviewNotice";
 import { RoundPager } from "./RoundPager";
 import { Subtree, type TreeMetrics } from "./Subtree";
-import { getCurrentColumnIndex, listTreeColumns, type TreeColumn } from "./treeColumns";
+import { getCurrentColumnIndex, listTreeColumns, listTreeRoots, type TreeColumn } from "./treeColumns";
 
 const MAX_CARD_WIDTH = 320;
 
@@ -65,13 +65,9 @@ export function BracketTab({ tournament, phase }: BracketTabProps): ReactElement
       />
       <BoardList key={firstIndex} viewKey={`${phase}/${firstIndex}`}>
         {tournament.status === "pools" && <PreviewNotice />}
-        {columns
-          .slice(firstIndex, firstIndex + visibleCount)
-          .flatMap(({ cells }, depth) =>
-            cells
-              .filter(({ branch }) => !branch || depth === visibleCount - 1)
-              .map((cell) => <Subtree key={cell.key} {...metrics} cell={cell} depth={depth} />)
-          )}
+        {listTreeRoots(columns.slice(firstIndex, firstIndex + visibleCount)).map((root) => (
+          <Subtree key={root.cell.key} {...metrics} {...root} />
+        ))}
       </BoardList>
     </>
   );

@@ -6,7 +6,7 @@ export interface PlacementGroup {
   matches: Match[];
 }
 
-/** One group per tier, which also holds the brackets that its own losers go on to. */
+/** One group per tier, which also holds the brackets that its own losers go on to. Those in play come first. */
 export function listPlacementGroups(views: readonly BracketView[]): PlacementGroup[] {
   const groups: PlacementGroup[] = [];
   for (const { title, rounds } of views.filter(({ phase }) => phase === "placement")) {
@@ -17,5 +17,7 @@ export function listPlacementGroups(views: readonly BracketView[]): PlacementGro
       parentGroup.matches.push(...matches);
     else groups.push({ title, matches });
   }
-  return groups;
+  const hasReadyMatch = ({ matches }: PlacementGroup): boolean =>
+    matches.some(({ status }) => status === "ready");
+  return [...groups.filter(hasReadyMatch), ...groups.filter((group) => !hasReadyMatch(group))];
 }

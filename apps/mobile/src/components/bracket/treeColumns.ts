@@ -94,6 +94,17 @@ export function listTreeColumns(view: BracketView, repechage?: BracketView): Tre
   return columns;
 }
 
+/** The subtrees that together hold every cell of `visibleColumns` once. Cells without a connector come last. */
+export function listTreeRoots(visibleColumns: readonly TreeColumn[]): { cell: TreeCell; depth: number }[] {
+  const roots = visibleColumns.flatMap(({ cells }, depth) =>
+    cells
+      .filter(({ branch }) => !branch || depth === visibleColumns.length - 1)
+      .map((cell) => ({ cell, depth }))
+  );
+  const isIsolated = ({ branch, feeders }: TreeCell): boolean => !branch && feeders.length === 0;
+  return [...roots.filter(({ cell }) => !isIsolated(cell)), ...roots.filter(({ cell }) => isIsolated(cell))];
+}
+
 export function countReadyMatches(columns: readonly TreeColumn[]): number {
   return columns
     .flatMap(({ cells }) => cells)

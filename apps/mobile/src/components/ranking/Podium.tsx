@@ -12,7 +12,7 @@ const STEPS = [
   { position: 1, height: 96 },
   { position: 3, height: 48 }
 ];
-const TABLET_HEIGHT_SCALE = 1.6;
+const TABLET_HEIGHT_SCALE = 2;
 
 interface PodiumProps {
   rows: readonly RankingRow[];
@@ -21,8 +21,9 @@ interface PodiumProps {
 
 export function Podium({ rows, names }: PodiumProps): ReactElement {
   const styles = useStyles();
-  const { isTablet, fontScale } = useLayout();
+  const { isTablet, isWide, fontScale } = useLayout();
   const heightScale = Math.max(fontScale, isTablet ? TABLET_HEIGHT_SCALE : 1);
+  const nameVariant = isWide ? "section" : fontScale > 1 && !isTablet ? "caption" : "label";
   const podiumRows = rows.filter(({ position }) => position <= STEPS.length);
   const label = podiumRows
     .map(({ position, playerId }) => `${formatOrdinal(position)} ${names.getShortName(playerId)}`)
@@ -50,7 +51,7 @@ export function Podium({ rows, names }: PodiumProps): ReactElement {
               />
             </View>
             {stepRows.map(({ playerId }) => (
-              <AppText key={playerId} variant={isWinner ? "cardTitle" : "label"} align="center">
+              <AppText key={playerId} variant={nameVariant} align="center">
                 {names.getShortName(playerId)}
               </AppText>
             ))}

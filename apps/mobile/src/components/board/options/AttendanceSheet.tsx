@@ -42,6 +42,7 @@ export function AttendanceSheet({ group, tournament, names, onClose }: OptionShe
   return (
     <Sheet
       title="Absence and return"
+      subtitle="An absent pupil forfeits their matches"
       isWide
       onClose={requestClose}
       footer={
@@ -55,10 +56,6 @@ export function AttendanceSheet({ group, tournament, names, onClose }: OptionShe
         </>
       }
     >
-      <AppText color="muted">
-        An absent pupil forfeits their remaining matches. A return reopens them, unless a later match is
-        played.
-      </AppText>
       <AttendanceGrid
         group={group}
         attendance={attendance}

@@ -15,6 +15,7 @@ import { paths } from "../../../navigation/paths";
 import { useApp } from "../../../providers/AppProvider";
 import { showToast } from "../../../state/feedback";
 import { saveLateArrival } from "../../../state/tournamentCommands";
+import { AccentProvider } from "../../../theme";
 import { AppText, Button, Chip, Column, ErrorNotice, Notice, Row, Sheet } from "../../ui";
 import type { OptionSheetProps } from "./types";
 import { SubmitFooter } from "./SubmitFooter";
@@ -60,59 +61,61 @@ export function LateArrivalSheet({ group, tournament, names, onClose }: OptionSh
   }
 
   return (
-    <Sheet
-      title="Late arrival"
-      onClose={onClose}
-      footer={
-        player &&
-        (refusal ? (
-          <ErrorNotice error={refusal} />
+    <AccentProvider accentIndex={side.split?.sideIndex}>
+      <Sheet
+        title="Late arrival"
+        onClose={onClose}
+        footer={
+          player &&
+          (refusal ? (
+            <ErrorNotice error={refusal} />
+          ) : (
+            <>
+              <AppText color="muted">
+                {pool
+                  ? `${pool.name} gets ${formatCount(pool.playerIds.length, "more match", "more matches")}. Its results stand.`
+                  : "The bracket is drawn again with one more player."}
+              </AppText>
+              <SubmitFooter
+                label={`Add ${names.getShortName(player.id)}`}
+                onSubmit={() => submitArrival(player.id)}
+              />
+            </>
+          ))
+        }
+      >
+        {candidates.length > 0 ? (
+          <ChipChoice
+            label="Who has arrived?"
+            options={candidates.map(({ id }) => ({ id, name: names.getShortName(id) }))}
+            selectedId={player?.id}
+            onSelect={(playerId) => setChoice({ playerId })}
+          />
         ) : (
-          <>
-            <AppText color="muted">
-              {pool
-                ? `${pool.name} gets ${formatCount(pool.playerIds.length, "more match", "more matches")}. Its results stand.`
-                : "The bracket is drawn again with one more player."}
-            </AppText>
-            <SubmitFooter
-              label={`Add ${names.getShortName(player.id)}`}
-              onSubmit={() => submitArrival(player.id)}
-            />
-          </>
-        ))
-      }
-    >
-      {candidates.length > 0 ? (
-        <ChipChoice
-          label="Who has arrived?"
-          options={candidates.map(({ id }) => ({ id, name: names.getShortName(id) }))}
-          selectedId={player?.id}
-          onSelect={(playerId) => setChoice({ playerId })}
+          <Notice message="Every pupil of the group is already entered. To bring one back, use Absence and return." />
+        )}
+        {player && sides.length > 1 && (
+          <ChipChoice
+            label="Tournament to join"
+            options={sides}
+            selectedId={side.id}
+            onSelect={(tournamentId) => setChoice({ playerId: player.id, tournamentId })}
+          />
+        )}
+        {player && !refusal && pools.length > 1 && (
+          <ChipChoice
+            label="Smallest pools"
+            options={pools}
+            selectedId={pool?.id}
+            onSelect={(poolId) => setChoice({ ...choice, poolId })}
+          />
+        )}
+        <Button
+          icon="person-add-outline"
+          label="New pupil in the group"
+          onPress={() => router.push(paths.toGroup(group.id))}
         />
-      ) : (
-        <Notice message="Every pupil of the group is already entered. To bring one back, use Absence and return." />
-      )}
-      {player && sides.length > 1 && (
-        <ChipChoice
-          label="Tournament to join"
-          options={sides}
-          selectedId={side.id}
-          onSelect={(tournamentId) => setChoice({ playerId: player.id, tournamentId })}
-        />
-      )}
-      {player && !refusal && pools.length > 1 && (
-        <ChipChoice
-          label="Smallest pools"
-          options={pools}
-          selectedId={pool?.id}
-          onSelect={(poolId) => setChoice({ ...choice, poolId })}
-        />
-      )}
-      <Button
-        icon="person-add-outline"
-        label="New pupil in the group"
-        onPress={() => router.push(paths.toGroup(group.id))}
-      />
-    </Sheet>
+      </Sheet>
+    </AccentProvider>
   );
 }

@@ -1,0 +1,61 @@
+import { listMatches, type PlayerNames, type Score, type Tournament } from "@classcourt/domain";
+import { useState, type ReactElement } from "react";
+
+import { PagedListCard } from "../../stats/PagedListCard";
+import { Button, Column, ToggleRow } from "../../ui";
+import { isInPlay } from "../matchText";
+import { CurrentScoreRow } from "./CurrentScoreRow";
+
+interface CurrentScoresProps {
+  tournament: Tournament;
+  names: PlayerNames;
+  isEnabled: boolean;
+  onToggle(isEnabled: boolean): void;
+  onChangeScore(matchId: string, score: Score): void;
+}
+
+/** The offer to take the scores of the matches in play. On request it lists every ready match. */
+export function CurrentScores({
+  tournament,
+  names,
+  isEnabled,
+  onToggle,
+  onChangeScore
+}: CurrentScoresProps): ReactElement {
+  const [showsAllMatches, setShowsAllMatches] = useState(false);
+  const readyMatches = listMatches(tournament).filter(({ status }) => status === "ready");
+  const matches = showsAllMatches
+    ? readyMatches
+    : readyMatches.filter(isInPlay).sort((first, second) => (first.court ?? 0) - (second.court ?? 0));
+  const hasCourts = tournament.courtPlan.courtNumbers.length > 0;
+
+  return (
+    <Column gap="sm">
+      {matches.length > 0 && (
+        <ToggleRow
+          label="Take the current scores"
+          description="Whoever leads wins the match."
+          value={isEnabled}
+          onChange={onToggle}
+        />
+      )}
+      {matches.length > 0 && isEnabled && (
+        <PagedListCard
+          items={matches}
+          itemsName="matches"
+          renderItem={(match) => (
+            <CurrentScoreRow
+              key={match.id}
+              match={match}
+              names={names}
+              onChange={(score) => onChangeScore(match.id, score)}
+            />
+          )}
+        />
+      )}
+      {!hasCourts && isEnabled && matches.length < readyMatches.length && (
+        <Button icon="add" label="Add unfinished scores" onPress={() => setShowsAllMatches(true)} />
+      )}
+    </Column>
+  );
+}
