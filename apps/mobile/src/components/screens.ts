@@ -14,3 +14,4 @@ export { PlayerEditorScreen } from "./group/PlayerEditorScreen";
 export { ImportExportScreen } from "./import/ImportExportScreen";
 export { PasteListScreen } from "./import/PasteListScreen";
 export { SetupScreen } from "./setup/SetupScreen";
+export { ChallengesScreen } from "./ladder/ChallengesScreen";

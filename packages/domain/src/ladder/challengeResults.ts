@@ -61,15 +61,17 @@ export function findChallengeLockError(group: Group, challenge: Challenge): Doma
   return undefined;
 }
 
+export function getChallengeById<Item extends ChallengePair>(
+  challenges: readonly Item[],
+  challengeId: string
+): Item {
+  const challenge = challenges.find(({ id }) => id === challengeId);
+  if (challenge) return challenge;
+  throw new DomainError("challengeNotFound", { challengeId }, `no challenge has challengeId ${challengeId}`);
+}
+
 function getEditableChallenge(group: Group, challengeId: string): Challenge {
-  const challenge = group.challenges.find(({ id }) => id === challengeId);
-  if (!challenge) {
-    throw new DomainError(
-      "challengeNotFound",
-      { challengeId },
-      `group ${group.id} has no challengeId ${challengeId}`
-    );
-  }
+  const challenge = getChallengeById(group.challenges, challengeId);
   const error = findChallengeLockError(group, challenge);
   if (error) throw error;
   return challenge;

@@ -73,10 +73,7 @@ export function CorrectionSheet({
     <Sheet title="Later matches are already played" subtitle={description} onClose={onCancel} footer={footer}>
       {hasDiscards ? (
         <>
-          <Notice
-            tone="warning"
-            message={`This changes who meets whom. ${resultCountText} will be discarded:`}
-          />
+          <Notice tone="warning" message={`This correction discards ${resultCountText}:`} />
           <ListCard>
             {discardedMatches.map((match) => (
               <DiscardedResultRow key={match.id} match={match} names={names} />

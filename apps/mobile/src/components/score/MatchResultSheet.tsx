@@ -1,5 +1,6 @@
 import {
   getMatchResult,
+  listCourtCalls,
   previewCorrection,
   type CorrectionOptions,
   type CorrectionPreview,
@@ -9,7 +10,8 @@ import {
 import { useState, type ReactElement } from "react";
 
 import type { TournamentContext } from "../../hooks/common/useTournament";
-import { showResultToast } from "../../hooks/score/showResultToast";
+import { showUndoToast } from "../../hooks/score/showUndoToast";
+import { formatCourtCalls } from "../../messages/courtMessages";
 import { describeEntry, getSideNames } from "../../messages/scoreMessages";
 import { useApp } from "../../providers/AppProvider";
 import { saveLiveScore, saveMatchResult, undoMatchResult } from "../../state/resultCommands";
@@ -43,10 +45,11 @@ export function MatchResultSheet({
   async function saveEntry(entry: ScoreEntry | undefined, options?: CorrectionOptions): Promise<void> {
     const change = await saveMatchResult(app, tournament, match, entry, options);
     sheetProps.onClose();
-    showResultToast(
+    showUndoToast(
       app,
       {
-        message: entry ? describeEntry(entry, sideNames) : "Result cleared"
+        message: entry ? describeEntry(entry, sideNames) : "Result cleared",
+        detail: formatCourtCalls(listCourtCalls(change.before, change.after), names)
       },
       () => undoMatchResult(app, change)
     );
@@ -70,8 +73,8 @@ export function MatchResultSheet({
         initialResult={getMatchResult(match) ?? match.liveScore}
         forfeitReasons={isDone ? ["forfeit"] : ["forfeit", "absent"]}
         isKnockout={match.phase !== "pool"}
-        actions={
-          isDone ? [{ label: "Clear result", isDestructive: true, runCommand: submitEntry }] : undefined
+        action={
+          isDone ? { label: "Clear result", isDestructive: true, runCommand: () => submitEntry() } : undefined
         }
         onLiveScore={isDone ? undefined : (score) => saveLiveScore(app, tournament, match.id, score)}
         onValidate={submitEntry}

@@ -61,8 +61,8 @@ export function ScorePanel({
       <ScoreStepper
         playerName={playerName}
         score={score}
-        isScoreHidden={isForfeit}
-        isLeading={!isForfeit && score > opponentScore}
+        forfeitMark={isForfeit ? (isWinner ? "W" : "L") : undefined}
+        isLeading={isForfeit ? isWinner : score > opponentScore}
         isActive={pointsToWin === undefined && draft.activeSide === side}
         onActivate={() => onOpenKeypad(side)}
         onStep={(delta) => onStep(side, delta)}

@@ -1,9 +1,11 @@
 import {
   getDraftEntry,
+  getDraftScore,
   getWinnerSide,
   selectDraftSide,
   SIDES,
   type ForfeitReason,
+  type Score,
   type Side
 } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
@@ -22,8 +24,8 @@ import { ScorePanel } from "./ScorePanel";
 export interface ScoreSheetAction {
   label: string;
   isDestructive?: boolean;
-  /** A rejection is shown in the sheet. */
-  runCommand(): unknown;
+  /** `score` is the draft, which is not validated. A rejection is shown in the sheet. */
+  runCommand(score: Score): unknown;
 }
 
 interface ScoreSheetProps extends ScoreDraftOptions, Pick<SheetProps, "title" | "subtitle" | "badge"> {
@@ -31,8 +33,8 @@ interface ScoreSheetProps extends ScoreDraftOptions, Pick<SheetProps, "title" | 
   /** The forfeits that each side offers. */
   forfeitReasons?: readonly ForfeitReason[];
   isKnockout?: boolean;
-  /** Buttons beside Validate. */
-  actions?: readonly ScoreSheetAction[];
+  /** A button beside Validate. */
+  action?: ScoreSheetAction;
 }
 
 /** The score entry of a match or a challenge. Its owner closes it after `onValidate` or an action. */
@@ -43,7 +45,7 @@ export function ScoreSheet({
   sideNames,
   forfeitReasons,
   isKnockout = false,
-  actions,
+  action,
   ...draftOptions
 }: ScoreSheetProps): ReactElement {
   const { scoring } = draftOptions;
@@ -81,16 +83,15 @@ export function ScoreSheet({
         )}
       </Column>
       <Row wrap>
-        {actions?.map(({ label, isDestructive, runCommand }) => (
+        {action && (
           <Button
-            key={label}
             flex
             blocksDoubleTap
-            variant={isDestructive ? "danger" : "secondary"}
-            label={label}
-            onPress={() => runAction(runCommand)}
+            variant={action.isDestructive ? "danger" : "secondary"}
+            label={action.label}
+            onPress={() => runAction(() => action.runCommand(getDraftScore(draft)))}
           />
-        ))}
+        )}
         <Row style={styles.mainActions}>
           {hasLosingScores && (
             <IconButton

@@ -12,8 +12,8 @@ const MAX_INLINE_FONT_SCALE = 1.1;
 interface ScoreStepperProps {
   playerName: string;
   score: number;
-  /** A forfeit has no score. */
-  isScoreHidden: boolean;
+  /** Replaces the score, which a forfeit does not have. */
+  forfeitMark: "W" | "L" | undefined;
   isLeading: boolean;
   /** True while the keypad edits this score. */
   isActive: boolean;
@@ -24,7 +24,7 @@ interface ScoreStepperProps {
 export function ScoreStepper({
   playerName,
   score,
-  isScoreHidden,
+  forfeitMark,
   isLeading,
   isActive,
   onActivate,
@@ -33,20 +33,20 @@ export function ScoreStepper({
   const styles = useStyles();
   const { isTablet, fontScale } = useLayout();
   const isInline = isTablet || fontScale <= MAX_INLINE_FONT_SCALE;
-  const isOutOfRange = !isScoreHidden && score > MAX_SCORE;
+  const isOutOfRange = !forfeitMark && score > MAX_SCORE;
   const keyStyle = [styles.key, (isTablet || !isInline) && styles.flexible];
   const scoreField = (
     <Touchable
-      label={`Score of ${playerName}: ${isScoreHidden ? "none" : score}`}
+      label={`Score of ${playerName}: ${forfeitMark ? "none" : score}`}
       onPress={onActivate}
       style={[styles.field, isInline && styles.flexible, isActive && styles.activeField]}
     >
       <AppText
-        variant={isOutOfRange ? "title" : "score"}
+        variant={isTablet ? "timer" : isOutOfRange && isInline ? "title" : "score"}
         color={isOutOfRange ? "danger" : isLeading ? "accentText" : "text"}
         numberOfLines={1}
       >
-        {isScoreHidden ? "–" : score}
+        {forfeitMark ?? score}
       </AppText>
     </Touchable>
   );

@@ -11,7 +11,7 @@ import {
   type Scoring,
   type Side
 } from "@classcourt/domain";
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import { useApp } from "../../providers/AppProvider";
 import { useAction, type Action } from "../common/useAction";
@@ -22,7 +22,7 @@ export interface ScoreDraftOptions {
   /** The live score, or the result to correct. It is read once. */
   initialResult?: MatchResult;
   /** Saves each stepper change. Without it, nothing is written before validation. */
-  onLiveScore?(score: Score): Promise<void>;
+  onLiveScore?(score: Score): Promise<unknown>;
   /** Receives valid entries only. A rejection is shown, and the draft stays. */
   onValidate(entry: ScoreEntry): Promise<void>;
   onClose(): void;
@@ -55,6 +55,7 @@ export function useScoreDraft({
   /** The draft that is stored or queued; undefined after a failed write. */
   const [savedDraft, setSavedDraft] = useState<ScoreDraft | undefined>(draft);
   const [draftError, setDraftError] = useState<unknown>();
+  const writeCountRef = useRef(0);
 
   function reportDraftError(thrown: unknown): void {
     haptics.signalRefusal();
@@ -77,7 +78,10 @@ export function useScoreDraft({
     editDraft(nextDraft);
     if (!onLiveScore) return;
     setSavedDraft(nextDraft);
+    const writeNumber = ++writeCountRef.current;
     onLiveScore(getDraftScore(nextDraft)).catch((thrown) => {
+      // A later write carries the whole score, so only the outcome of the last one matters.
+      if (writeNumber !== writeCountRef.current) return;
       setSavedDraft(undefined);
       reportDraftError(thrown);
     });

@@ -3,7 +3,7 @@ import { showToast, type Toast } from "../../state/feedback";
 import { showErrorToast } from "../common/useAction";
 
 /** Confirms a saved change with haptics and a toast whose action calls `undo`. */
-export function showResultToast(
+export function showUndoToast(
   app: App,
   toast: Pick<Toast, "message" | "detail">,
   undo: () => Promise<unknown>

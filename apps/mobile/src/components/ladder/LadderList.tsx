@@ -1,0 +1,78 @@
+import { MAX_CHALLENGE_DISTANCE, type LadderRow } from "@classcourt/domain";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { useReducedMotion } from "../../hooks/common/useReducedMotion";
+import type { LadderSelection } from "../../hooks/ladder/useLadderSelection";
+import { useLayout } from "../../layout/useLayout";
+import { spacing } from "../../theme";
+import { CONTENT_PADDING } from "../ui";
+import { getRowHeight, LadderCell } from "./LadderCell";
+import { LadderRowCard } from "./LadderRowCard";
+
+interface LadderListProps {
+  rows: readonly LadderRow[];
+  selection: LadderSelection;
+  header: ReactNode;
+}
+
+/** A FlatList, because FlashList recycles cells: the swap needs each player to keep their own. */
+export function LadderList({ rows, selection, header }: LadderListProps): ReactElement {
+  const { selectedRow, opponentIds, selectRow } = selection;
+  const { height, fontScale } = useLayout();
+  const isMotionReduced = useReducedMotion();
+  const listRef = useRef<FlatList<LadderRow>>(null);
+  const metricsRef = useRef({ scrollOffset: 0, headerHeight: 0 });
+  const rowHeight = getRowHeight(fontScale);
+  const challengerRank = opponentIds.length > 0 ? selectedRow?.rank : undefined;
+
+  // Brings the challenger's opponents into view when they are above the viewport.
+  useEffect(() => {
+    if (challengerRank === undefined) return;
+    const { scrollOffset, headerHeight } = metricsRef.current;
+    const offset = headerHeight + Math.max(0, challengerRank - 1 - MAX_CHALLENGE_DISTANCE) * rowHeight;
+    if (offset < scrollOffset) listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
+  }, [challengerRank, rowHeight, isMotionReduced]);
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={rows}
+      extraData={selection}
+      keyExtractor={({ player }) => player.id}
+      initialNumToRender={Math.ceil(height / rowHeight)}
+      windowSize={7}
+      // Android would clip a row that slides in from outside the viewport.
+      removeClippedSubviews={false}
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent }) => {
+        metricsRef.current.scrollOffset = nativeEvent.contentOffset.y;
+      }}
+      contentContainerStyle={styles.content}
+      CellRendererComponent={LadderCell}
+      ListHeaderComponent={
+        <View
+          style={styles.header}
+          onLayout={({ nativeEvent }) => {
+            metricsRef.current.headerHeight = nativeEvent.layout.height;
+          }}
+        >
+          {header}
+        </View>
+      }
+      renderItem={({ item }) => (
+        <LadderRowCard
+          row={item}
+          isSelected={item === selectedRow}
+          isOpponent={opponentIds.includes(item.player.id)}
+          onPress={selectRow}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...CONTENT_PADDING, paddingTop: 0 },
+  header: { gap: spacing.sm, paddingBottom: spacing.sm }
+});

@@ -1,0 +1,118 @@
+import { formatCount, formatFullName, type LadderRow } from "@classcourt/domain";
+import { router } from "expo-router";
+import { memo, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { paths } from "../../navigation/paths";
+import { createStyleHook, radius, spacing } from "../../theme";
+import { AppText, Column, Icon, IconButton, Touchable } from "../ui";
+import { RankMovement } from "./RankMovement";
+
+interface LadderRowCardProps {
+  row: LadderRow;
+  isSelected: boolean;
+  /** True when the selected challenger can challenge this player. */
+  isOpponent: boolean;
+  onPress(row: LadderRow): void;
+}
+
+function getStatusText({ player, openChallenge }: LadderRow, isOpponent: boolean): string | undefined {
+  if (player.absent) return "Absent";
+  if (openChallenge) return `On court ${openChallenge.court}`;
+  return isOpponent ? "In range" : undefined;
+}
+
+function getRowLabel(
+  { rank, player, winCount, lossCount, movement }: LadderRow,
+  statusText?: string
+): string {
+  return [
+    `Rank ${rank}`,
+    formatFullName(player),
+    formatCount(winCount, "win"),
+    formatCount(lossCount, "loss", "losses"),
+    movement !== 0 && `${movement > 0 ? "up" : "down"} ${Math.abs(movement)}`,
+    statusText
+  ]
+    .filter(Boolean)
+    .join(", ");
+}
+
+export const LadderRowCard = memo(function LadderRowCard({
+  row,
+  isSelected,
+  isOpponent,
+  onPress
+}: LadderRowCardProps): ReactElement {
+  const styles = useStyles();
+  const { rank, player, winCount, lossCount, movement, openChallenge } = row;
+  const fullName = formatFullName(player);
+  const statusText = getStatusText(row, isOpponent);
+  const selectedColor = isSelected ? "onAccent" : undefined;
+  const textColor = selectedColor ?? (player.absent ? "muted" : "text");
+  const detailColor = selectedColor ?? (isOpponent ? "accentText" : openChallenge ? "warning" : "muted");
+  return (
+    <View
+      style={[
+        styles.card,
+        player.absent && styles.absent,
+        isOpponent && styles.opponent,
+        isSelected && styles.selected
+      ]}
+    >
+      <Touchable
+        blocksDoubleTap={isOpponent || openChallenge !== undefined}
+        label={getRowLabel(row, isSelected ? "Selected" : statusText)}
+        onPress={() => onPress(row)}
+        style={styles.main}
+      >
+        <AppText variant="section" color={textColor} align="center" style={styles.rank}>
+          {rank}
+        </AppText>
+        <Column gap="none" flex>
+          <AppText variant="cardTitle" color={textColor} numberOfLines={1}>
+            {fullName}
+          </AppText>
+          <AppText color={detailColor} numberOfLines={1}>
+            {`${statusText ? `${statusText} · ` : ""}${winCount} W · ${lossCount} L`}
+          </AppText>
+        </Column>
+        {movement !== 0 && (
+          <RankMovement movement={movement} text={Math.abs(movement)} color={selectedColor} />
+        )}
+        {isOpponent && <Icon name="flash" color="accentText" />}
+      </Touchable>
+      <IconButton
+        icon="stats-chart-outline"
+        label={`Statistics of ${fullName}`}
+        color={selectedColor ?? "muted"}
+        onPress={() => router.push(paths.toPlayerStats(player.groupId, player.id))}
+      />
+    </View>
+  );
+});
+
+const useStyles = createStyleHook((colors) => ({
+  card: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    marginBottom: 6,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    borderRadius: radius.lg,
+    backgroundColor: colors.card
+  },
+  absent: { borderStyle: "dashed", backgroundColor: colors.background },
+  opponent: { borderColor: colors.accentBorder, backgroundColor: colors.accentTint },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
+  main: {
+    flex: 1,
+    alignSelf: "stretch",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingLeft: spacing.sm
+  },
+  rank: { minWidth: 36, flexShrink: 0 }
+}));
