@@ -97,6 +97,11 @@ function rankPlayers(
   });
 }
 
+/** True when every ranked player attended every session, so that both bases give the same order. */
+export function hasFullAttendance({ sessions, rows }: AtpTable): boolean {
+  return rows.every(({ attendedCount }) => attendedCount === sessions.length);
+}
+
 export function getAtpTable(group: Group, cycle: Cycle, basis: RankingBasis = "total"): AtpTable {
   const players = listRosterPlayers(group.players);
   const sessions = listCycleSessions(group, cycle).filter(hasRanking);

@@ -17,7 +17,8 @@ export const atpScaleSchema = z
   .max(MAX_ATP_SCALE_LENGTH)
   .superRefine((atpScale, context) => {
     const index = atpScale.findIndex((points, pointsIndex) => points > atpScale[pointsIndex - 1]);
-    if (index < 0) return;
+    // A value that is out of range has its own issue, and is no limit for the next position.
+    if (index < 0 || context.issues.length > 0) return;
     const message = `Enter at most ${atpScale[index - 1]}, the points for ${formatOrdinal(index)}`;
     context.addIssue({ code: "custom", path: [index], message });
   })

@@ -1,4 +1,4 @@
-import type { AtpTable, RankingBasis } from "@classcourt/domain";
+import { hasFullAttendance, type AtpTable, type RankingBasis } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
 import { ToggleRow } from "../ui";
@@ -9,9 +9,9 @@ interface RankingBasisToggleProps {
   onChange(basis: RankingBasis): void;
 }
 
-/** Renders nothing when every ranked player attended every session: both bases then give one order. */
+/** Renders nothing while the basis makes no difference. */
 export function RankingBasisToggle({ table, basis, onChange }: RankingBasisToggleProps): ReactElement | null {
-  if (table.rows.every(({ attendedCount }) => attendedCount === table.sessions.length)) return null;
+  if (hasFullAttendance(table)) return null;
   return (
     <ToggleRow
       label="Rank by mean points"
