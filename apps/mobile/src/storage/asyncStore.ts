@@ -13,10 +13,9 @@ const IOS_MIN_VALUE_LENGTH = 1025;
 const QUOTA_ERROR_PATTERN =
   /QuotaExceededError|SQLITE_FULL|database or disk is full|Failed to write (value|manifest)/;
 
-/** A browser's localStorage quota, and Android's as plugins/withStorageQuota.js sets it. iOS has none. */
-export const STORE_QUOTA_BYTES: number | undefined = Platform.select({ web: 5_000_000, android: 40_000_000 });
-
 export const asyncStore: Store = {
+  // Android's is set by plugins/withStorageQuota.js.
+  quotaBytes: Platform.select({ web: 5_000_000, android: 40_000_000 }),
   get: async (key) => (await AsyncStorage.getItem(key))?.trimEnd() ?? null,
   async set(key, value) {
     const isIos = Platform.OS === "ios";

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 
 import { useGroups } from "../../hooks/common/useGroups";
 import { formatDataCounts } from "../../messages/storageMessages";
-import { STORE_QUOTA_BYTES } from "../../storage/asyncStore";
+import { useApp } from "../../providers/AppProvider";
 import { encodeRecord } from "../../storage/records";
 import { countData } from "../../storage/snapshot";
 import { AppText, Button, Card, Column, ProgressBar } from "../ui";
@@ -12,6 +12,7 @@ import { OldTournamentsSheet } from "./OldTournamentsSheet";
 const getStoredByteCount = memoizeByIdentity((group: Group): number => encodeRecord(group).length);
 
 export function StorageSection(): ReactElement {
+  const { quotaBytes } = useApp().services.store;
   const groups = useGroups();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const byteCount = groups.reduce((total, group) => total + getStoredByteCount(group), 0);
@@ -21,13 +22,11 @@ export function StorageSection(): ReactElement {
       <Column gap="none">
         <AppText variant="section" headingLevel={2}>
           {formatByteCount(byteCount)}
-          {STORE_QUOTA_BYTES ? ` of ${formatByteCount(STORE_QUOTA_BYTES)}` : ""} in use
+          {quotaBytes ? ` of ${formatByteCount(quotaBytes)}` : ""} in use
         </AppText>
         <AppText color="muted">{formatDataCounts(counts)}</AppText>
       </Column>
-      {STORE_QUOTA_BYTES !== undefined && (
-        <ProgressBar fraction={Math.min(1, byteCount / STORE_QUOTA_BYTES)} />
-      )}
+      {quotaBytes !== undefined && <ProgressBar fraction={Math.min(1, byteCount / quotaBytes)} />}
       {counts.tournamentCount > 0 && (
         <Button icon="trash-outline" label="Delete old tournaments" onPress={() => setIsSheetOpen(true)} />
       )}
