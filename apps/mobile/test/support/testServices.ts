@@ -29,3 +29,10 @@ export async function startApp(services) {
   await app.loadData();
   return app;
 }
+
+/** The app's data as plain JSON, with groups in id order. */
+export function readAppData(app) {
+  const { settings, groups, unreadableRecords } = app.state.getState();
+  const sortedGroups = [...groups].sort((first, second) => first.id.localeCompare(second.id));
+  return JSON.parse(JSON.stringify({ settings, groups: sortedGroups, unreadableRecords }));
+}
