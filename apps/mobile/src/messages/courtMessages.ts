@@ -30,6 +30,11 @@ export const courtMessages: ErrorMessages<CourtErrorValues> = {
   noReplacementMatch: ({ court }) => `No other match can start on court ${court}`
 };
 
+/** Binds the initial of "Léa M." to the word before it, so that it is never alone on a line. */
+export function bindInitial(shortName: string): string {
+  return shortName.replace(/ (\S+\.)$/, "\u00a0$1");
+}
+
 /** "Léa M. – Noé B.". */
 export function formatPairing({ playerAId, playerBId }: ReadyMatch, names: PlayerNames): string {
   return `${names.getShortName(playerAId)} – ${names.getShortName(playerBId)}`;

@@ -17,7 +17,8 @@ function createTextMetrics(size: number, lineHeight: number, fontWeight: FontWei
 }
 
 export const typography = {
-  timer: createTextMetrics(52, 56, "800"),
+  /** Not scaled with the text size: any larger, it would push its controls off a phone. */
+  timer: { fontSize: 48, lineHeight: 56, fontWeight: "800" } satisfies TextMetrics,
   score: createTextMetrics(36, 44, "800"),
   title: createTextMetrics(24, 30, "700"),
   section: createTextMetrics(18, 24, "700"),

@@ -15,7 +15,7 @@ export function CourtPicker({ label, courtCount, selectedCourts, onToggle }: Cou
   const styles = useStyles();
   return (
     <Column gap="sm" role="group" aria-label={label}>
-      <AppText variant="label">{`${label}: ${selectedCourts.length}`}</AppText>
+      <AppText variant="label">{label}</AppText>
       <Row wrap>
         {listCourtNumbers(courtCount).map((court) => {
           const isSelected = selectedCourts.includes(court);

@@ -1,6 +1,7 @@
 import { findTournament, listGymCourts, listLinkedTournaments } from "@classcourt/domain";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { useTournament } from "../../hooks/common/useTournament";
 import { useLayout } from "../../layout/useLayout";
@@ -36,6 +37,8 @@ export function CourtsPanel({ tournamentId, onOpenMatch }: CourtsPanelProps): Re
   );
   const movedSide = findTournament(group, movedMatch?.sideId);
   const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
+  const hasSideQueue = columnCount > 2;
+  const courtColumnCount = hasSideQueue ? columnCount - 1 : columnCount;
   const handlers: MatchHandlers = {
     onOpenMatch,
     onMoveMatch: (sideId, matchId) => setMovedMatch({ sideId, matchId })
@@ -43,6 +46,7 @@ export function CourtsPanel({ tournamentId, onOpenMatch }: CourtsPanelProps): Re
 
   return (
     <Column gap="lg">
+      <CourtHandoverNotice tournamentId={tournamentId} />
       {gymCourts.length === 0 ? (
         <EmptyState
           icon="grid-outline"
@@ -52,37 +56,40 @@ export function CourtsPanel({ tournamentId, onOpenMatch }: CourtsPanelProps): Re
           <Button variant="primary" label="Set up courts" onPress={() => setIsSettingsOpen(true)} />
         </EmptyState>
       ) : (
-        <>
-          <CourtHandoverNotice tournamentId={tournamentId} />
-          <Grid columnCount={columnCount} gap={columnCount > 1 ? "md" : "sm"}>
-            {gymCourts.map((gymCourt) => (
-              <AccentProvider key={gymCourt.court} accentIndex={gymCourt.tournament.split?.sideIndex}>
-                <CourtCard {...gymCourt} {...handlers} names={names} />
-              </AccentProvider>
-            ))}
-          </Grid>
-          <Row wrap>
-            <Button
-              icon="tv-outline"
-              label="Gym display"
-              flex={columnCount === 1}
-              onPress={() => router.navigate(paths.toGymDisplay(tournamentId))}
-            />
-            <Button
-              icon="options-outline"
-              label="Court settings"
-              flex={columnCount === 1}
-              onPress={() => setIsSettingsOpen(true)}
-            />
-          </Row>
-          <Grid columnCount={Math.max(1, Math.min(columnCount, queueSides.length))}>
-            {queueSides.map((side) => (
-              <AccentProvider key={side.id} accentIndex={side.split?.sideIndex}>
-                <QueueSection {...handlers} tournament={side} names={names} />
-              </AccentProvider>
-            ))}
-          </Grid>
-        </>
+        <Column gap="xl" style={hasSideQueue && styles.row}>
+          <Column style={hasSideQueue && { flex: courtColumnCount }}>
+            <Grid columnCount={courtColumnCount} gap={columnCount > 1 ? "md" : "sm"}>
+              {gymCourts.map((gymCourt) => (
+                <AccentProvider key={gymCourt.court} accentIndex={gymCourt.tournament.split?.sideIndex}>
+                  <CourtCard {...gymCourt} {...handlers} names={names} />
+                </AccentProvider>
+              ))}
+              <Row wrap style={styles.actions}>
+                <Button
+                  icon="tv-outline"
+                  label="Gym display"
+                  flex
+                  onPress={() => router.navigate(paths.toGymDisplay(tournamentId))}
+                />
+                <Button
+                  icon="options-outline"
+                  label="Court settings"
+                  flex
+                  onPress={() => setIsSettingsOpen(true)}
+                />
+              </Row>
+            </Grid>
+          </Column>
+          <Column flex={hasSideQueue}>
+            <Grid columnCount={columnCount === 2 && queueSides.length === 2 ? 2 : 1}>
+              {queueSides.map((side) => (
+                <AccentProvider key={side.id} accentIndex={side.split?.sideIndex}>
+                  <QueueSection {...handlers} tournament={side} names={names} />
+                </AccentProvider>
+              ))}
+            </Grid>
+          </Column>
+        </Column>
       )}
       {isSettingsOpen && (
         <CourtSettingsSheet tournamentId={tournamentId} onClose={() => setIsSettingsOpen(false)} />
@@ -98,3 +105,8 @@ export function CourtsPanel({ tournamentId, onOpenMatch }: CourtsPanelProps): Re
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row" },
+  actions: { flexGrow: 1, alignContent: "center" }
+});

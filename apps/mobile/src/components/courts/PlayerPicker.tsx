@@ -18,10 +18,13 @@ interface PlayerPickerProps {
   onSelect(selection: PlayerSelection): void;
 }
 
-/** The entrants and referee-only players of `side` whose full name contains `query`, by first name. */
+/** The entrants and referee-only players of `side` whose name contains `query`, by first name. */
 function searchPlayerIds({ entrants, courtPlan }: Tournament, names: PlayerNames, query: string): string[] {
   return [...new Set([...entrants.map(({ playerId }) => playerId), ...(courtPlan.refereeOnlyIds ?? [])])]
-    .map((playerId) => ({ playerId, key: foldText(names.getFullName(playerId)) }))
+    .map((playerId) => ({
+      playerId,
+      key: foldText(`${names.getFullName(playerId)}|${names.getShortName(playerId)}`)
+    }))
     .filter(({ key }) => key.includes(foldText(query)))
     .sort((first, second) => (first.key < second.key ? -1 : 1))
     .map(({ playerId }) => playerId);

@@ -9,10 +9,10 @@ const TILE_ASPECT_RATIO = 2.4;
 const MIN_TILE: Size = { width: 250, height: 116 };
 const MAX_STATUS_HEIGHT = 220;
 const MIN_ROW_HEIGHT = 30;
-const ROWS_PER_SHORT_EDGE = 22;
+const ROWS_PER_SHORT_EDGE = 23;
 const PHONE_PANEL_ROW_COUNT = 12;
 /** The share of a landscape screen's width, or of a portrait screen's height, that the two panels take. */
-const PANEL_SHARE = 0.31;
+const PANEL_SHARES = { landscape: 0.31, portrait: 0.34 };
 
 export interface DisplayLayout {
   /** The panels are beside the tiles; otherwise below them. */
@@ -37,7 +37,7 @@ function divideLength(length: number, partCount: number): number {
 function layOutTiles(
   area: Size,
   courtCount: number,
-  fontScale: number
+  fontScale = 1
 ): Pick<DisplayLayout, "courtTile" | "statusTile"> {
   const maxColumnCount = Math.max(1, Math.floor((area.width + DISPLAY_GAP) / (MIN_TILE.width + DISPLAY_GAP)));
   const grids = Array.from({ length: maxColumnCount }, (_, index) => {
@@ -55,7 +55,7 @@ function layOutTiles(
   };
 }
 
-/** Divides `area` so that a tablet shows everything at once. A phone gives the panels a screen of their own. */
+/** Divides `area` so that a tablet shows everything at once. On a phone, the panels are below the fold. */
 export function getDisplayLayout(
   area: Size,
   courtCount: number,
@@ -79,8 +79,8 @@ export function getDisplayLayout(
   }
   const isLandscape = width > height;
   const panel = isLandscape
-    ? { width: Math.floor(width * PANEL_SHARE), height: divideLength(height, 2) }
-    : { width: divideLength(width, 2), height: Math.floor(height * PANEL_SHARE) };
+    ? { width: Math.floor(width * PANEL_SHARES.landscape), height: divideLength(height, 2) }
+    : { width: divideLength(width, 2), height: Math.floor(height * PANEL_SHARES.portrait) };
   const grid = isLandscape
     ? { width: width - panel.width - DISPLAY_GAP, height }
     : { width, height: height - panel.height - DISPLAY_GAP };
@@ -88,7 +88,7 @@ export function getDisplayLayout(
     hasSidePanels: isLandscape,
     hasStackedPanels: isLandscape,
     gridWidth: grid.width,
-    ...layOutTiles(grid, courtCount, fontScale),
+    ...layOutTiles(grid, courtCount),
     panel,
     rowHeight
   };

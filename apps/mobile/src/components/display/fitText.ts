@@ -43,8 +43,3 @@ export function fitFontSize(text: string, box: Size, maxFontSize = Infinity): nu
   }
   return Math.max(MIN_FONT_SIZE, fontSize);
 }
-
-/** Binds the initial of "Léa M." to the word before it, so that it is never alone on a line. */
-export function bindInitial(shortName: string): string {
-  return shortName.replace(/ (\S+\.)$/, "\u00a0$1");
-}

@@ -14,10 +14,10 @@ function TimerBar({ tournament }: { tournament: Tournament }): ReactElement {
   const { label, tone, color } = TIMER_STATUSES[status];
   return (
     <Row style={[styles.bar, useToneStyles()[tone]]}>
-      <AppText role="timer" variant="timer" color={color} style={styles.time}>
+      <AppText role="timer" variant="timer" allowFontScaling={false} color={color} style={styles.time}>
         {remainingText}
       </AppText>
-      <AppText variant="label" color={color} numberOfLines={2} flex>
+      <AppText variant="caption" color={color} numberOfLines={2} flex style={styles.status}>
         {label}
       </AppText>
       <TimerControls tournament={tournament} status={status} />
@@ -34,5 +34,6 @@ export function MatchTimerBar({ tournamentId }: { tournamentId: string }): React
 
 const styles = StyleSheet.create({
   bar: { paddingLeft: spacing.md, padding: spacing.xs, borderWidth: 1, borderRadius: radius.lg },
-  time: { flexShrink: 0 }
+  time: { flexShrink: 0 },
+  status: { minWidth: 0 }
 });
