@@ -14,7 +14,7 @@ import {
 import { useRef, useState } from "react";
 
 import { useApp } from "../../providers/AppProvider";
-import { useAction, type Action } from "../common/useAction";
+import { showErrorToast, useAction, type Action } from "../common/useAction";
 import { confirmDiscard } from "../common/useUnsavedChangesGuard";
 
 export interface ScoreDraftOptions {
@@ -56,6 +56,7 @@ export function useScoreDraft({
   const [savedDraft, setSavedDraft] = useState<ScoreDraft | undefined>(draft);
   const [draftError, setDraftError] = useState<unknown>();
   const writeCountRef = useRef(0);
+  const isClosedRef = useRef(false);
 
   function reportDraftError(thrown: unknown): void {
     haptics.signalRefusal();
@@ -82,6 +83,7 @@ export function useScoreDraft({
     onLiveScore(getDraftScore(nextDraft)).catch((thrown) => {
       // A later write carries the whole score, so only the outcome of the last one matters.
       if (writeNumber !== writeCountRef.current) return;
+      if (isClosedRef.current) showErrorToast(thrown);
       setSavedDraft(undefined);
       reportDraftError(thrown);
     });
@@ -97,10 +99,12 @@ export function useScoreDraft({
   }
 
   async function requestClose(): Promise<void> {
-    // A write that fails after the sheet has closed would have nowhere to report it.
+    // The draft must outlive a validation that may still fail.
     if (isPending) return;
     const isSaved = savedDraft !== undefined && serializeEntry(savedDraft) === serializeEntry(draft);
-    if (isSaved || (await confirmDiscard())) onClose();
+    if (!isSaved && !(await confirmDiscard())) return;
+    isClosedRef.current = true;
+    onClose();
   }
 
   return {
