@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from "../common";
 import { sortByKeys } from "../courts/sortByKeys";
 import type { Group } from "../group/schema";
 import { listRosterPlayers } from "../roster/names";
@@ -102,7 +103,7 @@ export function hasFullAttendance({ sessions, rows }: AtpTable): boolean {
   return rows.every(({ attendedCount }) => attendedCount === sessions.length);
 }
 
-export function getAtpTable(group: Group, cycle: Cycle, basis: RankingBasis = "total"): AtpTable {
+function createAtpTable(group: Group, cycle: Cycle, basis: RankingBasis): AtpTable {
   const players = listRosterPlayers(group.players);
   const sessions = listCycleSessions(group, cycle).filter(hasRanking);
   const recordMaps = sessions.map((session) => indexRecords(cycle, session));
@@ -124,4 +125,15 @@ export function getAtpTable(group: Group, cycle: Cycle, basis: RankingBasis = "t
   });
   const unrankedPlayers = players.filter(({ id }) => !recordMaps.some((records) => records.has(id)));
   return { sessions, rows, unrankedPlayers };
+}
+
+const getTableCache = memoizeByIdentity((_group: Group) => new Map<string, AtpTable>());
+
+/** `cycle` is one of `group.cycles`. The table is shared between calls, so copy `rows` before sorting. */
+export function getAtpTable(group: Group, cycle: Cycle, basis: RankingBasis = "total"): AtpTable {
+  const cache = getTableCache(group);
+  const key = `${basis}/${cycle.id}`;
+  const table = cache.get(key) ?? createAtpTable(group, cycle, basis);
+  cache.set(key, table);
+  return table;
 }

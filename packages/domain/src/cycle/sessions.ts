@@ -88,6 +88,12 @@ export function listCycleSessions(group: Group, cycle: Cycle): Session[] {
   return listSessions(group, (id) => cycle.tournamentIds.includes(id));
 }
 
+/** The length of `listCycleSessions`, from the tournament headers alone. */
+export function countCycleSessions({ tournamentEntries }: Group, { tournamentIds }: Cycle): number {
+  const entries = tournamentEntries.filter(({ id }) => tournamentIds.includes(id));
+  return new Set(entries.map(({ id, linkedTournamentId = id }) => [id, linkedTournamentId].sort()[0])).size;
+}
+
 /** False while every tournament of `session` is running, in which case nobody has missed it. */
 export function hasRanking({ tournaments }: Session): boolean {
   return tournaments.some(({ status }) => status === "done");

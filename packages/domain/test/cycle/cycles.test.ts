@@ -4,6 +4,7 @@ import { test } from "node:test";
 import {
   addCycle,
   addCycleSession,
+  countCycleSessions,
   groupSchema,
   listAddableSessions,
   listCycleSessions,
@@ -67,6 +68,7 @@ test("a pair is added and removed as one session, through either side", () => {
     sessions.map(({ tournaments }) => tournaments.map(({ id }) => id)),
     [["upper", "lower"]]
   );
+  assert.equal(countCycleSessions(group, group.cycles[0]), 1);
   assert.deepEqual(groupSchema.parse(JSON.parse(JSON.stringify(group))).cycles, group.cycles);
   assert.throws(() => addCycleSession(group, CYCLE_ID, "upper"), { code: "sessionAlreadyInCycle" });
   const [{ tournamentIds, separateScaleIds }] = removeCycleSession(group, CYCLE_ID, "upper").cycles;

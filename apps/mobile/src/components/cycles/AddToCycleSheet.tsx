@@ -1,10 +1,10 @@
 import {
+  countCycleSessions,
   findCycle,
   findTournament,
   formatCount,
   getCalendarDate,
   listCycles,
-  listCycleSessions,
   suggestCycle,
   suggestCycleName,
   type PairScale
@@ -108,7 +108,7 @@ function CycleChoiceSheet({
               description={
                 option.tournamentIds.includes(tournament.id)
                   ? "This tournament already counts here"
-                  : `${formatCyclePeriod(option)} · ${formatCount(listCycleSessions(group, option).length, "session")}`
+                  : `${formatCyclePeriod(option)} · ${formatCount(countCycleSessions(group, option), "session")}`
               }
               isSelected={option === cycle}
               onPress={() => setCycleId(option.id)}

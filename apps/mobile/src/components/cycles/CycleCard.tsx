@@ -1,12 +1,12 @@
 import {
+  countCycleSessions,
   formatCount,
   formatFullName,
   getAtpTable,
-  getCycleStatus,
-  listCycleSessions
+  getCycleStatus
 } from "@classcourt/domain";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import type { CycleContext } from "../../hooks/cycles/useCycle";
@@ -20,8 +20,10 @@ const STATUS_LABELS = { upcoming: "Upcoming", current: "Current", ended: "Ended"
 
 export function CycleCard({ group, cycle }: CycleContext): ReactElement {
   const status = getCycleStatus(group, cycle, useToday());
-  const leaders = getAtpTable(group, cycle).rows.slice(0, PODIUM_SIZE);
-  const sessionsLabel = formatCount(listCycleSessions(group, cycle).length, "session");
+  // The leaders need every tournament of the cycle decoded, so they follow in a background render.
+  const hasLeaders = useDeferredValue(true, false);
+  const leaders = hasLeaders ? getAtpTable(group, cycle).rows.slice(0, PODIUM_SIZE) : [];
+  const sessionsLabel = formatCount(countCycleSessions(group, cycle), "session");
   const period = formatCyclePeriod(cycle);
   return (
     <PressableCard

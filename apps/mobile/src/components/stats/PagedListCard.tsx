@@ -13,7 +13,7 @@ interface PagedListCardProps<Item> {
   renderItem(item: Item): ReactElement;
 }
 
-/** Bounds the cost of a long list inside a ScrollView, where a FlashList cannot virtualize. */
+/** Bounds the cost of a long list inside a ScrollView, where virtualization is unavailable. */
 export function PagedListCard<Item>({
   items,
   itemsName,

@@ -1,7 +1,6 @@
 import type { Player } from "@classcourt/domain";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { FlatList, ScrollView, View } from "react-native";
 
 import { useLayout, type Layout } from "../../layout/useLayout";
 import { createStyleHook, radius, spacing } from "../../theme";
@@ -10,8 +9,8 @@ import { Column, CONTENT_PADDING, TableHeader, TableRow, type TableColumn } from
 const NAME_MIN_WIDTHS = { phone: 120, tablet: 160 };
 /** The margins, borders and padding of a row. */
 const ROW_INSET = 2 * (spacing.lg + 1 + spacing.sm);
-/** By default FlashList scrolls to follow the first visible row when the rows are reordered. */
-const NO_SCROLL_ANCHORING = { disabled: true };
+/** In viewport heights. */
+const RENDER_WINDOW_SIZE = 5;
 
 /** The narrowest pane that shows `columns` with a readable name. */
 export function getMinTableWidth(
@@ -46,11 +45,11 @@ export function PlayerTable<Item extends { player: Player }, ItemColumn extends 
   const styles = useStyles();
   const layout = useLayout();
   const { isTablet } = layout;
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const listRef = useRef<FlatList<Item>>(null);
   const sortKey = sort && `${sort.label} ${sort.isDescending}`;
 
   useEffect(() => {
-    if (sortKey) listRef.current?.scrollToTop({ animated: false });
+    if (sortKey) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [sortKey]);
 
   const isHeaderFixed = isTablet || !controls;
@@ -63,11 +62,12 @@ export function PlayerTable<Item extends { player: Player }, ItemColumn extends 
   const table = (
     <>
       {isHeaderFixed && headings}
-      <FlashList
+      {/* FlashList would measure the rows two at a time before the first paint. */}
+      <FlatList
         ref={listRef}
         data={rows}
         keyExtractor={({ player }) => player.id}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        windowSize={RENDER_WINDOW_SIZE}
         renderItem={({ item }) => (
           <View style={styles.frame}>
             <TableRow
