@@ -13,7 +13,7 @@ export { isEntrant } from "./entrants";
 export * from "./errors";
 export { getWinnerSide } from "./outcomes";
 export type { KnockoutPhase } from "./plan/types";
-export { getPoolLetter, getPoolName, MAX_ROUND_ROBIN_PLAYER_COUNT } from "./pools";
+export { getPoolName, MAX_ROUND_ROBIN_PLAYER_COUNT } from "./pools";
 export * from "./ranking/poolStandings";
 export { getFinalRanking, listRankingRows, type RankingRow } from "./ranking/rankingRows";
 export { POOL_POINTS, type Tiebreak } from "./ranking/rankPool";

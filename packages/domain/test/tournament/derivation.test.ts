@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { getPoolLetter, getPoolStandings, listMatches, recordResult } from "../../src";
+import { getPoolStandings, listMatches, recordResult } from "../../src";
+import { getPoolLetter } from "../../src/tournament/pools";
 import { createPlayers } from "../support/players";
 import {
   createFormula,
