@@ -1,0 +1,48 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { changeScoring, changeSplitCriterion, updateSides } from "../../src";
+import { createPlayers, createTestGroup } from "../support/players";
+import { applyDraft, createDraft } from "./setupFixtures";
+
+const GROUP = createTestGroup(createPlayers(12));
+
+const listScorings = ({ sides }) => sides.map(({ scoring }) => scoring);
+
+test("each kind of setup preselects its own last settings, and both share the courts", () => {
+  const fullDraft = changeScoring(createDraft(GROUP, { splitCriterion: "gender", courtCount: 6 }), [1], {
+    timeLimitMin: 3
+  });
+  const afterFull = applyDraft(GROUP, fullDraft);
+  const group = applyDraft(
+    afterFull,
+    changeScoring(createDraft(afterFull, { kind: "quick" }), [0], { pointsToWin: 7 })
+  );
+
+  const { splitCriterion, courtCount, sides } = createDraft(group, { kind: "quick" });
+  assert.deepEqual([splitCriterion, courtCount, sides[0].scoring], ["none", 6, { pointsToWin: 7 }]);
+  assert.equal(createDraft(group).splitCriterion, "gender");
+  assert.deepEqual(listScorings(createDraft(group)), [{ pointsToWin: 11 }, { timeLimitMin: 3 }]);
+});
+
+test("a group that used the default points follows a change of the default", () => {
+  const group = applyDraft(GROUP, createDraft(GROUP));
+  assert.deepEqual(createDraft(group, {}, 21).sides[0].scoring, { pointsToWin: 21 });
+});
+
+test("a new split copies the first side's settings, and another criterion keeps both and clears the moves", () => {
+  const draft = changeSplitCriterion(changeScoring(createDraft(GROUP), [0], { pointsToWin: 7 }), "level");
+  assert.deepEqual(listScorings(draft), [{ pointsToWin: 7 }, { pointsToWin: 7 }]);
+  const nextDraft = changeSplitCriterion(
+    { ...changeScoring(draft, [1], { pointsToWin: 5 }), sideOverrides: { p1: 1 } },
+    "gender"
+  );
+  assert.deepEqual(listScorings(nextDraft), [{ pointsToWin: 7 }, { pointsToWin: 5 }]);
+  assert.deepEqual(nextDraft.sideOverrides, {});
+});
+
+test("only a different scoring clears an edited matchDurationMin", () => {
+  const draft = updateSides(createDraft(GROUP), [0], () => ({ matchDurationMin: 9 }));
+  assert.equal(changeScoring(draft, [0], { pointsToWin: 11 }).sides[0].matchDurationMin, 9);
+  assert.equal(changeScoring(draft, [0], { pointsToWin: 7 }).sides[0].matchDurationMin, undefined);
+});
