@@ -7,5 +7,5 @@ const GroupScreen = deferScreen("GroupScreen");
 
 export default function GroupRoute(): ReactElement {
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
-  return <GroupScreen groupId={groupId} />;
+  return <GroupScreen key={groupId} groupId={groupId} />;
 }
