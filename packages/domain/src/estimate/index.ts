@@ -1,4 +1,3 @@
-export * from "./countRotations";
 export { estimateLesson, type LessonEstimate, type SideEstimate } from "./estimateLesson";
 export type { LessonChange } from "./lessonChanges";
 export * from "./lessonPlan";
