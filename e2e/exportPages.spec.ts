@@ -107,7 +107,10 @@ function listReportsWithNames(names) {
 }
 
 test("names of the maximum length stay inside their boxes", async ({ page }) => {
-  for (const report of listReportsWithNames({ firstName: "Maximilian".repeat(6), lastName: "WOLF-MONTAGU".repeat(5) })) {
+  for (const report of listReportsWithNames({
+    firstName: "Maximilian".repeat(6),
+    lastName: "WOLF-MONTAGU".repeat(5)
+  })) {
     await expectIntactPages(page, report);
   }
 });

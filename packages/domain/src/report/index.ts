@@ -1,4 +1,4 @@
-export * from "./builders/atpTable";
+export { buildAtpReport } from "./builders/atpTable";
 export * from "./builders/brackets";
 export * from "./builders/groupStats";
 export * from "./builders/ladder";

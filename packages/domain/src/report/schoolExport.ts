@@ -10,6 +10,7 @@ import {
 import { listLinkedTournaments, type Group } from "../group";
 import { listRosterPlayers, type Player } from "../roster";
 import type { Tournament } from "../tournament";
+import { getRankingPoints } from "./builders/atpTable";
 import { joinRows, type CsvOptions } from "./renderCsv";
 import { createTable } from "./table";
 import type { Report } from "./types";
@@ -62,16 +63,14 @@ export function getTournamentSchoolList(
   };
 }
 
-/** With the "mean" `basis`, the ATP points are the mean per session attended, to one decimal. */
 export function getCycleSchoolList(group: Group, cycle: Cycle, basis?: RankingBasis): SchoolList {
   const atpRowsById = new Map(getAtpTable(group, cycle, basis).rows.map((row) => [row.player.id, row]));
   const rows = listRosterPlayers(group.players).map((player): SchoolRow => {
     const row = atpRowsById.get(player.id);
     if (!row) return { player };
-    const atpPoints = basis === "mean" ? Math.round(10 * row.meanPoints) / 10 : row.totalPoints;
     return {
       player,
-      values: { position: row.rank, atpPoints, grade: row.grade },
+      values: { position: row.rank, atpPoints: getRankingPoints(row, basis), grade: row.grade },
       missedSessionCount: row.missedSessionIndexes.length
     };
   });

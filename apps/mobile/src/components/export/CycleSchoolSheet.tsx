@@ -17,11 +17,17 @@ import { SchoolExportSheet } from "./SchoolExportSheet";
 interface CycleSchoolSheetProps {
   group: Group;
   cycle: Cycle;
+  initialBasis?: RankingBasis;
   onClose(): void;
 }
 
-export function CycleSchoolSheet({ group, cycle, onClose }: CycleSchoolSheetProps): ReactElement {
-  const [basis, setBasis] = useState<RankingBasis>("total");
+export function CycleSchoolSheet({
+  group,
+  cycle,
+  initialBasis = "total",
+  onClose
+}: CycleSchoolSheetProps): ReactElement {
+  const [basis, setBasis] = useState(initialBasis);
   const list = getCycleSchoolList(group, cycle, basis);
   const flaggedCount = list.rows.filter(({ missedSessionCount }) => missedSessionCount).length;
   const tournaments = listCycleSessions(group, cycle).flatMap((session) => session.tournaments);

@@ -10,7 +10,9 @@ import type { ReactElement } from "react";
 import { useAction } from "../../hooks/common/useAction";
 import { useApp } from "../../providers/AppProvider";
 import { showToast } from "../../state/feedback";
-import { ErrorNotice, ListCard, ListRow, Notice, Sheet } from "../ui";
+import { ErrorNotice, Icon, ListCard, ListRow, Notice, Sheet } from "../ui";
+
+const COPY_ICON = <Icon name="copy-outline" color="accentText" />;
 
 interface SchoolCopySheetProps {
   list: SchoolList;
@@ -34,13 +36,13 @@ export function SchoolCopySheet({ list, options, onClose }: SchoolCopySheetProps
       <ErrorNotice error={error} defaultMessage="Nothing was copied. Try again, or export the CSV." />
       <ListCard>
         <ListRow
-          icon="list-outline"
+          trailing={COPY_ICON}
           title="Names and values"
           description="Two columns"
           onPress={() => copyLines("namesAndValues")}
         />
         <ListRow
-          icon="reorder-four-outline"
+          trailing={COPY_ICON}
           title="Values only"
           description="One column"
           onPress={() => copyLines("valuesOnly")}

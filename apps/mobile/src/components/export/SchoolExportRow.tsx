@@ -30,7 +30,9 @@ export function SchoolExportRow({ group, source }: SchoolExportRowProps): ReactE
         isDisabled={disabledReason !== undefined}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && "cycle" in source && <CycleSchoolSheet {...sheetProps} cycle={source.cycle} />}
+      {isOpen && "cycle" in source && (
+        <CycleSchoolSheet {...sheetProps} cycle={source.cycle} initialBasis={source.basis} />
+      )}
       {isOpen && "tournament" in source && (
         <TournamentSchoolSheet {...sheetProps} tournament={source.tournament} />
       )}

@@ -19,7 +19,7 @@ export const SCHOOL_EXPORT_TITLE = "School software format";
 const VALUE_OPTIONS = [
   { value: "grade", label: "Grade /20" },
   { value: "position", label: "Position" },
-  { value: "atpPoints", label: "ATP points" }
+  { value: "atpPoints", label: "ATP", accessibilityLabel: "ATP points" }
 ] as const;
 
 interface SchoolExportSheetProps {

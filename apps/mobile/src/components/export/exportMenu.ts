@@ -5,6 +5,7 @@ import {
   formatFullName,
   type Cycle,
   type Group,
+  type RankingBasis,
   type StatsScope,
   type Tournament
 } from "@classcourt/domain";
@@ -22,13 +23,13 @@ import {
 export type ExportSubject = { groupId: string } & (
   | { kind: "group" }
   | { kind: "tournament"; tournamentId: string }
-  | { kind: "cycle"; cycleId: string }
+  | { kind: "cycle"; cycleId: string; basis?: RankingBasis }
   | { kind: "ladder" }
   | { kind: "statistics"; scope?: StatsScope }
   | { kind: "player"; playerId: string; scope?: StatsScope }
 );
 
-export type SchoolExportSource = { tournament: Tournament } | { cycle: Cycle };
+export type SchoolExportSource = { tournament: Tournament } | { cycle: Cycle; basis?: RankingBasis };
 
 export interface ExportMenu {
   subjectName: string;
@@ -60,7 +61,12 @@ export function getExportMenu(group: Group, subject: ExportSubject): ExportMenu 
     case "cycle": {
       const cycle = findCycle(group, subject.cycleId);
       if (!cycle) return undefined;
-      return { subjectName: cycle.name, options: [createAtpOption(group, cycle)], schoolSource: { cycle } };
+      const { basis } = subject;
+      return {
+        subjectName: cycle.name,
+        options: [createAtpOption(group, cycle, basis)],
+        schoolSource: { cycle, basis }
+      };
     }
     case "player": {
       const player = findRosterPlayer(group, subject.playerId);

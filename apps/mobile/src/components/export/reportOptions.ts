@@ -8,6 +8,7 @@ import {
   type Cycle,
   type Group,
   type Player,
+  type RankingBasis,
   type StatsScope,
   type Tournament
 } from "@classcourt/domain";
@@ -71,12 +72,12 @@ export function createPlayerStatsOption(group: Group, player: Player, scope?: St
   };
 }
 
-export function createAtpOption(group: Group, cycle: Cycle): ReportOption {
+export function createAtpOption(group: Group, cycle: Cycle, basis?: RankingBasis): ReportOption {
   return {
     title: "ATP ranking",
-    description: "Points per session",
+    description: basis === "mean" ? "By mean points" : "By total points",
     disabledReason: findEmptyCycleReason(group, cycle),
-    buildReport: () => buildAtpReport(group, cycle)
+    buildReport: () => buildAtpReport(group, cycle, basis)
   };
 }
 

@@ -1,5 +1,12 @@
 import { formatCount, formatDate } from "../../common";
-import { formatDayAndMonth, getAtpTable, type AtpRow, type Cycle, type Session } from "../../cycle";
+import {
+  formatDayAndMonth,
+  getAtpTable,
+  type AtpRow,
+  type Cycle,
+  type RankingBasis,
+  type Session
+} from "../../cycle";
 import type { Group } from "../../group";
 import { createTable, type ColumnDefinition } from "../table";
 import type { Report } from "../types";
@@ -8,8 +15,15 @@ import { createPlayerColumns } from "./playerColumns";
 /** The width of a page allows no more. A CSV has every session. */
 const MAX_PDF_SESSION_COUNT = 8;
 
+const BASIS_LEGENDS = { total: "Points: the total of", mean: "Mean: points per session attended, over" };
+
 /** A player without a result has `playerId` only. */
-type AtpItem = Partial<AtpRow> & { playerId: string };
+type AtpItem = Partial<AtpRow> & { playerId: string; points?: number };
+
+/** The points by which `row` is ranked: its total, or its mean to one decimal. */
+export function getRankingPoints(row: AtpRow, basis?: RankingBasis): number {
+  return basis === "mean" ? Math.round(10 * row.meanPoints) / 10 : row.totalPoints;
+}
 
 function createSessionColumns(sessions: readonly Session[]): ColumnDefinition<AtpItem>[] {
   return sessions.map(({ date }, index) => ({
@@ -22,10 +36,10 @@ function createSessionColumns(sessions: readonly Session[]): ColumnDefinition<At
   }));
 }
 
-export function buildAtpReport(group: Group, cycle: Cycle): Report {
-  const { sessions, rows, unrankedPlayers } = getAtpTable(group, cycle);
+export function buildAtpReport(group: Group, cycle: Cycle, basis: RankingBasis = "total"): Report {
+  const { sessions, rows, unrankedPlayers } = getAtpTable(group, cycle, basis);
   const items: AtpItem[] = [
-    ...rows.map((row) => ({ ...row, playerId: row.player.id })),
+    ...rows.map((row) => ({ ...row, playerId: row.player.id, points: getRankingPoints(row, basis) })),
     ...unrankedPlayers.map(({ id }) => ({ playerId: id }))
   ];
   const sessionLimit =
@@ -35,7 +49,7 @@ export function buildAtpReport(group: Group, cycle: Cycle): Report {
     groupName: group.name,
     subjectName: cycle.name,
     note:
-      `Points: the total of ${formatCount(sessions.length, "session")}${sessionLimit}. ` +
+      `${BASIS_LEGENDS[basis]} ${formatCount(sessions.length, "session")}${sessionLimit}. ` +
       "Ties go to the best single position. Trend: ranks gained in the latest session.",
     sections: [
       createTable(items, [
@@ -45,7 +59,12 @@ export function buildAtpReport(group: Group, cycle: Cycle): Report {
         { label: "Sessions attended", format: "csv", getCell: ({ attendedCount = 0 }) => attendedCount },
         { label: "Best position", format: "csv", getCell: ({ bestPosition }) => bestPosition },
         { label: "Trend", style: "signedNumber", width: 52, getCell: ({ rankChange }) => rankChange },
-        { label: "Points", style: "keyNumber", width: 64, getCell: ({ totalPoints }) => totalPoints }
+        {
+          label: basis === "mean" ? "Mean" : "Points",
+          style: "keyNumber",
+          width: 64,
+          getCell: ({ points }) => points
+        }
       ])
     ]
   };

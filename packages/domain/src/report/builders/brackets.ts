@@ -58,7 +58,8 @@ function createTree({ phase, title, rounds }: BracketView, names: PlayerNames): 
 /** The main bracket, the third-place match beside it, then the others in their order. */
 function listViewsInPrintOrder(tournament: Tournament): BracketView[] {
   const views = listBracketViews(tournament);
-  const isPodiumView = ({ phase, title }: BracketView): boolean => phase === "main" || title === THIRD_PLACE_TITLE;
+  const isPodiumView = ({ phase, title }: BracketView): boolean =>
+    phase === "main" || title === THIRD_PLACE_TITLE;
   return [...views.filter(isPodiumView), ...views.filter((view) => !isPodiumView(view))];
 }
 

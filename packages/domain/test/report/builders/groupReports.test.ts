@@ -9,7 +9,7 @@ import {
   buildLadderReport,
   buildPlayerStatsReport
 } from "../../../src/report";
-import { createCycleGroup, EXPORTED_AT, listCsvLines } from "../../support/reports";
+import { createCycleGroup, EXPORTED_AT, listCsvLines, parseCsvRecords } from "../../support/reports";
 
 const group = createCycleGroup();
 
@@ -22,6 +22,17 @@ test("the ATP table has the points of each session, and empty cells for a player
     "4;LAST1;First1;100;;1;1;-3;100",
     ";LAST5;First5;;;0;;;"
   ]);
+});
+
+test("the ATP table can be ranked by mean points", () => {
+  const records = parseCsvRecords(buildAtpReport(group, group.cycles[0], "mean")).slice(0, 2);
+  assert.deepEqual(
+    records.map((record) => [record["Last name"], record.Mean]),
+    [
+      ["LAST1", "100"],
+      ["LAST3", "82,5"]
+    ]
+  );
 });
 
 test("the group statistics follow the scope", () => {
