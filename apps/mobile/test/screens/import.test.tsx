@@ -36,7 +36,7 @@ test("a Latin-1 file becomes a new group in one write, and its cached copy is de
   fireEvent.press(await screen.findByLabelText("First name: Prénom"));
   fireEvent.press(await screen.findByLabelText("Surnom, Léa"));
   fireEvent.press(await screen.findByLabelText("Preview"));
-  await screen.findByText("Line 3 skipped");
+  await screen.findByText("Line 3 skipped: DURAND");
   fireEvent.changeText(screen.getByLabelText("New group name"), "5B");
   fireEvent.press(screen.getByLabelText("Import 1 player"));
   await screen.findByLabelText("Edit Léa MARTIN");
