@@ -27,12 +27,7 @@ function partitionByGender(drawOrder: readonly Player[]): SplitSides {
 }
 
 /** `splitPlayers` without the size check, for a split that moves may still make valid. */
-export function partitionPlayers(
-  players: readonly Player[],
-  criterion: SplitCriterion,
-  randomSeed: number
-): SplitSides {
-  const drawOrder = getDrawOrder(players, randomSeed);
+export function partitionDrawOrder(drawOrder: readonly Player[], criterion: SplitCriterion): SplitSides {
   return criterion === "level" ? partitionByLevel(drawOrder) : partitionByGender(drawOrder);
 }
 
@@ -63,7 +58,7 @@ export function splitPlayers(
   criterion: SplitCriterion,
   randomSeed = 0
 ): SplitSides {
-  const sides = partitionPlayers(players, criterion, randomSeed);
+  const sides = partitionDrawOrder(getDrawOrder(players, randomSeed), criterion);
   const error = findSplitError(sides, criterion);
   if (error) throw error;
   return sides;

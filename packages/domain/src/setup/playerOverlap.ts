@@ -1,5 +1,6 @@
 import type { Group } from "../group/schema";
 import { loadTournament } from "../group/tournaments";
+import { listRosterPlayers } from "../roster/names";
 import { isEntrant, type Tournament } from "../tournament";
 import type { SetupSide } from "./resolveSetup";
 
@@ -14,7 +15,10 @@ function isActiveEntrant(tournament: Tournament, playerId: string): boolean {
 
 /** The players of `sides` who still play in other running tournaments of `group`, if there are any. */
 export function findPlayerOverlap(group: Group, sides: readonly SetupSide[]): PlayerOverlap | undefined {
-  const setupPlayerIds = sides.flatMap(({ players }) => players.map(({ id }) => id));
+  const setupIdSet = new Set(sides.flatMap(({ players }) => players.map(({ id }) => id)));
+  const setupPlayerIds = listRosterPlayers(group.players)
+    .map(({ id }) => id)
+    .filter((id) => setupIdSet.has(id));
   const tournaments = group.tournamentEntries
     .filter(({ id, status }) => status !== "done" && !sides.some(({ tournamentId }) => tournamentId === id))
     .map(loadTournament)

@@ -1,6 +1,7 @@
 import { DomainError, optionalTitleSchema } from "../common";
+import { getDrawOrder } from "../draw/drawOrder";
 import { findPlayerCountError } from "../draw/playerCount";
-import { findSplitError, partitionPlayers, type SplitSides } from "../draw/splitPlayers";
+import { findSplitError, partitionDrawOrder, type SplitSides } from "../draw/splitPlayers";
 import type { LessonPlan } from "../estimate";
 import type { Group } from "../group/schema";
 import { listRosterPlayers } from "../roster/names";
@@ -28,13 +29,10 @@ export interface ResolvedSetup {
   error?: Error;
 }
 
-function listSidePlayers(
-  players: Player[],
-  { splitCriterion, splitSeed, sideOverrides }: SetupDraft
-): Player[][] {
+function listSidePlayers(players: Player[], { splitCriterion, sideOverrides }: SetupDraft): Player[][] {
   if (splitCriterion === "none") return [players];
   const sides: SplitSides = [[], []];
-  partitionPlayers(players, splitCriterion, splitSeed).forEach((sidePlayers, sideIndex) => {
+  partitionDrawOrder(players, splitCriterion).forEach((sidePlayers, sideIndex) => {
     for (const player of sidePlayers) sides[sideOverrides[player.id] ?? sideIndex].push(player);
   });
   return sides;
@@ -60,10 +58,13 @@ function findCourtError(courtCount: number, sideCount: number): Error | undefine
 /** Applies `draft` to the current roster of `group`. The draft's attendance overrides the absent flags. */
 export function resolveSetup(group: Group, draft: SetupDraft, timestamp: string): ResolvedSetup {
   const { kind, attendance, courtCount, isCourtPerPool, lessonMin, warmUpMin } = draft;
+  // Ordering the whole roster keeps the sides stable while the attendance changes.
+  const rosterOrder = getDrawOrder(
+    listRosterPlayers(group.players).map((player) => (player.absent ? { ...player, absent: false } : player)),
+    draft.splitSeed
+  );
   const listPlayers = (status: AttendanceStatus): Player[] =>
-    listRosterPlayers(group.players)
-      .filter(({ id }) => getAttendanceStatus(attendance, id) === status)
-      .map((player) => (player.absent ? { ...player, absent: false } : player));
+    rosterOrder.filter(({ id }) => getAttendanceStatus(attendance, id) === status);
   const defaultNames = listDefaultNames(group, draft, timestamp);
   const sides = listSidePlayers(listPlayers("present"), draft).map((players, index) => ({
     ...draft.sides[index],

@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import { changeScoring, changeSplitCriterion, updateSides } from "../../src";
 import { createPlayers, createTestGroup } from "../support/players";
-import { applyDraft, createDraft } from "./setupFixtures";
+import { applyDraft, createDraft, resolveSides } from "./setupFixtures";
 
 const GROUP = createTestGroup(createPlayers(12));
 
@@ -45,4 +45,17 @@ test("only a different scoring clears an edited matchDurationMin", () => {
   const draft = updateSides(createDraft(GROUP), [0], () => ({ matchDurationMin: 9 }));
   assert.equal(changeScoring(draft, [0], { pointsToWin: 11 }).sides[0].matchDurationMin, 9);
   assert.equal(changeScoring(draft, [0], { pointsToWin: 7 }).sides[0].matchDurationMin, undefined);
+});
+
+test("an absence moves at most one other player of an equal-level split", () => {
+  const group = createTestGroup(createPlayers(30, () => ({ level: 2 })));
+  const draft = createDraft(group, { splitCriterion: "level" });
+  const sides = resolveSides(group, draft);
+  const movedPlayers = resolveSides(group, {
+    ...draft,
+    attendance: { absentPlayerIds: ["p9"], refereeOnlyIds: [] }
+  }).flatMap(({ players, sideIndex }) =>
+    players.filter((player) => !sides[sideIndex].players.includes(player))
+  );
+  assert.ok(movedPlayers.length <= 1, `${movedPlayers.length} players moved`);
 });

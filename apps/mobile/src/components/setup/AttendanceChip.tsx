@@ -1,5 +1,5 @@
 import type { AttendanceStatus } from "@classcourt/domain";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { NameChip } from "./NameChip";
 
@@ -10,12 +10,18 @@ export const ATTENDANCE_APPEARANCES = {
 } as const;
 
 interface AttendanceChipProps {
+  playerId: string;
   name: string;
   status: AttendanceStatus;
-  onPress(): void;
+  onPress(playerId: string): void;
 }
 
-export function AttendanceChip({ name, status, onPress }: AttendanceChipProps): ReactElement {
+export const AttendanceChip = memo(function AttendanceChip({
+  playerId,
+  name,
+  status,
+  onPress
+}: AttendanceChipProps): ReactElement {
   return (
     <NameChip
       {...ATTENDANCE_APPEARANCES[status]}
@@ -23,7 +29,7 @@ export function AttendanceChip({ name, status, onPress }: AttendanceChipProps): 
       name={name}
       label={status === "refereeOnly" ? `${name}, referee only` : name}
       isSelected={status === "present"}
-      onPress={onPress}
+      onPress={() => onPress(playerId)}
     />
   );
-}
+});

@@ -11,6 +11,7 @@ import {
 } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
+import { useStableCallback } from "../../hooks/setup/useStableCallback";
 import { useApp } from "../../providers/AppProvider";
 import { AppText, Button, Chip, Column, Notice, Row } from "../ui";
 import { ATTENDANCE_APPEARANCES, AttendanceChip } from "./AttendanceChip";
@@ -55,6 +56,13 @@ export function AttendanceGrid({
     onChange(setAttendanceStatus(attendance, playerIds, status));
   }
 
+  const togglePlayer = useStableCallback((playerId: string) =>
+    changeStatus(
+      [playerId],
+      getAttendanceStatus(attendance, playerId) === markedStatus ? "present" : markedStatus
+    )
+  );
+
   return (
     <Column>
       <Row justify="between" wrap gap="none">
@@ -94,18 +102,15 @@ export function AttendanceGrid({
         players={players}
         names={names}
         width={Math.min(MAX_GRID_WIDTH, mainWidth)}
-        renderChip={({ id }, name) => {
-          const status = getAttendanceStatus(attendance, id);
-          const nextStatus = status === markedStatus ? "present" : markedStatus;
-          return (
-            <AttendanceChip
-              key={id}
-              name={name}
-              status={status}
-              onPress={() => changeStatus([id], nextStatus)}
-            />
-          );
-        }}
+        renderChip={({ id }, name) => (
+          <AttendanceChip
+            key={id}
+            playerId={id}
+            name={name}
+            status={getAttendanceStatus(attendance, id)}
+            onPress={togglePlayer}
+          />
+        )}
       />
     </Column>
   );

@@ -1,5 +1,5 @@
 import type { Player } from "@classcourt/domain";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useStore } from "zustand";
@@ -7,29 +7,35 @@ import { useStore } from "zustand";
 import { createStyleHook } from "../../../theme";
 import { Icon, Touchable } from "../../ui";
 import { attachDragCallbacks } from "./attachDragCallbacks";
-import { isSameZone, type PlayerZone } from "./dropZones";
+import { isSameZone, type DropZone } from "./dropZones";
 import { HANDLE_WIDTH, PlayerLabel, rowStyles } from "./PlayerLabel";
 import { createRowPan, preventScrollAfterLongPress } from "./rowGesture";
-import type { PoolEditor } from "./usePoolEditor";
+import type { RowHandlers } from "./usePoolEditor";
 
 /** Below the touch slop of a native scroll view, so that the handle's pan activates first. */
 const HANDLE_MIN_DISTANCE = 2;
 
-interface DraggableRowProps {
+interface DraggableRowProps extends RowHandlers, Pick<DropZone, "sideIndex" | "poolIndex"> {
   player: Player;
-  zone: PlayerZone;
-  editor: PoolEditor;
+  name: string;
+  isSelected: boolean;
 }
 
-export function DraggableRow({ player, zone, editor }: DraggableRowProps): ReactElement {
+export const DraggableRow = memo(function DraggableRow({
+  player,
+  name,
+  isSelected,
+  sideIndex,
+  poolIndex,
+  ...handlers
+}: DraggableRowProps): ReactElement {
   const styles = useStyles();
-  const { dragController } = editor;
+  const { dragController, pressZone } = handlers;
+  const zone = { sideIndex, poolIndex, playerId: player.id };
   const isLifted = useStore(dragController.state, ({ liftedRow }) => liftedRow?.playerId === player.id);
   const isHovered = useStore(dragController.state, ({ hoveredZone }) => isSameZone(hoveredZone, zone));
-  const isSelected = editor.selectedZone?.playerId === player.id;
-  const name = editor.names.getShortName(player.id);
-  const handlePan = attachDragCallbacks(Gesture.Pan().minDistance(HANDLE_MIN_DISTANCE), editor, zone, 0);
-  const labelPan = attachDragCallbacks(createRowPan(), editor, zone, HANDLE_WIDTH);
+  const handlePan = attachDragCallbacks(Gesture.Pan().minDistance(HANDLE_MIN_DISTANCE), handlers, zone, 0);
+  const labelPan = attachDragCallbacks(createRowPan(), handlers, zone, HANDLE_WIDTH);
   return (
     <View
       ref={dragController.createZoneRef(zone)}
@@ -52,7 +58,7 @@ export function DraggableRow({ player, zone, editor }: DraggableRowProps): React
             role="checkbox"
             label={`${name}, ${player.gender}, level ${player.level}`}
             isSelected={isSelected}
-            onPress={() => editor.pressZone(zone)}
+            onPress={() => pressZone(zone)}
             style={rowStyles.label}
           >
             <PlayerLabel player={player} name={name} isOnAccent={isSelected} />
@@ -61,7 +67,7 @@ export function DraggableRow({ player, zone, editor }: DraggableRowProps): React
       </GestureDetector>
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook((colors) => ({
   row: { flexDirection: "row", borderTopWidth: 1, borderTopColor: colors.divider },

@@ -19,7 +19,7 @@ interface PoolCardProps {
 
 export function PoolCard({ side, poolIndex, players, editor }: PoolCardProps): ReactElement {
   const styles = useStyles();
-  const { dragController, selectedZone } = editor;
+  const { names, dragController, selectedZone, pressZone, dropPlayer } = editor;
   const zone = { sideIndex: side.sideIndex, poolIndex };
   const isHovered = useStore(dragController.state, ({ hoveredZone }) => isSameZone(hoveredZone, zone));
   const isMoveTarget = selectedZone?.sideIndex === side.sideIndex && selectedZone.poolIndex !== poolIndex;
@@ -53,7 +53,7 @@ export function PoolCard({ side, poolIndex, players, editor }: PoolCardProps): R
         {isMoveTarget ? (
           <Touchable
             label={`Move here, ${poolName}`}
-            onPress={() => editor.pressZone(zone)}
+            onPress={() => pressZone(zone)}
             style={[styles.header, styles.moveTarget]}
           >
             {header}
@@ -64,9 +64,13 @@ export function PoolCard({ side, poolIndex, players, editor }: PoolCardProps): R
         {players.map((player) => (
           <DraggableRow
             key={player.id}
+            {...zone}
             player={player}
-            zone={{ ...zone, playerId: player.id }}
-            editor={editor}
+            name={names.getShortName(player.id)}
+            isSelected={selectedZone?.playerId === player.id}
+            dragController={dragController}
+            pressZone={pressZone}
+            dropPlayer={dropPlayer}
           />
         ))}
       </Card>

@@ -2,7 +2,7 @@ import type { PanGesture } from "react-native-gesture-handler";
 import { scheduleOnRN } from "react-native-worklets";
 
 import type { PlayerZone, Point } from "./dropZones";
-import type { PoolEditor } from "./usePoolEditor";
+import type { RowHandlers } from "./usePoolEditor";
 
 /**
  * Makes `pan` drag the player of `zone`; `viewOffsetX` is the position of its view in the row. The callbacks
@@ -10,7 +10,7 @@ import type { PoolEditor } from "./usePoolEditor";
  */
 export function attachDragCallbacks(
   pan: PanGesture,
-  { dragController, dropPlayer }: PoolEditor,
+  { dragController, dropPlayer }: RowHandlers,
   zone: PlayerZone,
   viewOffsetX: number
 ): PanGesture {

@@ -46,7 +46,7 @@ export interface DragController {
 export function createDragController(pointer: DragController["pointer"]): DragController {
   const state = createStore<DragState>(() => ({}));
   const viewsByZone = new Map<DropZone, View>();
-  const scroll = { offset: 0, viewportHeight: 0 };
+  const scroll = { offset: 0, viewportHeight: 0, isAutomatic: false };
   let scrollView: ScrollView | null = null;
   let container: View | null = null;
   let activeSession: Promise<DragSession> | undefined;
@@ -76,7 +76,8 @@ export function createDragController(pointer: DragController["pointer"]): DragCo
 
   function scrollToward({ zones, startPoint }: DragSession, offset: Point, elapsedMs: number): void {
     const speed = getAutoScrollSpeed(startPoint.y + offset.y, offset.y, scroll.viewportHeight);
-    if (speed === 0) return;
+    scroll.isAutomatic = speed !== 0;
+    if (!scroll.isAutomatic) return;
     const zonesBottom = Math.max(...zones.map(({ y, height }) => y + height)) + CONTENT_PADDING.paddingBottom;
     const maxOffset = Math.max(scroll.offset, zonesBottom - scroll.viewportHeight);
     scroll.offset = Math.max(
@@ -109,6 +110,7 @@ export function createDragController(pointer: DragController["pointer"]): DragCo
       if (activeSession === ownSession) activeSession = undefined;
     });
     const session = await ownSession;
+    scroll.isAutomatic = false;
     state.setState({}, true);
     return session && findHoveredZone(session, offset);
   }
@@ -121,6 +123,7 @@ export function createDragController(pointer: DragController["pointer"]): DragCo
     isDragging: () => activeSession !== undefined,
     setContainer: (view) => {
       container = view;
+      // An unmount during a drag ends the frame loop.
       activeSession = undefined;
     },
     createZoneRef: (zone) => (view) => {
@@ -130,7 +133,10 @@ export function createDragController(pointer: DragController["pointer"]): DragCo
     scrollPaneProps: {
       ref: (view) => void (scrollView = view),
       scrollEventThrottle: 16,
-      onScroll: ({ nativeEvent }) => (scroll.offset = nativeEvent.contentOffset.y),
+      onScroll: ({ nativeEvent }) => {
+        // The event of an automatic step arrives late, and would undo the next step.
+        if (!scroll.isAutomatic) scroll.offset = nativeEvent.contentOffset.y;
+      },
       onLayout: ({ nativeEvent }) => (scroll.viewportHeight = nativeEvent.layout.height)
     }
   };

@@ -13,19 +13,24 @@ import { useEffect, useState } from "react";
 import { useSharedValue } from "react-native-reanimated";
 
 import type { SetupForm } from "../../../hooks/setup/useSetupForm";
+import { useStableCallback } from "../../../hooks/setup/useStableCallback";
 import { useApp } from "../../../providers/AppProvider";
 import { dismissToast, showToast } from "../../../state/feedback";
 import { createDragController, type DragController, type DragPointer } from "./createDragController";
 import type { DropZone, PlayerZone } from "./dropZones";
 
-export interface PoolEditor {
-  names: PlayerNames;
+/** Each keeps its identity, so that an edit renders only the rows that it changes. */
+export interface RowHandlers {
   dragController: DragController;
+  pressZone(zone: DropZone): void;
+  dropPlayer(source: PlayerZone, target: DropZone): void;
+}
+
+export interface PoolEditor extends RowHandlers {
+  names: PlayerNames;
   /** The first tap of the alternative to dragging. */
   selectedZone: PlayerZone | undefined;
   clearSelection(): void;
-  pressZone(zone: DropZone): void;
-  dropPlayer(source: PlayerZone, target: DropZone): void;
   redrawPools(side: SetupSide, isEdited: boolean): void;
 }
 
@@ -89,8 +94,8 @@ export function usePoolEditor({ group, setup, updateDraft }: SetupForm): PoolEdi
     dragController,
     selectedZone,
     clearSelection: () => setSelectedZone(undefined),
-    pressZone,
-    dropPlayer,
+    pressZone: useStableCallback(pressZone),
+    dropPlayer: useStableCallback(dropPlayer),
     redrawPools
   };
 }
