@@ -22,6 +22,9 @@ import { AppText, Chip, CONTENT_PADDING, EmptyState, Row, ScrollPane } from "../
 import { ChallengeCard } from "./ChallengeCard";
 import { PlayerFilterSheet } from "./PlayerFilterSheet";
 
+/** About one card beyond each edge; the default renders as many cards off screen as on it. */
+const DRAW_DISTANCE = 100;
+
 interface ChallengeHistoryProps {
   group: Group;
   onEdit(challenge: Challenge): void;
@@ -88,6 +91,7 @@ export function ChallengeHistory({ group, onEdit }: ChallengeHistoryProps): Reac
       <FlashList
         key={filterPlayer?.id}
         data={items}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={(item) => (isDay(item) ? item.calendarDate : item.id)}
         getItemType={(item) => (isDay(item) ? "day" : "challenge")}
         // The default would keep a new result out of view, above the first visible row.

@@ -3,6 +3,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { useReducedMotion } from "../../hooks/common/useReducedMotion";
+import { useStableCallback } from "../../hooks/common/useStableCallback";
 import type { LadderSelection } from "../../hooks/ladder/useLadderSelection";
 import { useLayout } from "../../layout/useLayout";
 import { spacing } from "../../theme";
@@ -25,6 +26,8 @@ export function LadderList({ rows, selection, header }: LadderListProps): ReactE
   const metricsRef = useRef({ scrollOffset: 0, headerHeight: 0 });
   const rowHeight = getRowHeight(fontScale);
   const challengerRank = opponentIds.length > 0 ? selectedRow?.rank : undefined;
+
+  const selectRank = useStableCallback((rank: number) => selectRow(rows[rank - 1]));
 
   // Brings the challenger's opponents into view when they are above the viewport.
   useEffect(() => {
@@ -62,10 +65,10 @@ export function LadderList({ rows, selection, header }: LadderListProps): ReactE
       }
       renderItem={({ item }) => (
         <LadderRowCard
-          row={item}
+          {...item}
           isSelected={item === selectedRow}
           isOpponent={opponentIds.includes(item.player.id)}
-          onPress={selectRow}
+          onPress={selectRank}
         />
       )}
     />

@@ -8,12 +8,12 @@ import { createStyleHook, radius, spacing } from "../../theme";
 import { AppText, Column, Icon, IconButton, Touchable } from "../ui";
 import { RankMovement } from "./RankMovement";
 
-interface LadderRowCardProps {
-  row: LadderRow;
+/** The fields of the row are separate props, so that a save renders only the rows that it changed. */
+interface LadderRowCardProps extends LadderRow {
   isSelected: boolean;
   /** True when the selected challenger can challenge this player. */
   isOpponent: boolean;
-  onPress(row: LadderRow): void;
+  onPress(rank: number): void;
 }
 
 function getStatusText({ player, openChallenge }: LadderRow, isOpponent: boolean): string | undefined {
@@ -39,10 +39,10 @@ function getRowLabel(
 }
 
 export const LadderRowCard = memo(function LadderRowCard({
-  row,
   isSelected,
   isOpponent,
-  onPress
+  onPress,
+  ...row
 }: LadderRowCardProps): ReactElement {
   const styles = useStyles();
   const { rank, player, winCount, lossCount, movement, openChallenge } = row;
@@ -63,7 +63,7 @@ export const LadderRowCard = memo(function LadderRowCard({
       <Touchable
         blocksDoubleTap={isOpponent || openChallenge !== undefined}
         label={getRowLabel(row, isSelected ? "Selected" : statusText)}
-        onPress={() => onPress(row)}
+        onPress={() => onPress(rank)}
         style={styles.main}
       >
         <AppText variant="section" color={textColor} align="center" style={styles.rank}>

@@ -1,11 +1,13 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
+import { useStableCallback } from "../../hooks/common/useStableCallback";
 import { touchSize } from "../../theme";
 import { Row } from "../ui";
 import { ScoreKey } from "./ScoreKey";
 
 /** Seven rows, 21 scores on a phone, are the most that a 740 dp screen shows without scrolling. */
 const MAX_ROW_COUNT = 7;
+const MIN_COMPACT_ROW_COUNT = 6;
 const COMPACT_KEY_HEIGHT = 44;
 
 function getColumnCount(isTablet: boolean): number {
@@ -24,31 +26,52 @@ interface LosingScoreGridProps {
   onSelect(score: number): void;
 }
 
-export function LosingScoreGrid({
+type LosingScoreKeyProps = Omit<LosingScoreGridProps, "selectedScore"> & {
+  score: number;
+  isSelected: boolean;
+};
+
+const LosingScoreKey = memo(function LosingScoreKey({
   playerName,
   pointsToWin,
-  selectedScore,
   isTablet,
-  onSelect
-}: LosingScoreGridProps): ReactElement {
+  onSelect,
+  score,
+  isSelected
+}: LosingScoreKeyProps): ReactElement {
   const columnCount = getColumnCount(isTablet);
-  const isCompact = Math.ceil(pointsToWin / columnCount) === MAX_ROW_COUNT;
-  const keyStyle = {
-    width: `${Math.floor(10_000 / columnCount) / 100}%`,
-    minWidth: 0,
-    minHeight: isCompact ? COMPACT_KEY_HEIGHT : touchSize.primary
-  } as const;
+  const isCompact = Math.ceil(pointsToWin / columnCount) >= MIN_COMPACT_ROW_COUNT;
   return (
-    <Row role="radiogroup" aria-label={`Losing score of ${playerName}`} gap="none" wrap>
-      {Array.from({ length: pointsToWin }, (_, score) => (
-        <ScoreKey
+    <ScoreKey
+      role="radio"
+      label={`${playerName} loses with ${score}`}
+      text={score}
+      isSelected={isSelected}
+      onPress={() => onSelect(score)}
+      style={{
+        width: `${Math.floor(10_000 / columnCount) / 100}%`,
+        minWidth: 0,
+        minHeight: isCompact ? COMPACT_KEY_HEIGHT : touchSize.primary
+      }}
+    />
+  );
+});
+
+export function LosingScoreGrid({
+  selectedScore,
+  onSelect,
+  ...keyProps
+}: LosingScoreGridProps): ReactElement {
+  const selectScore = useStableCallback(onSelect);
+  return (
+    <Row role="radiogroup" aria-label={`Losing score of ${keyProps.playerName}`} gap="none" wrap>
+      {Array.from({ length: keyProps.pointsToWin }, (_, score) => (
+        <LosingScoreKey
           key={score}
-          role="radio"
-          label={`${playerName} loses with ${score}`}
-          text={score}
+          {...keyProps}
+          score={score}
           isSelected={score === selectedScore}
-          onPress={() => onSelect(score)}
-          style={keyStyle}
+          onSelect={selectScore}
         />
       ))}
     </Row>

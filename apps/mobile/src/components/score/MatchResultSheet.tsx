@@ -19,6 +19,10 @@ import type { SheetProps } from "../ui/SheetFrame";
 import { CorrectionSheet } from "./CorrectionSheet";
 import { ScoreSheet } from "./ScoreSheet";
 
+const FORFEIT_REASONS = ["forfeit", "absent"] as const;
+/** A withdrawal leaves earlier results as they are, so it is not a correction. */
+const CORRECTION_FORFEIT_REASONS = ["forfeit"] as const;
+
 interface MatchResultSheetProps extends Pick<SheetProps, "title" | "subtitle" | "badge" | "onClose"> {
   context: TournamentContext;
   /** Ready or done. */
@@ -71,7 +75,7 @@ export function MatchResultSheet({
         sideNames={sideNames}
         scoring={tournament.scoring}
         initialResult={getMatchResult(match) ?? match.liveScore}
-        forfeitReasons={isDone ? ["forfeit"] : ["forfeit", "absent"]}
+        forfeitReasons={isDone ? CORRECTION_FORFEIT_REASONS : FORFEIT_REASONS}
         isKnockout={match.phase !== "pool"}
         action={
           isDone ? { label: "Clear result", isDestructive: true, runCommand: () => submitEntry() } : undefined

@@ -14,8 +14,9 @@ interface MatchScoreSheetProps {
   onClose(): void;
 }
 
-function getSubtitle({ court, refereeId }: Match, { tournament, names }: TournamentContext): string {
+function getSubtitle({ status, court, refereeId }: Match, { tournament, names }: TournamentContext): string {
   return [
+    status === "done" && "Correct the result",
     court !== undefined && `Court ${court}`,
     refereeId !== undefined && `Referee: ${names.getShortName(refereeId)}`,
     describeScoring(tournament.scoring)

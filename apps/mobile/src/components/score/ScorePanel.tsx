@@ -7,7 +7,7 @@ import {
   type ScoreDraft,
   type Side
 } from "@classcourt/domain";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { useLayout } from "../../layout/useLayout";
 import { createStyleHook, spacing } from "../../theme";
@@ -30,7 +30,7 @@ interface ScorePanelProps {
   onOpenKeypad(side: Side): void;
 }
 
-export function ScorePanel({
+export const ScorePanel = memo(function ScorePanel({
   side,
   playerName,
   draft,
@@ -86,7 +86,7 @@ export function ScorePanel({
       )}
     </Card>
   );
-}
+});
 
 const useStyles = createStyleHook((colors) => ({
   panel: { flex: 1, gap: spacing.xs, padding: KEY_INSET },

@@ -15,6 +15,7 @@ import { useRef, useState } from "react";
 
 import { useApp } from "../../providers/AppProvider";
 import { showErrorToast, useAction, type Action } from "../common/useAction";
+import { useStableCallback } from "../common/useStableCallback";
 import { confirmDiscard } from "../common/useUnsavedChangesGuard";
 
 export interface ScoreDraftOptions {
@@ -109,8 +110,9 @@ export function useScoreDraft({
 
   return {
     draft,
-    editDraft,
-    stepScore,
+    // Constant identities keep the panels from rendering again while a validation is pending.
+    editDraft: useStableCallback(editDraft),
+    stepScore: useStableCallback(stepScore),
     validateDraft,
     requestClose,
     runAction,

@@ -1,0 +1,12 @@
+import { useLayoutEffect, useRef } from "react";
+
+/** An event handler of constant identity that calls the latest `callback`, for the items of a memoized list. */
+export function useStableCallback<Parameters extends unknown[]>(
+  callback: (...parameters: Parameters) => void
+): (...parameters: Parameters) => void {
+  const callbackRef = useRef(callback);
+  useLayoutEffect(() => {
+    callbackRef.current = callback;
+  });
+  return (...parameters) => callbackRef.current(...parameters);
+}
