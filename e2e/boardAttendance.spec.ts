@@ -63,7 +63,7 @@ test("an absence forfeits a pupil's matches, and their return reopens them", asy
 test("a tournament of an earlier day offers attendance, in which a returning pupil joins", async ({ page }) => {
   await openBoard(page, addTournament(createClassWithAbsence(5), { createdAt: EARLIER_TIMESTAMP }));
   await getButton(page, "New day: take attendance").click();
-  await getButton(page, "Back today").click();
+  await getAttendanceChip(page, "Léa M.").click();
   await getAttendanceChip(page, "Noé B.").click();
   await expect(getSheet(page)).toContainText("Joining: Léa M.");
   await getButton(page, "Save attendance").click();

@@ -80,7 +80,7 @@ for (const { option, isOnFirstSide } of SPLITS) {
 test("each side keeps its tab and its scroll position", async ({ page }) => {
   await openBoard(page, addTournamentPair(createClass({ playerCount: 56 })));
   await getTab(page, "Main bracket").click();
-  const card = getMatches(page, "pending").filter({ hasText: /^R16 match 8/ });
+  const card = getMatches(page, "pending").filter({ hasText: /^R16 match 6/ });
   await card.scrollIntoViewIfNeeded();
   const { y } = await card.boundingBox();
   await selectSide(page, 1);

@@ -30,17 +30,22 @@ export function getRankingHeading(page: Page): Locator {
   return page.getByRole("heading", { name: "Final ranking", level: 1 });
 }
 
-/** The ranking in `scope`, best first. */
+/** A list mounts its first rows, then the others. */
+async function waitForAllRows(scope: Page | Locator): Promise<void> {
+  await expect(scope.locator("[aria-busy=true]")).toHaveCount(0);
+}
+
+/** The ranking in `scope`, in screen order. Above 40 players it holds the mounted rows only. */
 export async function readPositions(scope: Page | Locator) {
   const rows = getPositionRows(scope);
   await expect(rows.first()).toBeVisible();
+  await waitForAllRows(scope);
   const labels = await rows.evaluateAll((elements) => elements.map((element) => element.ariaLabel));
   return labels
     .map((label) => {
       const [, joint, position, name, reason] = /^(Joint )?(\d+)\w+, (.+?), (.+)$/.exec(label);
       return { position: Number(position), isShared: Boolean(joint), name, reason };
-    })
-    .sort((first, second) => first.position - second.position);
+    });
 }
 
 /** Opens the options sheet and taps the row whose title is `title`. */
@@ -55,7 +60,11 @@ export async function openReadyMatch(page: Page): Promise<string[]> {
   const pageButton = getButton(page, /rounds, \d+ to play$/).first();
   const tab = page.getByRole("tab", { name: /to play$/ }).first();
   await expect(tab).toBeVisible();
-  while (!(await match.isVisible())) await ((await pageButton.isVisible()) ? pageButton : tab).click();
+  for (;;) {
+    await waitForAllRows(page);
+    if (await match.isVisible()) break;
+    await ((await pageButton.isVisible()) ? pageButton : tab).click();
+  }
   const label = await match.getAttribute("aria-label");
   await match.click();
   return /: (.+?)(?: \d+)? versus (.+?)(?: \d+)?,/.exec(label).slice(1);

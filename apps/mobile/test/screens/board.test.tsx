@@ -39,6 +39,7 @@ test.each([
   await pressControl(/^Quick tournament/);
   await pressControl("Start");
   for (let matchIndex = 0; matchIndex < matchCount; matchIndex++) {
+    if (screen.queryByLabelText(/^Continue in /)) await pressControl(/^Continue in /);
     await pressElement((await screen.findAllByTestId("match-ready"))[0]);
     await pressElement((await screen.findAllByLabelText(/loses with 7$/))[1]);
     await pressControl("Validate");

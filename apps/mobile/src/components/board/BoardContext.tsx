@@ -8,8 +8,7 @@ interface Board {
   names: PlayerNames;
   /** The width of the board inside its padding, in dp. */
   contentWidth: number;
-  /** True when the tournament is too large to mount a whole tab. */
-  isVirtualized: boolean;
+  playerCount: number;
   /** Scroll offsets and bracket column indexes by view key. It outlives a tab and a side. */
   viewOffsets: Map<string, number>;
   onOpenMatch(tournamentId: string, matchId: string): void;
@@ -22,12 +21,12 @@ export function BoardProvider({
   groupId,
   names,
   contentWidth,
-  isVirtualized,
+  playerCount,
   viewOffsets,
   onOpenMatch,
   children
 }: Board & { children: ReactNode }): ReactElement {
-  const board = { tournamentId, groupId, names, contentWidth, isVirtualized, viewOffsets, onOpenMatch };
+  const board = { tournamentId, groupId, names, contentWidth, playerCount, viewOffsets, onOpenMatch };
   return <BoardContext value={board}>{children}</BoardContext>;
 }
 

@@ -14,8 +14,6 @@ import { PoolTab } from "./PoolTab";
 import { PositionsTab } from "./PositionsTab";
 import type { BoardSide, SelectTab } from "./useBoardSides";
 
-const MAX_UNVIRTUALIZED_PLAYER_COUNT = 40;
-
 function TabContent({ tournament, tabKey }: { tournament: Tournament; tabKey: string }): ReactElement {
   const { onOpenMatch } = useBoard();
   switch (tabKey) {
@@ -67,7 +65,7 @@ export function BoardPane({
         groupId={groupId}
         names={names}
         contentWidth={width - 2 * spacing.lg}
-        isVirtualized={entrants.length > MAX_UNVIRTUALIZED_PLAYER_COUNT}
+        playerCount={entrants.length}
         viewOffsets={viewOffsets}
         onOpenMatch={onOpenMatch}
       >

@@ -42,7 +42,7 @@ export function OverviewTab({ tournament }: { tournament: Tournament }): ReactEl
     contentWidth / (tournament.pools.length + 1)
   );
   return (
-    <BoardList viewKey="overview">
+    <BoardList viewKey="overview" initialRowCount={1}>
       {renderGridRows(tournament.pools, { width: contentWidth, minCellWidth }, (pool, width) => (
         <PoolCard key={pool.id} tournament={tournament} pool={pool} width={width} />
       ))}

@@ -63,7 +63,7 @@ export function BracketTab({ tournament, phase }: BracketTabProps): ReactElement
         visibleCount={visibleCount}
         onChange={selectColumn}
       />
-      <BoardList key={firstIndex} viewKey={`${phase}/${firstIndex}`}>
+      <BoardList key={firstIndex} initialRowCount={4} viewKey={`${phase}/${firstIndex}`}>
         {tournament.status === "pools" && <PreviewNotice />}
         {listTreeRoots(columns.slice(firstIndex, firstIndex + visibleCount)).map((root) => (
           <Subtree key={root.cell.key} {...metrics} {...root} />

@@ -7,11 +7,12 @@ import { useTournament, type TournamentContext } from "../../hooks/common/useTou
 import { useLayout } from "../../layout/useLayout";
 import { paths } from "../../navigation/paths";
 import { AccentProvider } from "../../theme";
+import { RowList } from "../board/RowList";
 import { SideSwitch } from "../board/SideSwitch";
 import { MissingRecordScreen, Screen, ScrollPane, SplitView } from "../ui";
 import { RankingFooter } from "./RankingFooter";
-import { RankingList } from "./RankingList";
 import { RankingSummary } from "./RankingSummary";
+import { usePositionRows } from "./usePositionRows";
 
 /** Shows the ranking of a finished tournament, and the board of a running one. */
 function showTournament({ id, status }: Tournament): void {
@@ -24,6 +25,8 @@ function Ranking({ group, tournament, names }: TournamentContext): ReactElement 
   const tournaments = listLinkedTournaments(group, tournament);
   const isDone = tournament.status === "done";
   const summary = <RankingSummary group={group} tournament={tournament} names={names} />;
+  const rows = usePositionRows(tournament, names);
+  const list = <RowList key={tournament.id} playerCount={tournament.entrants.length}>{!isTablet && summary}{rows}</RowList>;
 
   // Undoing the last result returns to the board.
   useFinishChange(tournaments, showTournament);
@@ -43,10 +46,10 @@ function Ranking({ group, tournament, names }: TournamentContext): ReactElement 
       {isTablet ? (
         <SplitView
           list={<ScrollPane>{summary}</ScrollPane>}
-          detail={<RankingList tournament={tournament} names={names} />}
+          detail={list}
         />
       ) : (
-        <RankingList tournament={tournament} names={names} header={summary} />
+        list
       )}
     </Screen>
   );
