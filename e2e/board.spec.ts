@@ -14,7 +14,9 @@ async function playMatch(page, winnerName, loserName, losingScore) {
   await enterWin(page, isWinnerFirst ? "A" : "B", losingScore);
 }
 
-test("acceptance 5: of two players tied on points, the winner of their match ranks higher", async ({ page }) => {
+test("acceptance 5: of two players tied on points, the winner of their match ranks higher", async ({
+  page
+}) => {
   const group = addTournament(createClass({ playerCount: 4 }));
   // B has the better seed and the better point difference, so only the head-to-head can put A first.
   const [nameB, nameA, nameC, nameD] = listPoolNames(group);
@@ -60,8 +62,13 @@ test("a finished pool stays on screen and leads to the next matches", async ({ p
   await expect(getMatches(page, "ready")).toContainText(["SF 1", "SF 2"]);
 });
 
-test("with courts the board opens on Courts, and a card shows its court, referee and live score", async ({ page }) => {
-  await openBoard(page, addTournament(createClass({ playerCount: 5 }), { courtNumbers: [1], hasReferees: true }));
+test("with courts the board opens on Courts, and a card shows its court, referee and live score", async ({
+  page
+}) => {
+  await openBoard(
+    page,
+    addTournament(createClass({ playerCount: 5 }), { courtNumbers: [1], hasReferees: true })
+  );
   await expect(getTab(page, "Courts")).toHaveAttribute("aria-selected", "true");
   await getTab(page, "Pool A").click();
   const card = getMatches(page, "ready").filter({ hasText: "Court 1" });

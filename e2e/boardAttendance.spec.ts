@@ -60,7 +60,9 @@ test("an absence forfeits a pupil's matches, and their return reopens them", asy
   await expect(getMatches(page, "ready")).toHaveCount(6);
 });
 
-test("a tournament of an earlier day offers attendance, in which a returning pupil joins", async ({ page }) => {
+test("a tournament of an earlier day offers attendance, in which a returning pupil joins", async ({
+  page
+}) => {
   await openBoard(page, addTournament(createClassWithAbsence(5), { createdAt: EARLIER_TIMESTAMP }));
   await getButton(page, "New day: take attendance").click();
   await getAttendanceChip(page, "Léa M.").click();

@@ -1,6 +1,14 @@
 import { createClass } from "../dev/demo/createClass";
 import { addTournament } from "../dev/demo/createTournament";
-import { getMatches, getPositionRows, getRankingHeading, getTab, openReadyMatch, readPositions, selectOption } from "./support/board";
+import {
+  getMatches,
+  getPositionRows,
+  getRankingHeading,
+  getTab,
+  openReadyMatch,
+  readPositions,
+  selectOption
+} from "./support/board";
 import { openBoard } from "./support/boardSetup";
 import { getButton, getSheet, getText } from "./support/locators";
 import { addPoints } from "./support/score";
@@ -62,7 +70,10 @@ test("Finish now takes the typed scores of the matches on court, except a tied o
 test("a tournament is renamed, and an invalid name is refused", async ({ page }) => {
   await openBoard(page, addTournament(createClass({ playerCount: 4 })));
   await selectOption(page, "Rename");
-  for (const [name, message] of [[" ", "Enter a name"], ["x".repeat(41), "Use 40 characters at most"]]) {
+  for (const [name, message] of [
+    [" ", "Enter a name"],
+    ["x".repeat(41), "Use 40 characters at most"]
+  ]) {
     await fillField(page, "Tournament name", name);
     await getButton(page, "Save").click();
     await expect(getSheet(page)).toContainText(message);
@@ -92,7 +103,9 @@ test("the options lead to courts, export and the gym display", async ({ page }) 
 test("deleting a tournament says what is lost and can be cancelled", async ({ page }) => {
   await openBoard(page, addTournament(createClass({ playerCount: 4 }), { resultCount: 3 }));
   await selectOption(page, "Delete");
-  await expect(getSheet(page)).toContainText("You will lose the draw, 3 results and the statistics from them.");
+  await expect(getSheet(page)).toContainText(
+    "You will lose the draw, 3 results and the statistics from them."
+  );
   await getButton(page, "Cancel").click();
   await expect(getMatches(page, "done")).toHaveCount(3);
   await selectOption(page, "Delete");

@@ -12,8 +12,13 @@ function getHeadings(page) {
   return page.getByRole("heading", { level: 2 });
 }
 
-test("acceptance 6: 6 qualifiers fill 8 slots, the top 2 have byes, and the repechage follows round 1", async ({ page }) => {
-  await openBoard(page, addTournament(createClass(), { formula: { ...STANDARD_FORMULA, repechage: true }, resultCount: 17 }));
+test("acceptance 6: 6 qualifiers fill 8 slots, the top 2 have byes, and the repechage follows round 1", async ({
+  page
+}) => {
+  await openBoard(
+    page,
+    addTournament(createClass(), { formula: { ...STANDARD_FORMULA, repechage: true }, resultCount: 17 })
+  );
   await playBoardMatches(page, { maxMatchCount: 1 });
   await getButton(page, "Continue in Main bracket").click();
 
@@ -22,11 +27,15 @@ test("acceptance 6: 6 qualifiers fill 8 slots, the top 2 have byes, and the repe
   const topSeedNames = seedOrder.seeds
     .slice(0, 2)
     .map(({ entrantIndex }) => getPlayerNames(group.players).getShortName(entrants[entrantIndex].playerId));
-  await expect(page.getByRole("group", { name: /^Bye: / })).toHaveText(topSeedNames.map((name) => `${name}Bye`));
+  await expect(page.getByRole("group", { name: /^Bye: / })).toHaveText(
+    topSeedNames.map((name) => `${name}Bye`)
+  );
   await expect(getMatches(page, "ready")).toHaveText([/^QF 1.+Lose: Repechage match/s, /^QF 2/]);
   await expect(getHeadings(page).nth(0)).toHaveText("Quarter-finals");
   await expect(getHeadings(page).nth(1)).toHaveText("Repechage");
-  await expect(page.getByRole("group", { name: "Repechage match: Loser of QF 1 versus Loser of QF 2" })).toBeVisible();
+  await expect(
+    page.getByRole("group", { name: "Repechage match: Loser of QF 1 versus Loser of QF 2" })
+  ).toBeVisible();
 
   await playBoardMatches(page, { maxMatchCount: 2 });
   await getButton(page, "Continue in Repechage").click();
@@ -49,13 +58,18 @@ test("a bracket is previewed with placeholders during the pools", async ({ page 
 });
 
 test("every round of 32 slots is reachable and fits the screen's width", async ({ page }) => {
-  await openBoard(page, addTournament(createClass({ playerCount: 30, hasLongNames: true }), { formula: { kind: "quick" } }));
+  await openBoard(
+    page,
+    addTournament(createClass({ playerCount: 30, hasLongNames: true }), { formula: { kind: "quick" } })
+  );
   await expect(getMatches(page, "ready")).toHaveCount(14);
   const roundNames = new Set();
   const nextButton = getButton(page, "Later rounds");
   for (;;) {
     for (const name of await getHeadings(page).allTextContents()) roundNames.add(name);
-    const rightEdges = await page.getByTestId(/^match-/).evaluateAll((cards) => cards.map((card) => card.getBoundingClientRect().right));
+    const rightEdges = await page
+      .getByTestId(/^match-/)
+      .evaluateAll((cards) => cards.map((card) => card.getBoundingClientRect().right));
     expect(Math.max(...rightEdges)).toBeLessThan(page.viewportSize().width);
     if (!(await nextButton.isVisible())) break;
     await nextButton.click();
@@ -64,8 +78,16 @@ test("every round of 32 slots is reachable and fits the screen's width", async (
   expect([...roundNames]).toEqual(["Round of 32", "Round of 16", "Quarter-finals", "Semi-finals", "Final"]);
 });
 
-test("placement matches are grouped by what they decide, and a position shows once it is decided", async ({ page }) => {
-  await openBoard(page, addTournament(createClass({ playerCount: 16 }), { formula: { ...STANDARD_FORMULA, placement: "all" }, resultCount: 24 }));
+test("placement matches are grouped by what they decide, and a position shows once it is decided", async ({
+  page
+}) => {
+  await openBoard(
+    page,
+    addTournament(createClass({ playerCount: 16 }), {
+      formula: { ...STANDARD_FORMULA, placement: "all" },
+      resultCount: 24
+    })
+  );
   await getTab(page, "Placement").click();
   await expect(getHeadings(page)).toHaveText(["9th–12th", "13th–16th", "3rd place", "5th–8th"]);
   await playBoardMatches(page, { maxMatchCount: 2 });

@@ -2,7 +2,16 @@ import { formatFullName } from "@classcourt/domain";
 
 import { createClass } from "../dev/demo/createClass";
 import { addTournamentPair } from "../dev/demo/createTournament";
-import { finishTournament, getMatches, getRankingHeading, getSideButton, getTab, playBoardMatches, readPositions, selectOption } from "./support/board";
+import {
+  finishTournament,
+  getMatches,
+  getRankingHeading,
+  getSideButton,
+  getTab,
+  playBoardMatches,
+  readPositions,
+  selectOption
+} from "./support/board";
 import { enterAlphabeticalWin, openBoard } from "./support/boardSetup";
 import { getButton, getSheet } from "./support/locators";
 import { enterWin } from "./support/score";
@@ -21,7 +30,9 @@ async function selectSide(page, sideIndex) {
 }
 
 for (const { option, isOnFirstSide } of SPLITS) {
-  test(`a split ${option.toLowerCase()} is played to two rankings, with a correction and a reload`, async ({ page }) => {
+  test(`a split ${option.toLowerCase()} is played to two rankings, with a correction and a reload`, async ({
+    page
+  }) => {
     test.slow();
     const group = createClass({ playerCount: 8 });
     await openApp(page, [group], "/setup/full");
@@ -67,10 +78,17 @@ for (const { option, isOnFirstSide } of SPLITS) {
     expect(await playBoardMatches(page, { enterResult })).toBe(4);
     const secondRows = await readPositions(page);
 
-    const listSideNames = (isFirst) => group.players.filter((player) => isOnFirstSide(player) === isFirst).map(formatFullName).sort();
+    const listSideNames = (isFirst) =>
+      group.players
+        .filter((player) => isOnFirstSide(player) === isFirst)
+        .map(formatFullName)
+        .sort();
     expect(firstRows.map(({ name }) => name)).toEqual(listSideNames(true));
     expect(secondRows.map(({ name }) => name)).toEqual(listSideNames(false));
-    expect([firstRows[2].reason, secondRows[2].reason]).toEqual(["3rd in pool A", "won the consolation final"]);
+    expect([firstRows[2].reason, secondRows[2].reason]).toEqual([
+      "3rd in pool A",
+      "won the consolation final"
+    ]);
     await selectSide(page, 0);
     await expect(getRankingHeading(page)).toBeVisible();
     expect(await readPositions(page)).toEqual(firstRows);
@@ -105,7 +123,10 @@ test("a wide tablet scores on both boards side by side", async ({ page }, { proj
 });
 
 test("a finished side's ranking offers its courts and leads to the other board", async ({ page }) => {
-  await openBoard(page, addTournamentPair(createClass({ playerCount: 8 }), { courtNumbers: [1, 2], resultCount: 2 }));
+  await openBoard(
+    page,
+    addTournamentPair(createClass({ playerCount: 8 }), { courtNumbers: [1, 2], resultCount: 2 })
+  );
   await finishTournament(page);
   await getButton(page, "Give court 1 to Lower level").click();
   await selectSide(page, 1);

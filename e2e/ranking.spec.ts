@@ -2,7 +2,13 @@ import { deletePlayer, formatFullName } from "@classcourt/domain";
 
 import { createClass } from "../dev/demo/createClass";
 import { addTournament, STANDARD_FORMULA } from "../dev/demo/createTournament";
-import { getMatches, getPositionRows, getRankingHeading, playBoardMatches, readPositions } from "./support/board";
+import {
+  getMatches,
+  getPositionRows,
+  getRankingHeading,
+  playBoardMatches,
+  readPositions
+} from "./support/board";
 import { enterAlphabeticalWin, openBoard } from "./support/boardSetup";
 import { getButton, getSheet, getText } from "./support/locators";
 import { enterWin } from "./support/score";
@@ -14,12 +20,16 @@ function openRanking(page, group) {
   return openApp(page, [group], `/tournaments/${group.tournamentEntries[0].id}/ranking`);
 }
 
-test("acceptance 7: with all places played, the ranking has positions 1 to 12 and no tie", async ({ page }) => {
+test("acceptance 7: with all places played, the ranking has positions 1 to 12 and no tie", async ({
+  page
+}) => {
   test.slow();
   const group = createClass();
   await openApp(page, [group]);
   await startFullTournament(page, { options: ["All places"] });
-  expect(await playBoardMatches(page, { enterResult: (names) => enterAlphabeticalWin(page, names) })).toBe(29);
+  expect(await playBoardMatches(page, { enterResult: (names) => enterAlphabeticalWin(page, names) })).toBe(
+    29
+  );
 
   const rows = await readPositions(page);
   const sortedNames = group.players.map(formatFullName).sort();
@@ -30,7 +40,9 @@ test("acceptance 7: with all places played, the ranking has positions 1 to 12 an
   expect(rows[4].reason).toBe("won the 5th-place match");
 });
 
-test("the ranking opens after the last result, Undo returns to the board, and a correction changes it", async ({ page }) => {
+test("the ranking opens after the last result, Undo returns to the board, and a correction changes it", async ({
+  page
+}) => {
   await openBoard(page, addTournament(createClass({ playerCount: 4 }), { resultCount: 6 }));
   await playBoardMatches(page);
   await getButton(page, "Undo").click();
@@ -44,11 +56,17 @@ test("the ranking opens after the last result, Undo returns to the board, and a 
   await expect(getMatches(page, "done")).toHaveAccessibleName(/ 7 versus .+ 11, Done/);
   await expect(getRankingHeading(page)).toBeHidden();
   await getButton(page, "Final ranking").click();
-  expect((await readPositions(page)).slice(0, 2)).toMatchObject([{ name: runnerUp.name }, { name: winner.name }]);
+  expect((await readPositions(page)).slice(0, 2)).toMatchObject([
+    { name: runnerUp.name },
+    { name: winner.name }
+  ]);
 });
 
 test("shared positions are marked, and only a player who still exists opens statistics", async ({ page }) => {
-  const group = addTournament(createClass({ playerCount: 8 }), { formula: { ...STANDARD_FORMULA, placement: "none" }, resultCount: Infinity });
+  const group = addTournament(createClass({ playerCount: 8 }), {
+    formula: { ...STANDARD_FORMULA, placement: "none" },
+    resultCount: Infinity
+  });
   await openRanking(page, deletePlayer(group, group.players[7].id));
   const rows = await readPositions(page);
   expect(rows.map(({ position }) => position)).toEqual([1, 2, 3, 3, 5, 5, 7, 7]);

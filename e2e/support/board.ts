@@ -41,11 +41,10 @@ export async function readPositions(scope: Page | Locator) {
   await expect(rows.first()).toBeVisible();
   await waitForAllRows(scope);
   const labels = await rows.evaluateAll((elements) => elements.map((element) => element.ariaLabel));
-  return labels
-    .map((label) => {
-      const [, joint, position, name, reason] = /^(Joint )?(\d+)\w+, (.+?), (.+)$/.exec(label);
-      return { position: Number(position), isShared: Boolean(joint), name, reason };
-    });
+  return labels.map((label) => {
+    const [, joint, position, name, reason] = /^(Joint )?(\d+)\w+, (.+?), (.+)$/.exec(label);
+    return { position: Number(position), isShared: Boolean(joint), name, reason };
+  });
 }
 
 /** Opens the options sheet and taps the row whose title is `title`. */

@@ -50,9 +50,9 @@ test.each([
   const group = await readStoredGroup(services);
   const [{ finalRanking }] = listTournaments(group);
   expect(finalRanking.map(({ position }) => position)).toEqual(positions);
-  expect(screen.getAllByTestId("position-row").map((row) => row.props.accessibilityLabel.split(", ")[1])).toEqual(
-    finalRanking.map(({ playerId }) => getPlayerNames(group.players).getFullName(playerId))
-  );
+  expect(
+    screen.getAllByTestId("position-row").map((row) => row.props.accessibilityLabel.split(", ")[1])
+  ).toEqual(finalRanking.map(({ playerId }) => getPlayerNames(group.players).getFullName(playerId)));
   expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
   expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });
@@ -76,9 +76,21 @@ test("every tab of a final phase shows its content", async () => {
 test("the options change the attendance, name and status of one side, then delete it", async () => {
   const group = createClass({ playerCount: 9 });
   const services = await renderBoard(
-    addTournamentPair(setAttendance(group, [group.players[0].id], EARLIER_TIMESTAMP), { createdAt: EARLIER_TIMESTAMP, courtNumbers: [1, 2] })
+    addTournamentPair(setAttendance(group, [group.players[0].id], EARLIER_TIMESTAMP), {
+      createdAt: EARLIER_TIMESTAMP,
+      courtNumbers: [1, 2]
+    })
   );
-  for (const label of ["New day: take attendance", "Noé B.", "Save attendance", "Options", "Late arrival", "Add Léa M.", "Options", "Rename"])
+  for (const label of [
+    "New day: take attendance",
+    "Noé B.",
+    "Save attendance",
+    "Options",
+    "Late arrival",
+    "Add Léa M.",
+    "Options",
+    "Rename"
+  ])
     await pressControl(label);
   await act(async () => fireEvent.changeText(screen.getByLabelText("Tournament name"), "Hawks"));
   for (const label of ["Save", "Options", /^Finish now,/]) await pressControl(label);
@@ -87,7 +99,11 @@ test("the options change the attendance, name and status of one side, then delet
   await screen.findByLabelText(/^Podium: /);
 
   const [finishedSide] = listTournaments(await readStoredGroup(services));
-  expect(finishedSide).toMatchObject({ name: "Hawks", status: "done", withdrawnPlayerIds: [group.players[1].id] });
+  expect(finishedSide).toMatchObject({
+    name: "Hawks",
+    status: "done",
+    withdrawnPlayerIds: [group.players[1].id]
+  });
   expect(finishedSide.entrants.at(-1).playerId).toBe(group.players[0].id);
   expect(finishedSide.results.at(-1).outcome).toEqual({ scoreA: 6, scoreB: 0 });
 

@@ -1,12 +1,22 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { admitLatePlayer, getTournament, listNonEntrants, listTournaments, setRefereeOnlyPlayers, suggestLateArrivalSide } from "../../src";
+import {
+  admitLatePlayer,
+  getTournament,
+  listNonEntrants,
+  listTournaments,
+  setRefereeOnlyPlayers,
+  suggestLateArrivalSide
+} from "../../src";
 import { createLesson, createPairLesson, listAbsentIds, NEXT_WEEK } from "./attendanceFixtures";
 
 test("a non-entrant is in neither side of a pair", () => {
   const group = createPairLesson(10, "gender", ["p3"]);
-  assert.deepEqual(listNonEntrants(group, "side1").map(({ id }) => id), ["p3"]);
+  assert.deepEqual(
+    listNonEntrants(group, "side1").map(({ id }) => id),
+    ["p3"]
+  );
 });
 
 test("a split by gender suggests the player's own side, and the smaller side for X", () => {
@@ -36,12 +46,16 @@ test("an admitted player stops being a referee of either side", () => {
   const group = setRefereeOnlyPlayers(createPairLesson(10, "gender", ["p2"]), "side0", ["p2"]);
   assert.deepEqual(getTournament(group, "side0").courtPlan.refereeOnlyIds, ["p2"]);
   const nextGroup = admitLatePlayer(group, { tournamentId: "side1", playerId: "p2" }, NEXT_WEEK);
-  assert.deepEqual(listTournaments(nextGroup).flatMap(({ courtPlan }) => courtPlan.refereeOnlyIds), []);
+  assert.deepEqual(
+    listTournaments(nextGroup).flatMap(({ courtPlan }) => courtPlan.refereeOnlyIds),
+    []
+  );
 });
 
 test("an entrant of the linked side is refused", () => {
   assert.throws(
-    () => admitLatePlayer(createPairLesson(8, "gender"), { tournamentId: "side1", playerId: "p1" }, NEXT_WEEK),
+    () =>
+      admitLatePlayer(createPairLesson(8, "gender"), { tournamentId: "side1", playerId: "p1" }, NEXT_WEEK),
     { code: "entrantDuplicated" }
   );
 });

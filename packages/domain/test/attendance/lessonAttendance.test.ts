@@ -2,12 +2,27 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import {
-  changeAttendance, confirmAttendance, deletePlayer, finalizeTournament, getLessonAttendance, getTournament, isAttendanceDue,
-  listTournaments, putTournament, removeTournaments, setPlayerAbsence
+  changeAttendance,
+  confirmAttendance,
+  deletePlayer,
+  finalizeTournament,
+  getLessonAttendance,
+  getTournament,
+  isAttendanceDue,
+  listTournaments,
+  putTournament,
+  removeTournaments,
+  setPlayerAbsence
 } from "../../src";
 import { CREATED_AT } from "../support/players";
 import { playAllMatches, playMatches, playPools } from "../support/tournaments";
-import { createLesson, createPairLesson, EVERYONE_PRESENT, listAbsentIds, NEXT_WEEK } from "./attendanceFixtures";
+import {
+  createLesson,
+  createPairLesson,
+  EVERYONE_PRESENT,
+  listAbsentIds,
+  NEXT_WEEK
+} from "./attendanceFixtures";
 
 function markAbsent(group, tournamentId, absentPlayerIds) {
   return changeAttendance(group, tournamentId, { absentPlayerIds, refereeOnlyIds: [] }, NEXT_WEEK);
@@ -33,16 +48,25 @@ test("absences withdraw players of both sides, and returns reopen their matches"
   const absence = markAbsent(createPairLesson(8, "gender"), "side0", ["p1", "p2"]);
   assert.deepEqual(absence.withdrawnIds, ["p1", "p2"]);
   assert.deepEqual(listAbsentIds(absence.group), ["p1", "p2"]);
-  assert.deepEqual(listTournaments(absence.group).map(({ results }) => results.length), [3, 3]);
+  assert.deepEqual(
+    listTournaments(absence.group).map(({ results }) => results.length),
+    [3, 3]
+  );
 
   const { group, returnedIds } = markAbsent(absence.group, "side0", ["p1"]);
   assert.deepEqual(returnedIds, ["p2"]);
   assert.deepEqual(listAbsentIds(group), ["p1"]);
-  assert.deepEqual(listTournaments(group).map(({ results }) => results.length), [3, 0]);
+  assert.deepEqual(
+    listTournaments(group).map(({ results }) => results.length),
+    [3, 0]
+  );
 });
 
 test("two players marked absent together have a double forfeit", () => {
-  const { results } = getTournament(markAbsent(createLesson(4), "tournament", ["p1", "p2"]).group, "tournament");
+  const { results } = getTournament(
+    markAbsent(createLesson(4), "tournament", ["p1", "p2"]).group,
+    "tournament"
+  );
   assert.equal(results.filter(({ outcome }) => outcome.forfeit === "both").length, 1);
 });
 
@@ -55,18 +79,34 @@ test("a referee-only entrant is withdrawn without being absent", () => {
 });
 
 test("a non-entrant who becomes present joins the suggested side", () => {
-  const change = changeAttendance(createPairLesson(10, "gender", ["p1", "p2"]), "side0", EVERYONE_PRESENT, NEXT_WEEK);
+  const change = changeAttendance(
+    createPairLesson(10, "gender", ["p1", "p2"]),
+    "side0",
+    EVERYONE_PRESENT,
+    NEXT_WEEK
+  );
   assert.deepEqual(change.arrivals, [
     { tournamentId: "side0", playerId: "p1" },
     { tournamentId: "side1", playerId: "p2" }
   ]);
-  assert.deepEqual(listTournaments(change.group).map(({ entrants }) => entrants.at(-1).playerId), ["p1", "p2"]);
+  assert.deepEqual(
+    listTournaments(change.group).map(({ entrants }) => entrants.at(-1).playerId),
+    ["p1", "p2"]
+  );
 });
 
 test("after a knockout match, a non-entrant becomes present without joining", () => {
   const group = createLesson(9, ["p9"]);
-  const tournament = playMatches(getTournament(group, "tournament"), ({ phase, round }) => phase === "pool" || round === 1);
-  const change = changeAttendance(putTournament(group, tournament), "tournament", EVERYONE_PRESENT, NEXT_WEEK);
+  const tournament = playMatches(
+    getTournament(group, "tournament"),
+    ({ phase, round }) => phase === "pool" || round === 1
+  );
+  const change = changeAttendance(
+    putTournament(group, tournament),
+    "tournament",
+    EVERYONE_PRESENT,
+    NEXT_WEEK
+  );
   assert.deepEqual([change.arrivals, change.nonEntrantIds, listAbsentIds(change.group)], [[], ["p9"], []]);
 });
 
@@ -78,7 +118,10 @@ test("the players of a deleted side do not join the remaining one", () => {
 test("a finished linked side keeps its results and its ranking", () => {
   const group = createPairLesson(8, "gender");
   const runningSide = getTournament(group, "side1");
-  for (const finishedSide of [playAllMatches(runningSide), finalizeTournament(playPools(runningSide)).tournament]) {
+  for (const finishedSide of [
+    playAllMatches(runningSide),
+    finalizeTournament(playPools(runningSide)).tournament
+  ]) {
     const change = markAbsent(putTournament(group, finishedSide), "side0", ["p1", "p2"]);
     const { results, finalRanking } = getTournament(change.group, "side1");
     assert.deepEqual([results, finalRanking], [finishedSide.results, finishedSide.finalRanking]);
@@ -87,6 +130,11 @@ test("a finished linked side keeps its results and its ranking", () => {
 });
 
 test("a deleted player never returns", () => {
-  const change = changeAttendance(deletePlayer(createLesson(5), "p1"), "tournament", EVERYONE_PRESENT, NEXT_WEEK);
+  const change = changeAttendance(
+    deletePlayer(createLesson(5), "p1"),
+    "tournament",
+    EVERYONE_PRESENT,
+    NEXT_WEEK
+  );
   assert.deepEqual(getTournament(change.group, "tournament").withdrawnPlayerIds, ["p1"]);
 });

@@ -1,5 +1,12 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { Children, useDeferredValue, useLayoutEffect, useRef, type ReactElement, type ReactNode } from "react";
+import {
+  Children,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode
+} from "react";
 import { StyleSheet, type ScrollView, type ScrollViewProps } from "react-native";
 
 import { CONTENT_PADDING, ScrollPane } from "../ui";
@@ -18,6 +25,7 @@ function VirtualizedList({ rows, initialOffset, onScroll }: ListProps): ReactEle
   return (
     <FlashList
       ref={listRef}
+      tabIndex={0}
       data={rows}
       keyExtractor={({ key }) => String(key)}
       renderItem={({ item }) => item}
@@ -28,7 +36,12 @@ function VirtualizedList({ rows, initialOffset, onScroll }: ListProps): ReactEle
   );
 }
 
-function DeferredList({ rows, initialOffset, initialRowCount, onScroll }: ListProps & { initialRowCount: number }): ReactElement {
+function DeferredList({
+  rows,
+  initialOffset,
+  initialRowCount,
+  onScroll
+}: ListProps & { initialRowCount: number }): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const isComplete = useDeferredValue(true, initialOffset > 0 || rows.length <= initialRowCount);
 
@@ -62,9 +75,19 @@ export interface RowListProps extends Pick<ScrollViewProps, "onScroll"> {
   children: ReactNode;
 }
 
-export function RowList({ playerCount, initialOffset = 0, initialRowCount = 12, onScroll, children }: RowListProps): ReactElement {
+export function RowList({
+  playerCount,
+  initialOffset = 0,
+  initialRowCount = 12,
+  onScroll,
+  children
+}: RowListProps): ReactElement {
   const listProps = { rows: Children.toArray(children) as ReactElement[], initialOffset, onScroll };
-  return playerCount > MAX_UNVIRTUALIZED_PLAYER_COUNT ? <VirtualizedList {...listProps} /> : <DeferredList {...listProps} initialRowCount={initialRowCount} />;
+  return playerCount > MAX_UNVIRTUALIZED_PLAYER_COUNT ? (
+    <VirtualizedList {...listProps} />
+  ) : (
+    <DeferredList {...listProps} initialRowCount={initialRowCount} />
+  );
 }
 
 const styles = StyleSheet.create({ content: { gap: 0 } });

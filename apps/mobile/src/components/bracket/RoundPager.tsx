@@ -88,7 +88,7 @@ export function RoundPager({
 
 const useStyles = createStyleHook((colors) => ({
   pager: {
-    minHeight: touchSize.standard,
+    minHeight: touchSize.standard + 2 * spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderBottomWidth: 1,

@@ -26,7 +26,12 @@ function Ranking({ group, tournament, names }: TournamentContext): ReactElement 
   const isDone = tournament.status === "done";
   const summary = <RankingSummary group={group} tournament={tournament} names={names} />;
   const rows = usePositionRows(tournament, names);
-  const list = <RowList key={tournament.id} playerCount={tournament.entrants.length}>{!isTablet && summary}{rows}</RowList>;
+  const list = (
+    <RowList key={tournament.id} playerCount={tournament.entrants.length}>
+      {!isTablet && summary}
+      {rows}
+    </RowList>
+  );
 
   // Undoing the last result returns to the board.
   useFinishChange(tournaments, showTournament);
@@ -43,14 +48,7 @@ function Ranking({ group, tournament, names }: TournamentContext): ReactElement 
       }
       footer={<RankingFooter tournament={tournament} />}
     >
-      {isTablet ? (
-        <SplitView
-          list={<ScrollPane>{summary}</ScrollPane>}
-          detail={list}
-        />
-      ) : (
-        list
-      )}
+      {isTablet ? <SplitView list={<ScrollPane>{summary}</ScrollPane>} detail={list} /> : list}
     </Screen>
   );
 }
