@@ -1,7 +1,8 @@
 import { foldText, memoizeByIdentity, type Group } from "@classcourt/domain";
-import { useState } from "react";
+import { useIsFocused } from "expo-router";
+import { useState, useSyncExternalStore } from "react";
 
-import { useAppState } from "../../providers/AppProvider";
+import { useApp, useAppState } from "../../providers/AppProvider";
 
 /** Orders digit runs by value, so that "6A" comes before "10A". */
 function getSortKey(group: Group): string {
@@ -15,9 +16,16 @@ const sortGroups = memoizeByIdentity((groups: readonly Group[]): readonly Group[
     .map(({ group }) => group)
 );
 
-/** Every group, by name. */
+function skipSubscription(): () => void {
+  return () => undefined;
+}
+
+/** Every group, by name. A covered screen, such as Home under a board, updates when it regains focus. */
 export function useGroups(): readonly Group[] {
-  return useAppState((state) => sortGroups(state.groups));
+  const { state } = useApp();
+  return useSyncExternalStore(useIsFocused() ? state.subscribe : skipSubscription, () =>
+    sortGroups(state.getState().groups)
+  );
 }
 
 export function useGroup(groupId: string | undefined): Group | undefined {
