@@ -30,9 +30,9 @@ export const courtMessages: ErrorMessages<CourtErrorValues> = {
   noReplacementMatch: ({ court }) => `No other match can start on court ${court}`
 };
 
-/** Binds the initial of "Léa M." to the word before it, so that it is never alone on a line. */
-export function bindInitial(shortName: string): string {
-  return shortName.replace(/ (\S+\.)$/, "\u00a0$1");
+/** Binds the end of "Léa M." or "Pool A" to the word before it, so that it is never alone on a line. */
+export function bindInitial(text: string): string {
+  return text.replace(/ (\S+\.|\S)$/, "\u00a0$1");
 }
 
 /** "Léa M. – Noé B.". */

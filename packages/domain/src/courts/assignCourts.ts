@@ -1,7 +1,7 @@
 import type { Match, Tournament } from "../tournament/types";
 import { assignReferees } from "./assignReferees";
 import { getPoolCourts } from "./courtPerPool";
-import { sortReadyMatches } from "./matchPriority";
+import { sortWaitingMatches } from "./matchPriority";
 import { hasAnyPlayer, isReadyMatch, type Booking, type ReadyMatch } from "./readyMatches";
 import { recordDuties } from "./recordDuties";
 import type { CourtAssignment, CourtPlan } from "./schema";
@@ -28,7 +28,7 @@ function bookCourts(
     if (isReadyMatch(match)) tryBooking(match, court, hasReferees ? refereeId : undefined);
   }
   const poolCourts = getPoolCourts(tournament);
-  for (const match of freeCourts.size > 0 ? sortReadyMatches(tournament, matches) : []) {
+  for (const match of freeCourts.size > 0 ? sortWaitingMatches(tournament, matches, bookings) : []) {
     tryBooking(match, poolCourts.get(match.poolId) ?? Math.min(...freeCourts));
     if (freeCourts.size === 0) break;
   }

@@ -1,5 +1,5 @@
 import type { Match, Tournament } from "../tournament/types";
-import { countMatchesByPlayer, isReadyMatch, listMatchPlayerIds, type Booking } from "./readyMatches";
+import { countMatchesByPlayer, getBusyPlayerIds, isReadyMatch, type Booking } from "./readyMatches";
 import type { CourtPlan } from "./schema";
 import { sortByKeys } from "./sortByKeys";
 
@@ -7,9 +7,7 @@ function getAvailableRefereeIds(tournament: Tournament, bookings: readonly Booki
   const playerIds = new Set(tournament.entrants.map(({ playerId }) => playerId));
   for (const playerId of tournament.withdrawnPlayerIds) playerIds.delete(playerId);
   for (const playerId of tournament.courtPlan.refereeOnlyIds ?? []) playerIds.add(playerId);
-  for (const playerId of bookings.flatMap(({ match }) => listMatchPlayerIds(match))) {
-    playerIds.delete(playerId);
-  }
+  for (const playerId of getBusyPlayerIds(bookings)) playerIds.delete(playerId);
   return playerIds;
 }
 

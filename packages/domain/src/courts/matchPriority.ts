@@ -1,5 +1,11 @@
 import type { Match, Tournament } from "../tournament/types";
-import { countMatchesByPlayer, isReadyMatch, type ReadyMatch } from "./readyMatches";
+import {
+  countMatchesByPlayer,
+  getBusyPlayerIds,
+  isReadyMatch,
+  type Booking,
+  type ReadyMatch
+} from "./readyMatches";
 import { sortByKeys } from "./sortByKeys";
 
 /** The returned function counts the matches in the longest dependency chain that starts at `matchId`. */
@@ -37,19 +43,26 @@ function countWaitedRotations({ entrants, results, courtPlan }: Tournament): Map
 }
 
 /**
- * The ready matches in the order in which they get a court: most play left behind the match, then longest
- * wait. A match with a live score comes before that order, and a deferred match after it.
+ * The ready matches without a booking, in the order in which they get a court: most play left behind the
+ * match, then longest wait. A match with a live score comes before that order, and a deferred match after it.
+ * The players of `bookings` rank as they will when their match ends.
  */
-export function sortReadyMatches(tournament: Tournament, matches: readonly Match[]): ReadyMatch[] {
-  const readyMatches = matches.filter(isReadyMatch);
-  const remainingCounts = countMatchesByPlayer(readyMatches);
+export function sortWaitingMatches(
+  tournament: Tournament,
+  matches: readonly Match[],
+  bookings: readonly Booking[]
+): ReadyMatch[] {
+  const bookedMatches = new Set(bookings.map(({ match }) => match));
+  const waitingMatches = matches.filter(isReadyMatch).filter((match) => !bookedMatches.has(match));
+  const remainingCounts = countMatchesByPlayer(waitingMatches);
   const waitedRotations = countWaitedRotations(tournament);
+  for (const playerId of getBusyPlayerIds(bookings)) waitedRotations.set(playerId, -1);
   const getChainLength = createChainCounter(matches);
   const { deferredMatchIds = [] } = tournament.courtPlan;
   const sumOverPlayers = (values: Map<string, number>, match: ReadyMatch): number =>
     (values.get(match.playerAId) ?? 0) + (values.get(match.playerBId) ?? 0);
 
-  return sortByKeys(readyMatches, (match) => [
+  return sortByKeys(waitingMatches, (match) => [
     deferredMatchIds.indexOf(match.id),
     match.id in tournament.liveScores ? 0 : 1,
     -(match.phase === "pool" ? sumOverPlayers(remainingCounts, match) : getChainLength(match.id)),

@@ -6,6 +6,7 @@ import { getPoolCourts } from "./courtPerPool";
 import { listGymCourts, type GymCourt } from "./gymCourts";
 import { listBookings, listWaitingMatches } from "./queue";
 import {
+  getBusyPlayerIds,
   hasAnyPlayer,
   isReadyMatch,
   listMatchPlayerIds,
@@ -68,7 +69,7 @@ export function moveMatchToCourt(tournament: Tournament, matchId: string, court:
 export function findReplacementMatch(tournament: Tournament, court: number): ReadyMatch | undefined {
   const { deferredMatchIds = [] } = tournament.courtPlan;
   const bookings = listBookings(tournament);
-  const busyPlayerIds = new Set(bookings.flatMap(({ match }) => listMatchPlayerIds(match)));
+  const busyPlayerIds = getBusyPlayerIds(bookings);
   const poolCourts = getPoolCourts(tournament);
   const candidates = listWaitingMatches(tournament).filter(
     (match) => (poolCourts.get(match.poolId) ?? court) === court && !findConflict(bookings, match, court)

@@ -2,8 +2,9 @@ import { memoizeByIdentity } from "../common";
 import { listMatches } from "../tournament/derive/listMatches";
 import type { Tournament } from "../tournament/types";
 import { getPoolCourts } from "./courtPerPool";
-import { sortReadyMatches } from "./matchPriority";
+import { sortWaitingMatches } from "./matchPriority";
 import {
+  getBusyPlayerIds,
   hasAnyPlayer,
   isReadyMatch,
   listMatchPlayerIds,
@@ -38,7 +39,7 @@ export function listCourtCalls(previous: Tournament, tournament: Tournament): Bo
 
 /** The ready matches without a court, in priority order. */
 export const listWaitingMatches = memoizeByIdentity((tournament: Tournament): ReadyMatch[] =>
-  sortReadyMatches(tournament, listMatches(tournament)).filter(({ court }) => court === undefined)
+  sortWaitingMatches(tournament, listMatches(tournament), listBookings(tournament))
 );
 
 /**
@@ -47,7 +48,7 @@ export const listWaitingMatches = memoizeByIdentity((tournament: Tournament): Re
  */
 export const listNextMatches = memoizeByIdentity((tournament: Tournament): QueueEntry[] => {
   const { courtNumbers, deferredMatchIds = [] } = tournament.courtPlan;
-  const busyPlayerIds = new Set(listBookings(tournament).flatMap(({ match }) => listMatchPlayerIds(match)));
+  const busyPlayerIds = getBusyPlayerIds(listBookings(tournament));
   const poolCourts = getPoolCourts(tournament);
   const candidates = sortByKeys(listWaitingMatches(tournament), (match) => [
     deferredMatchIds.indexOf(match.id),

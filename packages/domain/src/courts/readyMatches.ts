@@ -17,6 +17,10 @@ export function listMatchPlayerIds({ playerAId, playerBId }: ReadyMatch): string
   return [playerAId, playerBId];
 }
 
+export function getBusyPlayerIds(bookings: readonly Booking[]): Set<string> {
+  return new Set(bookings.flatMap(({ match }) => listMatchPlayerIds(match)));
+}
+
 export function hasAnyPlayer(match: ReadyMatch, playerIds: ReadonlySet<string>): boolean {
   return playerIds.has(match.playerAId) || playerIds.has(match.playerBId);
 }

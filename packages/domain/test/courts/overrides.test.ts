@@ -27,7 +27,7 @@ test("moving a match to a busy court swaps the two, referees included", () => {
 
 test("a waiting match takes a court, whose match returns to the queue", () => {
   const before = drawOnCourts(16, 2);
-  const waitingMatch = listWaitingMatches(before).at(-1);
+  const waitingMatch = listWaitingMatches(before).find(({ poolId }) => poolId === "p3");
   const after = moveMatchToCourt(before, waitingMatch.id, 2);
   assert.equal(findBooking(after, 2).match.id, waitingMatch.id);
   assert.equal(findMatch(after, findBooking(before, 2).match.id).court, undefined);

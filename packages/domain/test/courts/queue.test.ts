@@ -18,13 +18,23 @@ import {
   listPlayerIds,
   playCourt
 } from "../support/courts";
-import { playAllMatches, playPools } from "../support/tournaments";
+import { playAllMatches, playPools, QUICK_FORMULA } from "../support/tournaments";
 
 test("the next matches are one per court, list nobody twice, and the first is called first", () => {
   const tournament = drawOnCourts(16, 3);
   const matches = listNextMatches(tournament).map(({ match }) => match);
   assert.equal(new Set(matches.flatMap(listPlayerIds)).size, 6);
   assert.equal(findBooking(playCourt(tournament, 2), 2).match.id, matches[0].id);
+});
+
+test("resting players are listed before those who are on court now", () => {
+  const before = drawOnCourts(6, 2, { formula: QUICK_FORMULA });
+  const restingIds = listPlayerIds(findBooking(before, 1).match);
+  const nextIds = listNextMatches(playCourt(before, 1)).flatMap(({ match }) => listPlayerIds(match));
+  assert.deepEqual(
+    restingIds.filter((playerId) => nextIds.includes(playerId)),
+    restingIds
+  );
 });
 
 test("with one court per pool, each next match names its court", () => {

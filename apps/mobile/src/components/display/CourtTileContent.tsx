@@ -77,7 +77,8 @@ export function MatchContent({ tournament, match, names, size }: MatchContentPro
               variant="score"
               color="accentText"
               fontSize={fitFontSize("88", scoreBox)}
-              style={styles.score}
+              align="right"
+              style={[styles.score, { width: scoreBox.width }]}
             >
               {liveScore[`score${side}`]}
             </DisplayText>
@@ -85,7 +86,7 @@ export function MatchContent({ tournament, match, names, size }: MatchContentPro
         </View>
       ))}
       <Caption
-        origin={formatMatchOrigin(tournament, match)}
+        origin={bindInitial(formatMatchOrigin(tournament, match))}
         referee={refereeId && `Referee ${bindInitial(names.getShortName(refereeId))}`}
         box={{ width, height: size.height * SHARES.caption }}
       />

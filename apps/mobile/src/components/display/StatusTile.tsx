@@ -23,13 +23,16 @@ interface CellProps {
 function TimerCell({ tournament, size, isNamed }: CellProps): ReactElement {
   const { status, remainingText } = useMatchTimer(tournament);
   const { label, tone, color } = TIMER_STATUSES[status];
-  const width = size.width - touchSize.primary - 2 * spacing.md;
-  const captionBox = { width, height: size.height * CAPTION_SHARE };
-  const timeBox = { width, height: size.height - captionBox.height };
+  // Half a tile is too narrow for the controls beside the digits, so they go below.
+  const [Cell, Controls] = isNamed ? [Column, Row] : [Row, Column];
+  const width = size.width - 2 * spacing.md - (isNamed ? 0 : touchSize.primary);
+  const height = size.height - 2 * spacing.xs - (isNamed ? touchSize.primary : 0);
+  const captionBox = { width, height: height * CAPTION_SHARE };
+  const timeBox = { width, height: height - captionBox.height };
   const caption = isNamed ? `${tournament.name} · ${label}` : label;
   return (
-    <Row gap="none" style={[styles.cell, styles.timer, useToneStyles()[tone]]}>
-      <Column gap="none" align="center" flex>
+    <Cell gap="none" align="center" style={[styles.cell, styles.timer, useToneStyles()[tone]]}>
+      <Column gap="none" align="center" justify="center" flex>
         <DisplayText
           role="timer"
           variant="score"
@@ -41,15 +44,16 @@ function TimerCell({ tournament, size, isNamed }: CellProps): ReactElement {
         <DisplayText
           color={color}
           align="center"
-          fontSize={fitFontSize(caption, captionBox, captionBox.height / 2)}
+          numberOfLines={2}
+          fontSize={fitFontSize(caption, captionBox)}
         >
           {caption}
         </DisplayText>
       </Column>
-      <Column gap="xs" align="center">
+      <Controls gap="xs" align="center">
         <TimerControls tournament={tournament} status={status} />
-      </Column>
-    </Row>
+      </Controls>
+    </Cell>
   );
 }
 
@@ -105,6 +109,6 @@ export function StatusTile({ sides, size }: { sides: readonly Tournament[]; size
 const styles = StyleSheet.create({
   tile: { flexDirection: "row", gap: spacing.sm },
   cell: { flex: 1, borderWidth: 1, borderRadius: radius.lg },
-  timer: { paddingHorizontal: spacing.sm },
+  timer: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   progress: { paddingHorizontal: spacing.md }
 });

@@ -75,7 +75,12 @@ export function getDisplayLayout(
   }
   // A phone in landscape is as wide as a tablet.
   if (!isTablet || height < MIN_TILE.height * 4) {
-    return { ...stacked, ...layOutTiles(area, courtCount, fontScale), panel: phonePanel };
+    const gridHeight = Math.min(height, (courtCount + 1) * (MIN_TILE.height + DISPLAY_GAP));
+    return {
+      ...stacked,
+      ...layOutTiles({ width, height: gridHeight }, courtCount, fontScale),
+      panel: phonePanel
+    };
   }
   const isLandscape = width > height;
   const panel = isLandscape
