@@ -8,7 +8,7 @@ export function findCycle(group: Group, cycleId: string | undefined): Cycle | un
   return group.cycles.find(({ id }) => id === cycleId);
 }
 
-export function getCycle(group: Group, cycleId: string): Cycle {
+function getCycle(group: Group, cycleId: string): Cycle {
   const cycle = findCycle(group, cycleId);
   if (cycle) return cycle;
   throw new DomainError("cycleNotFound", { cycleId }, `group ${group.id} has no cycleId ${cycleId}`);

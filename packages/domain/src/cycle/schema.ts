@@ -5,7 +5,7 @@ import { formatOrdinal, titleSchema } from "../common";
 export const DEFAULT_ATP_SCALE: readonly number[] = [100, 80, 65, 55, 45, 40, 35, 30];
 /** The points that every participant earns. */
 export const MIN_ATP_POINTS = 10;
-export const MAX_ATP_POINTS = 1000;
+const MAX_ATP_POINTS = 1000;
 export const MAX_ATP_SCALE_LENGTH = 40;
 
 const POINTS_MESSAGE = `Enter a whole number from ${MIN_ATP_POINTS} to ${MAX_ATP_POINTS}`;

@@ -3,6 +3,6 @@ export * from "./levelProposals";
 export * from "./matchTotals";
 export { OPPONENT_LEVELS, type OpponentLevel, type PlayerMatch } from "./playerMatches";
 export * from "./playerStats";
-export type { PlayerSummary } from "./playerSummary";
+export { countRefereeDuties, type PlayerSummary } from "./playerSummary";
 export * from "./scope";
 export * from "./standings";

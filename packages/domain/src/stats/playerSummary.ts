@@ -22,6 +22,10 @@ export function listTournamentMatches(tournament: Tournament, playerId: string):
   return indexTournamentMatches(tournament).get(playerId) ?? [];
 }
 
+export function countRefereeDuties(tournaments: readonly Tournament[], playerId: string): number {
+  return tournaments.reduce((sum, { courtPlan }) => sum + (courtPlan.dutyCounts?.[playerId] ?? 0), 0);
+}
+
 export function summarizePlayer(
   playerId: string,
   tournaments: readonly Tournament[],
@@ -32,9 +36,6 @@ export function summarizePlayer(
   return {
     ...sumMatches(challengeMatches.concat(...matchLists)),
     bestPosition: positions.length > 0 ? Math.min(...positions) : undefined,
-    refereeDutyCount: tournaments.reduce(
-      (sum, { courtPlan }) => sum + (courtPlan.dutyCounts?.[playerId] ?? 0),
-      0
-    )
+    refereeDutyCount: countRefereeDuties(tournaments, playerId)
   };
 }

@@ -1,4 +1,4 @@
-import { addCycle, addCycleSession, getAtpTable, getCycle, putTournament } from "../../src";
+import { addCycle, addCycleSession, findCycle, getAtpTable, putTournament } from "../../src";
 import { createPlayers, createTestGroup } from "./players";
 import { createWin, drawTestTournament, hasPlayer, playAllMatches, QUICK_FORMULA } from "./tournaments";
 
@@ -54,7 +54,7 @@ export function addRankedSessions(group, ...rankings) {
 }
 
 export function getTestTable(group, basis?) {
-  return getAtpTable(group, getCycle(group, CYCLE_ID), basis);
+  return getAtpTable(group, findCycle(group, CYCLE_ID), basis);
 }
 
 /** "rank playerId totalPoints" for each row. */

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { Figure } from "../stats/Figure";
 import { AppText, Grid } from "../ui";
 
-export const ATP_SCALE_RULE = `Each later position earns ${ATP_POINTS_STEP} points fewer. Everyone who takes part gets at least ${MIN_ATP_POINTS}.`;
+export const ATP_SCALE_RULE = `Each later position earns ${ATP_POINTS_STEP} points fewer. Every player gets at least ${MIN_ATP_POINTS}.`;
 
 export function AtpScaleGrid({ atpScale }: { atpScale: readonly number[] }): ReactElement {
   return (

@@ -1,11 +1,4 @@
-import {
-  formatFullName,
-  formatList,
-  hasFullAttendance,
-  type AtpTable,
-  type Cycle,
-  type RankingBasis
-} from "@classcourt/domain";
+import { formatFullName, formatList, type AtpTable, type Cycle, type RankingBasis } from "@classcourt/domain";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 
@@ -29,7 +22,7 @@ export function AtpTableView({ cycle, table, basis, controls }: AtpTableViewProp
   const { sessions, rows, unrankedPlayers } = table;
   return (
     <PlayerTable
-      columns={listAtpColumns(sessions, hasFullAttendance(table) ? "total" : basis, layout)}
+      columns={listAtpColumns(sessions, basis, layout)}
       rows={rows}
       onPress={({ player }) =>
         router.push(paths.toPlayerStats(cycle.groupId, player.id, { cycleId: cycle.id }))

@@ -1,4 +1,4 @@
-import { getAtpTable, listCycleSessions, type RankingBasis } from "@classcourt/domain";
+import { getAtpTable, hasFullAttendance, listCycleSessions, type RankingBasis } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
 import { useCycle, type CycleContext } from "../../hooks/cycles/useCycle";
@@ -35,14 +35,16 @@ export function CycleScreen({ cycleId }: { cycleId: string }): ReactElement {
 function LoadedCycleScreen({ group, cycle }: CycleContext): ReactElement {
   const { isTablet, fontScale } = useLayout();
   const [tabKey, setTabKey] = useState<"ranking" | "sessions">("ranking");
-  const [basis, setBasis] = useState<RankingBasis>("total");
+  const [selectedBasis, setSelectedBasis] = useState<RankingBasis>("total");
   const [openSheet, setOpenSheet] = useState<"edit" | "sessions" | "levels" | "help">();
   const closeSheet = (): void => setOpenSheet(undefined);
   const sessions = listCycleSessions(group, cycle);
-  const table = getAtpTable(group, cycle, basis);
+  const table = getAtpTable(group, cycle, selectedBasis);
+  // With full attendance the toggle is hidden, so an earlier choice of "mean" could not be reverted.
+  const basis = hasFullAttendance(table) ? "total" : selectedBasis;
   const hasRanking = table.rows.length > 0;
   const isRankingShown = hasRanking && tabKey === "ranking";
-  const basisToggle = <RankingBasisToggle table={table} basis={basis} onChange={setBasis} />;
+  const basisToggle = <RankingBasisToggle table={table} basis={basis} onChange={setSelectedBasis} />;
 
   return (
     <Screen
@@ -51,7 +53,9 @@ function LoadedCycleScreen({ group, cycle }: CycleContext): ReactElement {
       layout="fill"
       actions={
         <>
-          {hasRanking && <ExportButton subject={{ kind: "cycle", groupId: group.id, cycleId: cycle.id }} />}
+          {hasRanking && (
+            <ExportButton subject={{ kind: "cycle", groupId: group.id, cycleId: cycle.id, basis }} />
+          )}
           <IconButton icon="create-outline" label="Edit cycle" onPress={() => setOpenSheet("edit")} />
         </>
       }

@@ -1,10 +1,12 @@
 import {
+  countRefereeDuties,
   formatCount,
   formatDayAndMonth,
   formatList,
   formatOrdinal,
   MAX_GRADE,
-  type CycleStanding
+  type CycleStanding,
+  type Session
 } from "@classcourt/domain";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -17,6 +19,15 @@ import { AtpChart } from "./AtpChart";
 import { Figure } from "./Figure";
 import { GradeSummary } from "./GradeSummary";
 
+/** "18 Dec", or "18 Dec (refereed 5 matches)" for a referee-only player. */
+function describeMissedSession({ date, tournaments }: Session, playerId: string): string {
+  const dutyCount = countRefereeDuties(tournaments, playerId);
+  return (
+    formatDayAndMonth(date) +
+    (dutyCount > 0 ? ` (refereed ${formatCount(dutyCount, "match", "matches")})` : "")
+  );
+}
+
 function describeTie({ totalRow: { rank, bestPosition }, tiedRows }: CycleStanding): string {
   const sharedCount = tiedRows.filter((row) => row.rank === rank).length;
   const bestFinish = `best finish (${formatOrdinal(bestPosition)})`;
@@ -28,7 +39,9 @@ function describeTie({ totalRow: { rank, bestPosition }, tiedRows }: CycleStandi
 export function CycleStandingCard({ standing }: { standing: CycleStanding }): ReactElement {
   const { cycle, sessions, playerCount, totalRow, meanRow } = standing;
   const { rank, rankChange, grade, attendedCount, missedSessionIndexes } = totalRow;
-  const missedDates = missedSessionIndexes.map((index) => formatDayAndMonth(sessions[index].date));
+  const missedDates = missedSessionIndexes.map((index) =>
+    describeMissedSession(sessions[index], totalRow.player.id)
+  );
   return (
     <Card padding="none">
       <GradeSummary

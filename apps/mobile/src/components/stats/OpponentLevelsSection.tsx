@@ -16,7 +16,7 @@ export function OpponentLevelsSection({
   totalsByLevel: PlayerStats["totalsByOpponentLevel"];
 }): ReactElement {
   return (
-    <Section title="By opponent's level" description="Levels as they were at each draw">
+    <Section title="By opponent's level" description="Levels at each draw; today's for challenges">
       <ListCard>
         {OPPONENT_LEVELS.map((level) => (
           <RecordRow key={level} title={TITLES[level]} totals={totalsByLevel[level]} />

@@ -100,9 +100,9 @@ const KEYS_BY_PRIORITY = [
   "best",
   "matches",
   "level",
+  "forfeits",
   "pointsFor",
   "pointsAgainst",
-  "forfeits",
   "refereed"
 ] as const;
 
