@@ -3,7 +3,7 @@ import { z } from "zod";
 import { MAX_SCORE, MAX_TIME_LIMIT_MIN } from "../common";
 
 export const pointsToWinSchema = z.int().min(1).max(MAX_SCORE);
-export const scoreValueSchema = z.int().min(0).max(MAX_SCORE);
+const scoreValueSchema = z.int().min(0).max(MAX_SCORE);
 export const scoreSchema = z.object({ scoreA: scoreValueSchema, scoreB: scoreValueSchema });
 export const scoringSchema = z.union([
   z.object({ pointsToWin: pointsToWinSchema }),
