@@ -17,28 +17,15 @@ import {
   setLiveScore,
   withdrawPlayers
 } from "../../src";
+import { formulaArbitrary } from "../support/formulaArbitrary";
 import { CREATED_AT, createPlayers, createTestGroup, GROUP_ID } from "../support/players";
 import {
-  createFormula,
   drawTestTournament,
   hasPlayer,
   listReadyMatches,
   playAllMatches,
   QUICK_FORMULA
 } from "../support/tournaments";
-
-const formulaArbitrary = fc.oneof(
-  fc.constant(QUICK_FORMULA),
-  fc
-    .record({
-      poolSize: fc.integer({ min: 3, max: 5 }),
-      qualifiersPerPool: fc.integer({ min: 1, max: 3 }),
-      repechage: fc.boolean(),
-      consolation: fc.boolean(),
-      placement: fc.constantFrom("none", "third", "all")
-    })
-    .map(createFormula)
-);
 
 const lessonArbitrary = fc.record({
   formula: formulaArbitrary,
