@@ -54,6 +54,7 @@ function balanceWithinLevels(pools: PoolSlot[][], getRandomInteger: RandomSource
   applySameLevelChains(pools);
   const slots = pools.flat();
   if (new Set(slots.map(({ player }) => player.gender)).size < GENDERS.length) return;
+  if (!findNearestLevelChain(pools)) return;
   const lowerBound = getImbalanceLowerBound(pools);
   for (let cost = 0; cost < RESTART_BUDGET && getImbalance(pools) > lowerBound; cost += slots.length) {
     const previousPlayers = slots.map(({ player }) => player);

@@ -9,8 +9,6 @@ import { Icon } from "../../ui";
 import { PlayerLabel, rowStyles } from "./PlayerLabel";
 import type { PoolEditor } from "./usePoolEditor";
 
-const LIFTED_OPACITY = 0.9;
-
 /** The copy of the dragged row that follows the pointer, above the scroll pane. */
 export function LiftedRow({
   sides,
@@ -25,7 +23,7 @@ export function LiftedRow({
   const pointerStyle = useAnimatedStyle(() => {
     const offset = pointer.get()?.offset;
     return {
-      opacity: offset ? LIFTED_OPACITY : 0,
+      opacity: offset ? 1 : 0,
       transform: [{ translateX: offset?.x ?? 0 }, { translateY: offset?.y ?? 0 }]
     };
   });
@@ -35,17 +33,18 @@ export function LiftedRow({
   const { x: left, y: top, width } = liftedRow.rectangle;
   const backgroundColor = THEMES[mode][side.sideIndex].colors.accent;
   return (
-    <Animated.View aria-hidden style={[styles.row, { left, top, width, backgroundColor }, pointerStyle]}>
+    <Animated.View
+      aria-hidden
+      style={[rowStyles.content, styles.row, { left, top, width, backgroundColor }, pointerStyle]}
+    >
       <View style={rowStyles.handle}>
         <Icon name="reorder-two" color="onAccent" />
       </View>
-      <View style={rowStyles.label}>
-        <PlayerLabel player={player} name={editor.names.getShortName(player.id)} isOnAccent />
-      </View>
+      <PlayerLabel player={player} name={editor.names.getShortName(player.id)} isOnAccent />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { position: "absolute", flexDirection: "row", borderRadius: radius.md, pointerEvents: "none" }
+  row: { position: "absolute", borderRadius: radius.md, pointerEvents: "none" }
 });

@@ -16,7 +16,7 @@ interface PlayerLabelProps {
 export function PlayerLabel({ player, name, isOnAccent }: PlayerLabelProps): ReactElement {
   return (
     <>
-      <AppText variant="label" color={isOnAccent ? "onAccent" : "text"} flex>
+      <AppText variant="label" color={isOnAccent ? "onAccent" : "text"} flex style={rowStyles.name}>
         {name}
       </AppText>
       <AppText
@@ -29,14 +29,12 @@ export function PlayerLabel({ player, name, isOnAccent }: PlayerLabelProps): Rea
 
 /** The layout that a pool's row shares with its lifted copy. */
 export const rowStyles = StyleSheet.create({
-  handle: { width: HANDLE_WIDTH, alignItems: "center", justifyContent: "center", cursor: "pointer" },
-  label: {
-    flex: 1,
+  content: {
     minHeight: touchSize.standard,
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.xs,
-    paddingVertical: spacing.xs,
     paddingRight: spacing.sm
-  }
+  },
+  handle: { width: HANDLE_WIDTH, alignSelf: "stretch", alignItems: "center", justifyContent: "center" },
+  name: { paddingVertical: spacing.xs, paddingRight: spacing.xs }
 });

@@ -7,7 +7,7 @@ import { createStyleHook, spacing, touchSize } from "../../../theme";
 import { AppText, Card, Row, Touchable } from "../../ui";
 import { describeComposition } from "../setupTexts";
 import { DraggableRow } from "./DraggableRow";
-import { isSameZone } from "./dropZones";
+import { isSamePool } from "./dropZones";
 import type { PoolEditor } from "./usePoolEditor";
 
 interface PoolCardProps {
@@ -21,7 +21,7 @@ export function PoolCard({ side, poolIndex, players, editor }: PoolCardProps): R
   const styles = useStyles();
   const { names, dragController, selectedZone, pressZone, dropPlayer } = editor;
   const zone = { sideIndex: side.sideIndex, poolIndex };
-  const isHovered = useStore(dragController.state, ({ hoveredZone }) => isSameZone(hoveredZone, zone));
+  const isHovered = useStore(dragController.state, ({ hoveredZone }) => isSamePool(hoveredZone, zone));
   const isMoveTarget = selectedZone?.sideIndex === side.sideIndex && selectedZone.poolIndex !== poolIndex;
   const poolName = getPoolName(side, poolIndex);
   const header = (

@@ -15,13 +15,15 @@ import { PoolCard } from "./PoolCard";
 import type { PoolEditor } from "./usePoolEditor";
 
 /** The handle, the gender and level, and the gap between cards. */
-const CARD_FRAME_WIDTH = 88;
+const CARD_FRAME_WIDTH = 78;
+/** Keeps each line of a card's header from wrapping. */
+const MIN_CARD_WIDTH = 160;
 const MAX_COLUMN_COUNT = 4;
 
 export function SidePools({ side, editor }: { side: SetupSide; editor: PoolEditor }): ReactElement {
   const { pools, hasCrossLevelExchange, isEdited } = previewPools(side);
   const poolSizes = pools.map((pool) => pool.length);
-  const cardWidth = CARD_FRAME_WIDTH + useNameWidth(side.players, editor.names);
+  const cardWidth = Math.max(MIN_CARD_WIDTH, CARD_FRAME_WIDTH + useNameWidth(side.players, editor.names));
   const columnCount = Math.min(
     MAX_COLUMN_COUNT,
     pools.length,

@@ -4,15 +4,11 @@ import { scheduleOnRN } from "react-native-worklets";
 import type { PlayerZone, Point } from "./dropZones";
 import type { RowHandlers } from "./usePoolEditor";
 
-/**
- * Makes `pan` drag the player of `zone`; `viewOffsetX` is the position of its view in the row. The callbacks
- * run on the UI thread, and ignore a second finger while one drags.
- */
+/** Makes `pan` drag the player of `zone`. The callbacks run on the UI thread, and ignore a second finger. */
 export function attachDragCallbacks(
   pan: PanGesture,
   { dragController, dropPlayer }: RowHandlers,
-  zone: PlayerZone,
-  viewOffsetX: number
+  zone: PlayerZone
 ): PanGesture {
   const { pointer, startDrag, finishDrag } = dragController;
   const { playerId } = zone;
@@ -27,7 +23,7 @@ export function attachDragCallbacks(
       "worklet";
       if (pointer.get()) return;
       pointer.set({ playerId, origin: { x: absoluteX, y: absoluteY }, offset: { x: 0, y: 0 } });
-      scheduleOnRN(startDrag, playerId, { x: x + viewOffsetX, y });
+      scheduleOnRN(startDrag, playerId, { x, y });
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
       "worklet";

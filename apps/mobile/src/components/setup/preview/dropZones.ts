@@ -22,12 +22,8 @@ export interface MeasuredZone extends LayoutRectangle {
   zone: DropZone;
 }
 
-export function isSameZone(first: DropZone | undefined, second: DropZone): boolean {
-  return (
-    first?.sideIndex === second.sideIndex &&
-    first.poolIndex === second.poolIndex &&
-    first.playerId === second.playerId
-  );
+export function isSamePool(first: DropZone | undefined, second: DropZone): boolean {
+  return first?.sideIndex === second.sideIndex && first.poolIndex === second.poolIndex;
 }
 
 /** A row takes precedence over the card that contains it. */

@@ -1,11 +1,20 @@
-import type { View } from "react-native";
+import type { View, ViewStyle } from "react-native";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 
-const LONG_PRESS_MS = 250;
+import { HANDLE_WIDTH } from "./PlayerLabel";
 
-/** A swipe on a row scrolls the list, so a drag starts with a long press. */
-export function createRowPan(): PanGesture {
-  return Gesture.Pan().activateAfterLongPress(LONG_PRESS_MS);
+const LONG_PRESS_MS = 250;
+/** Below the touch slop of a scroll view, so that the handle's pan activates first. */
+const HANDLE_MIN_DISTANCE = 4;
+
+export const HANDLE_TOUCH_STYLE: ViewStyle = {};
+
+/** A swipe on a row scrolls the list, so a drag starts on the handle or with a long press. */
+export function createRowPans(): PanGesture[] {
+  return [
+    Gesture.Pan().hitSlop({ left: 0, width: HANDLE_WIDTH }).minDistance(HANDLE_MIN_DISTANCE),
+    Gesture.Pan().activateAfterLongPress(LONG_PRESS_MS)
+  ];
 }
 
 /** On a device, an active pan already cancels the scroll. */

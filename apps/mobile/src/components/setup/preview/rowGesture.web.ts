@@ -3,9 +3,11 @@ import { Gesture, type PanGesture } from "react-native-gesture-handler";
 
 const LONG_PRESS_MS = 250;
 
+export const HANDLE_TOUCH_STYLE = { touchAction: "none" };
+
 /** A mouse drags at once. The browser cancels this pan when a touch starts to scroll. */
-export function createRowPan(): PanGesture {
-  return Gesture.Pan();
+export function createRowPans(): PanGesture[] {
+  return [Gesture.Pan()];
 }
 
 /** A ref callback. The browser reads `touch-action` when a touch starts, so a later lock needs a listener. */
