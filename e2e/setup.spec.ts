@@ -209,3 +209,21 @@ test("one tap on a suggestion makes a long tournament fit the lesson", async ({ 
   await expect(estimate).toContainText("Fits the lesson");
   await expect(page.getByRole("textbox", { name: "Points to win" })).toHaveValue("9");
 });
+
+test("equal levels are pointed out, and an absence set in the group editor reaches the wizard", async ({
+  page
+}) => {
+  const group = createClass();
+  await openApp(
+    page,
+    [{ ...group, players: group.players.map((player) => ({ ...player, level: 2 })) }],
+    "/setup/full"
+  );
+  await markPlayers(page, "Absent", ["Léa M."]);
+  await selectOptions(page, "By level");
+  await expect(getText(page, "Everyone has the same level, so the split is random")).toBeVisible();
+  await getButton(page, "Set levels").click();
+  await page.getByRole("checkbox", { name: "Noé Bernard is present" }).click();
+  await getButton(page, "Go back").click();
+  await expect(getText(page, "10 of 12 present")).toBeVisible();
+});

@@ -1,3 +1,5 @@
+import type { Player } from "../roster/schema";
+
 export type AttendanceStatus = "present" | "absent" | "refereeOnly";
 
 /** The two lists are disjoint. A player in neither is present and plays. */
@@ -24,4 +26,22 @@ export function setAttendanceStatus(
     absentPlayerIds: updateList(attendance.absentPlayerIds, "absent"),
     refereeOnlyIds: updateList(attendance.refereeOnlyIds, "refereeOnly")
   };
+}
+
+/** Applies the absent flags that differ between `previousPlayers` and `players`, and keeps every other status. */
+export function mergeAbsenceChanges(
+  attendance: Attendance,
+  previousPlayers: readonly Player[],
+  players: readonly Player[]
+): Attendance {
+  const previousAbsentIds = new Set(previousPlayers.filter(({ absent }) => absent).map(({ id }) => id));
+  return players
+    .filter(
+      ({ id, absent }) =>
+        absent !== previousAbsentIds.has(id) && absent !== attendance.absentPlayerIds.includes(id)
+    )
+    .reduce(
+      (merged, { id, absent }) => setAttendanceStatus(merged, [id], absent ? "absent" : "present"),
+      attendance
+    );
 }

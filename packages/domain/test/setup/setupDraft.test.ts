@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { changeScoring, changeSplitCriterion, updateSides } from "../../src";
+import { changeScoring, changeSplitCriterion, mergeAbsenceChanges, updateSides } from "../../src";
 import { createPlayers, createTestGroup } from "../support/players";
 import { applyDraft, createDraft, resolveSides } from "./setupFixtures";
 
@@ -58,4 +58,14 @@ test("an absence moves at most one other player of an equal-level split", () => 
     players.filter((player) => !sides[sideIndex].players.includes(player))
   );
   assert.ok(movedPlayers.length <= 1, `${movedPlayers.length} players moved`);
+});
+
+test("absent flags that change in the roster reach the draft, and its other marks stay", () => {
+  const previousPlayers = createPlayers(5, (index) => ({ absent: index < 2 }));
+  const players = createPlayers(5, (index) => ({ absent: index === 4 }));
+  const attendance = { absentPlayerIds: ["p1", "p3"], refereeOnlyIds: ["p2"] };
+  assert.deepEqual(mergeAbsenceChanges(attendance, previousPlayers, players), {
+    absentPlayerIds: ["p3", "p5"],
+    refereeOnlyIds: ["p2"]
+  });
 });

@@ -11,7 +11,7 @@ import {
 } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
-import { useStableCallback } from "../../hooks/setup/useStableCallback";
+import { useStableCallback } from "../../hooks/common/useStableCallback";
 import { useApp } from "../../providers/AppProvider";
 import { AppText, Button, Chip, Column, Notice, Row } from "../ui";
 import { ATTENDANCE_APPEARANCES, AttendanceChip } from "./AttendanceChip";

@@ -1,5 +1,6 @@
 import {
   createSetupDraft,
+  mergeAbsenceChanges,
   optionalTitleSchema,
   resolveSetup,
   type Group,
@@ -8,7 +9,7 @@ import {
 } from "@classcourt/domain";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useForm, useFormState, useWatch, type Control, type Resolver } from "react-hook-form";
 import { z } from "zod";
 
@@ -59,6 +60,15 @@ export function useSetupForm(
   const liftGuard = useUnsavedChangesGuard(isDirty);
   const { runAction, isPending, error, clearError } = useAction("inline");
   const setup = resolveSetup(group, draft, clock.getNow().toISOString());
+
+  // The group editor can open above the setup, and the draft must not overwrite an absence that is set there.
+  const previousPlayersRef = useRef(group.players);
+  useEffect(() => {
+    setValues({
+      attendance: mergeAbsenceChanges(getValues("attendance"), previousPlayersRef.current, group.players)
+    });
+    previousPlayersRef.current = group.players;
+  }, [group.players, getValues, setValues]);
 
   async function submitDraft(): Promise<void> {
     if (setup.error) return haptics.signalRefusal();

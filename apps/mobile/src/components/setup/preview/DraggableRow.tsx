@@ -63,7 +63,7 @@ export const DraggableRow = memo(function DraggableRow({
 });
 
 const useStyles = createStyleHook((colors) => ({
-  row: { flexDirection: "row", borderTopWidth: 1, borderTopColor: colors.divider },
+  row: { borderTopWidth: 1, borderTopColor: colors.divider },
   hovered: { backgroundColor: colors.track },
   selected: { backgroundColor: colors.accent },
   lifted: { opacity: 0.35 }

@@ -13,7 +13,7 @@ import { useEffect, useState } from "react";
 import { useSharedValue } from "react-native-reanimated";
 
 import type { SetupForm } from "../../../hooks/setup/useSetupForm";
-import { useStableCallback } from "../../../hooks/setup/useStableCallback";
+import { useStableCallback } from "../../../hooks/common/useStableCallback";
 import { useApp } from "../../../providers/AppProvider";
 import { dismissToast, showToast } from "../../../state/feedback";
 import { createDragController, type DragController, type DragPointer } from "./createDragController";
