@@ -1,16 +1,19 @@
-import { use, type ReactElement } from "react";
-import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { use, useLayoutEffect, type ReactElement } from "react";
+import { Keyboard, StyleSheet } from "react-native";
 
 import { useHardwareBack } from "../../hooks/common/useHardwareBack";
+import { KeyboardAvoidingLayer } from "./keyboardLayout";
 import type { ModalLayerProps } from "./ModalLayerProps";
 import { IsTopOverlayContext } from "./overlays";
 
 export function ModalLayer({ label, onClose, children }: ModalLayerProps): ReactElement {
   const isTop = use(IsTopOverlayContext);
   useHardwareBack(isTop, onClose);
+  // KeyboardAvoidingView ignores a keyboard that is already open, which would cover the sheet. A layout
+  // effect runs before the focus event of an `autoFocus` field in `children`, so that field keeps its focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardAvoidingLayer
       role="dialog"
       aria-label={label}
       aria-modal={isTop}
@@ -19,6 +22,6 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps): React
       style={StyleSheet.absoluteFill}
     >
       {children}
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingLayer>
   );
 }

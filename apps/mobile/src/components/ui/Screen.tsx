@@ -1,9 +1,10 @@
 import { useIsFocused } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyleHook, spacing } from "../../theme";
+import { KeyboardAvoidingLayer, KeyboardAwareFooter } from "./keyboardLayout";
 import { useHasOverlay } from "./overlays";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { ScrollPane } from "./ScrollPane";
@@ -38,7 +39,7 @@ export function Screen({
   const { top, right, bottom, left } = useSafeAreaInsets();
   const columnStyle = layout === "narrow" && styles.narrow;
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingLayer role="main" style={styles.screen}>
       <View
         style={[
           styles.fill,
@@ -56,12 +57,12 @@ export function Screen({
           <ScreenToast />
         </View>
         {footer ? (
-          <View style={styles.footer}>
+          <KeyboardAwareFooter style={styles.footer}>
             <View style={[styles.footerContent, styles.narrow]}>{footer}</View>
-          </View>
+          </KeyboardAwareFooter>
         ) : null}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingLayer>
   );
 }
 

@@ -7,6 +7,7 @@ import { useLayout } from "../../layout/useLayout";
 import { createStyleHook, radius, spacing } from "../../theme";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
+import { KeyboardAwareFooter } from "./keyboardLayout";
 import { ModalLayer } from "./ModalLayer";
 import { IsTopOverlayContext } from "./overlays";
 import { Column, Row } from "./Stacks";
@@ -97,7 +98,7 @@ export function SheetFrame({
           >
             {children}
           </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <KeyboardAwareFooter style={styles.footer}>{footer}</KeyboardAwareFooter> : null}
         </Animated.View>
         {use(IsTopOverlayContext) && <ToastView style={{ top: insets.top + spacing.sm }} />}
         <TapBlocker />
