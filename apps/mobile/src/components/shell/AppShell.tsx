@@ -14,7 +14,7 @@ import { StatusPage } from "./StatusPage";
 import { ToastTimer } from "./ToastTimer";
 import { useSystemColors } from "./useSystemColors";
 
-/** TalkBack ignores `aria-modal`, so the stack hides itself while a sheet is open. */
+/** TalkBack ignores `accessibilityViewIsModal`, so the stack hides itself while a sheet is open. */
 function StackContainer({ children }: { children: ReactNode }): ReactElement {
   return (
     <View

@@ -16,7 +16,8 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps): React
     <KeyboardAvoidingLayer
       role="dialog"
       aria-label={label}
-      aria-modal={isTop}
+      // View, unlike Pressable, does not map `aria-modal` to this prop.
+      accessibilityViewIsModal={isTop}
       aria-hidden={!isTop}
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}

@@ -1,7 +1,8 @@
-import { useEffect, type ReactElement } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { getRecoveryAction } from "../../hooks/common/useAction";
+import { useAnnouncement } from "../../hooks/common/useAnnouncement";
 import { getErrorMessage } from "../../messages/getErrorMessage";
 import type { Toast } from "../../state/feedback";
 import { radius, spacing } from "../../theme";
@@ -57,9 +58,7 @@ export function ErrorNotice({
   defaultMessage?: string;
 }): ReactElement | null {
   const message = error === undefined ? undefined : getErrorMessage(error, defaultMessage);
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   return message ? <Notice tone="danger" message={message} action={getRecoveryAction(error)} /> : null;
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
+import { useAnnouncement } from "../../hooks/common/useAnnouncement";
 import { createStyleHook, radius, spacing, touchSize, typography, useTheme } from "../../theme";
 import { AppText } from "./AppText";
 import { Column } from "./Stacks";
@@ -34,8 +35,9 @@ export function Input({ label, errorMessage, style, ...inputProps }: InputProps)
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  useAnnouncement(message);
   return message ? (
-    <AppText role="alert" aria-live="assertive" color="danger">
+    <AppText role="alert" color="danger">
       {message}
     </AppText>
   ) : null;
