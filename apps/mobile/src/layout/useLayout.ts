@@ -1,6 +1,7 @@
 import { useWindowDimensions } from "react-native";
 
 import { BROWSER_FONT_SCALE } from "../theme/browserFontScale";
+import { MAX_FONT_SCALE } from "../theme/tokens";
 
 const TABLET_MIN_WIDTH = 768;
 const WIDE_MIN_WIDTH = 1024;
@@ -19,13 +20,14 @@ export interface Layout {
 }
 
 export function useLayout(): Layout {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale: systemFontScale } = useWindowDimensions();
+  const fontScale = Math.min(systemFontScale, MAX_FONT_SCALE) * BROWSER_FONT_SCALE;
   return {
     width,
     height,
     isTablet: width >= TABLET_MIN_WIDTH,
     isWide: width >= WIDE_MIN_WIDTH,
-    fontScale: fontScale * BROWSER_FONT_SCALE,
-    hasLargeText: fontScale * BROWSER_FONT_SCALE >= LARGE_TEXT_MIN_SCALE
+    fontScale,
+    hasLargeText: fontScale >= LARGE_TEXT_MIN_SCALE
   };
 }

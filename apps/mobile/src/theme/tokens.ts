@@ -4,6 +4,9 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as cons
 export const radius = { sm: 6, md: 10, lg: 16, pill: 999 } as const;
 export const touchSize = { primary: 56, standard: 48 } as const;
 
+/** The limit of Android and of WCAG. iOS goes up to 3.6, at which the columns of a table are wider than a phone. */
+export const MAX_FONT_SCALE = 2;
+
 type FontWeight = "400" | "500" | "600" | "700" | "800";
 
 export interface TextMetrics {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 
-import { createStyleHook, typography, type TextVariant } from "../../theme";
+import { createStyleHook, MAX_FONT_SCALE, typography, type TextVariant } from "../../theme";
 
 const TEXT_COLORS = [
   "text",
@@ -37,6 +37,7 @@ export function AppText({
   const colorStyles = useColorStyles();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...(headingLevel && { role: "heading", "aria-level": headingLevel })}
       {...textProps}
       style={[

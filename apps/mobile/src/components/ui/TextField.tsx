@@ -2,7 +2,15 @@ import type { ReactElement, Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
 import { useAnnouncement } from "../../hooks/common/useAnnouncement";
-import { createStyleHook, radius, spacing, touchSize, typography, useTheme } from "../../theme";
+import {
+  createStyleHook,
+  MAX_FONT_SCALE,
+  radius,
+  spacing,
+  touchSize,
+  typography,
+  useTheme
+} from "../../theme";
 import { AppText } from "./AppText";
 import { Column } from "./Stacks";
 
@@ -22,6 +30,7 @@ export function Input({ label, errorMessage, style, ...inputProps }: InputProps)
       autoCorrect={false}
       autoComplete="off"
       keyboardAppearance={mode}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.muted}
       {...inputProps}
       style={[
