@@ -12,8 +12,8 @@ interface GridProps {
 /** Equal-width cells. A child with `flexGrow: 1` fills the height of its row. */
 export function Grid({ columnCount, gap = "md", children }: GridProps): ReactElement {
   const padding = spacing[gap] / 2;
-  // Rounded down, so that the widths of a row never add up to more than 100%.
-  const cellStyle = { width: `${Math.floor(100_000 / columnCount) / 1000}%`, padding } as const;
+  // Yoga adds widths as 32-bit floats, so a row of exactly 100% can wrap its last cell.
+  const cellStyle = { width: `${Math.floor(99_999 / columnCount) / 1000}%`, padding } as const;
   return (
     <View style={[styles.grid, { margin: -padding }]}>
       {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
