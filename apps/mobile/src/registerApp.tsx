@@ -2,6 +2,7 @@ import "@expo/metro-runtime";
 
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
+import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactElement } from "react";
 
 import { AppProvider } from "./providers/AppProvider";
@@ -19,5 +20,7 @@ export function registerApp(services: Services): void {
     );
   }
 
+  // AppShell hides it once the stored data has loaded.
+  void preventAutoHideAsync();
   registerRootComponent(Root);
 }

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { hideAsync as hideSplashScreen } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import type { ReactElement, ReactNode } from "react";
+import { useEffect, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useApp, useAppState } from "../../providers/AppProvider";
@@ -53,12 +54,15 @@ function LoadStatusPage(): ReactElement {
 }
 
 export function AppShell(): ReactElement {
-  const isReady = useAppState((state) => state.loadStatus === "ready");
+  const loadStatus = useAppState((state) => state.loadStatus);
   const theme = useTheme();
   const baseTheme = theme.mode === "dark" ? DarkTheme : DefaultTheme;
   useSystemColors(theme);
+  useEffect(() => {
+    if (loadStatus !== "loading") void hideSplashScreen();
+  }, [loadStatus]);
 
-  if (!isReady) return <LoadStatusPage />;
+  if (loadStatus !== "ready") return <LoadStatusPage />;
   return (
     <ThemeProvider
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: theme.colors.background } }}
