@@ -1,7 +1,7 @@
 import { formatCount } from "@classcourt/domain";
 import { useState, type ReactElement, type ReactNode } from "react";
 
-import { useHardwareBack } from "../../hooks/common/useHardwareBack";
+import { useStepBack } from "../../hooks/common/useStepBack";
 import { useRosterImport } from "../../hooks/import/useRosterImport";
 import { useLayout } from "../../layout/useLayout";
 import { Button, ErrorNotice, Row, Screen, ScrollPane, SplitView } from "../ui";
@@ -41,8 +41,9 @@ export function RosterImportScreen({
   const hasColumns =
     preview.rows.length > 0 && (isFile || !preview.isTypedList || preview.mapping.fullName === undefined);
   const hasSteps = hasColumns && !isTablet;
-  const goBack = hasSteps && step !== initialStep ? () => setStep(initialStep) : onBack;
-  useHardwareBack(true, goBack);
+  const isLaterStep = hasSteps && step !== initialStep;
+  const goBack = isLaterStep ? () => setStep(initialStep) : onBack;
+  useStepBack(isLaterStep || isFile, goBack);
 
   if (hasSteps && step === "columns") {
     return (
