@@ -3,6 +3,7 @@ import type { TournamentErrorValues } from "@classcourt/domain";
 import type { ErrorMessages } from "./ErrorMessages";
 
 export const tournamentMessages: ErrorMessages<TournamentErrorValues> = {
+  inputInvalid: () => "One of these choices is not possible. Check them and try again",
   matchNotFound: () => "This match no longer exists",
   matchNotReady: () => "This match is not open for scoring",
   matchNotPlayed: () => "This match has no result to clear",

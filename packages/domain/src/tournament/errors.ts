@@ -1,4 +1,5 @@
 export interface TournamentErrorValues {
+  inputInvalid: { field: string };
   matchNotFound: { matchId: string };
   matchNotReady: { matchId: string };
   matchNotPlayed: { matchId: string };

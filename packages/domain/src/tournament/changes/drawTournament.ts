@@ -1,18 +1,32 @@
+import { z } from "zod";
+
 import { DomainError } from "../../common";
 import { courtPlanSchema } from "../../courts/schema";
 import { getDrawOrder } from "../../draw/drawOrder";
 import { drawPools } from "../../draw/drawPools";
 import { findPlayerCountError } from "../../draw/playerCount";
 import { formulaSchema, MIN_POOL_SIZE } from "../../draw/schema";
-import type { Player } from "../../roster/schema";
+import { playerSchema, type Player } from "../../roster/schema";
 import { scoringSchema } from "../../score/schema";
 import { isJsonEqual } from "../isJsonEqual";
 import { createPool, MAX_ROUND_ROBIN_PLAYER_COUNT } from "../pools";
 import type { DrawTournamentInput, Tournament } from "../types";
 import { throwIfError } from "./guards";
+import { parseInput } from "./parseInput";
 import { settleChange } from "./settleChange";
 
 type PoolPlayerIds = readonly (readonly string[])[];
+
+/** The inputs that decide the draw, or that `decodeTournament` would refuse later. */
+const inputSchema = z.object({
+  players: z.array(playerSchema.pick({ id: true, gender: true, level: true })),
+  formula: formulaSchema,
+  scoring: scoringSchema,
+  randomSeed: z.number(),
+  courtNumbers: courtPlanSchema.shape.courtNumbers
+    .refine((courts) => new Set(courts).size === courts.length, "a court is listed twice")
+    .default([])
+});
 
 function findDuplicateError(playerIds: readonly string[]): DomainError | undefined {
   if (new Set(playerIds).size === playerIds.length) return undefined;
@@ -47,16 +61,16 @@ function listPoolPlayerIds(
 
 /** Creates a tournament of the present `players`, with its first matches on court. */
 export function drawTournament(input: DrawTournamentInput): Tournament {
+  const { formula, scoring, courtNumbers } = parseInput(inputSchema, input, "input");
   const {
     players,
     poolPlayerIds,
-    courtNumbers = [],
+    courtNumbers: _,
     isCourtPerPool,
     hasReferees,
     refereeOnlyIds,
     ...fields
   } = input;
-  const formula = formulaSchema.parse(input.formula);
   const drawOrder = getDrawOrder(players, input.randomSeed);
   throwIfError(findPlayerCountError(drawOrder.length, formula.kind));
   const pools = listPoolPlayerIds(input, drawOrder).map((playerIds, index) =>
@@ -65,7 +79,7 @@ export function drawTournament(input: DrawTournamentInput): Tournament {
   const tournament: Tournament = {
     ...fields,
     formula,
-    scoring: scoringSchema.parse(input.scoring),
+    scoring,
     status: pools.length > 0 ? "pools" : "final",
     entrants: drawOrder.map(({ id, level }) => ({ playerId: id, level })),
     pools,

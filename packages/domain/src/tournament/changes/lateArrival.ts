@@ -1,13 +1,16 @@
 import { DomainError } from "../../common";
 import { findPlayerCountError } from "../../draw/playerCount";
-import type { Player } from "../../roster/schema";
+import { playerSchema, type Player } from "../../roster/schema";
 import { findPlayedKnockoutState } from "../derive/dependencies";
 import { deriveTournament } from "../derive/deriveTournament";
 import { isEntrant } from "../entrants";
 import { getPool } from "../pools";
 import type { Pool, Tournament, TournamentChange } from "../types";
 import { findFinishedError, throwIfError } from "./guards";
+import { parseInput } from "./parseInput";
 import { settleChange } from "./settleChange";
+
+const latePlayerSchema = playerSchema.pick({ id: true, level: true });
 
 /** Returns why nobody can join `tournament` now, or undefined when a player can. */
 export function findLateArrivalError(tournament: Tournament): DomainError | undefined {
@@ -37,6 +40,7 @@ function findLatePlayerError(
 
 /** Adds `player` last in the draw order, to `poolId` or else to the first smallest pool. Pool results stand. */
 export function addLatePlayer(tournament: Tournament, player: Player, poolId?: string): TournamentChange {
+  parseInput(latePlayerSchema, player, "player");
   throwIfError(findLatePlayerError(tournament, player) ?? findLateArrivalError(tournament));
   const smallestPools = listLateArrivalPools(tournament);
   if (poolId !== undefined && !smallestPools.includes(getPool(tournament, poolId))) {

@@ -2,13 +2,14 @@ import { z } from "zod";
 
 import { DomainError } from "../../common";
 import { findScoreError } from "../../score/findScoreError";
-import type { MatchResult } from "../../score/schema";
+import type { MatchResult, Score } from "../../score/schema";
 import { deriveTournament, getMatchState } from "../derive/deriveTournament";
 import { listTargetPairs, type TargetPair } from "../derive/repechageTargets";
 import { createResult, type MatchState } from "../derive/resolvePlan";
 import { getWinnerSide, isPlayed } from "../outcomes";
 import type { StoredResult, Tournament, TournamentChange } from "../types";
 import { createNotReadyError, findAbsenceError, findFinishedError, throwIfError } from "./guards";
+import { parseInput } from "./parseInput";
 import { settleChange } from "./settleChange";
 
 export interface CorrectionOptions {
@@ -16,14 +17,17 @@ export interface CorrectionOptions {
   keepsBracket?: boolean;
 }
 
-const forfeitSchema = z.enum(["A", "B", "both"]);
+/** `forfeit` is null beside the scores of a `Match`. `findScoreError` checks the scores. */
+const outcomeSchema = z.object({ forfeit: z.enum(["A", "B", "both"]).nullish() });
 
 function createPlayedResult(tournament: Tournament, state: MatchState, outcome: MatchResult): StoredResult {
   throwIfError(state.result ? findAbsenceError(tournament, state) : findFinishedError(tournament));
   if (state.status === "pending") throw createNotReadyError(state);
-  if ("forfeit" in outcome) return createResult(state, { forfeit: forfeitSchema.parse(outcome.forfeit) });
-  throwIfError(findScoreError(outcome, tournament.scoring));
-  return createResult(state, { scoreA: outcome.scoreA, scoreB: outcome.scoreB });
+  const { forfeit } = parseInput(outcomeSchema, outcome, "outcome");
+  if (forfeit) return createResult(state, { forfeit });
+  const { scoreA, scoreB } = outcome as Score;
+  throwIfError(findScoreError({ scoreA, scoreB }, tournament.scoring));
+  return createResult(state, { scoreA, scoreB });
 }
 
 /** Once a play-in or a later main match is played, a correction that keeps its winner keeps the targets. */
