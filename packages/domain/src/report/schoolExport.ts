@@ -98,7 +98,7 @@ export function renderClipboardText(
   { valueKind, decimalSeparator }: SchoolExportOptions
 ): string {
   const lines = rows.map(({ player, values }) => {
-    const name = `${player.lastName.toUpperCase()} ${player.firstName}`.trim();
+    const name = `${player.lastName?.toUpperCase() ?? ""} ${player.firstName}`.trim();
     return form === "valuesOnly" ? [values?.[valueKind]] : [name, values?.[valueKind]];
   });
   return joinRows(lines, decimalSeparator, { delimiter: "\t", newline: "\n" });

@@ -14,14 +14,16 @@ export interface PlayerNames {
 export function formatFullName(
   player: Pick<Player, "firstName" | "lastName"> & { deleted?: boolean }
 ): string {
-  return player.deleted ? DELETED_PLAYER_NAME : `${player.firstName} ${player.lastName}`.trim();
+  return player.deleted ? DELETED_PLAYER_NAME : `${player.firstName} ${player.lastName ?? ""}`.trim();
+}
+
+function foldLastName({ lastName = "" }: Player): string {
+  return foldText(lastName);
 }
 
 function formatShortName(player: Player, sameFirstNamePlayers: readonly Player[]): string {
-  const otherLastNames = sameFirstNamePlayers
-    .filter((other) => other !== player)
-    .map((other) => foldText(other.lastName));
-  const characters = [...player.lastName];
+  const otherLastNames = sameFirstNamePlayers.filter((other) => other !== player).map(foldLastName);
+  const characters = [...(player.lastName ?? "")];
   for (let length = 1; length < characters.length - 1; length++) {
     const prefix = characters.slice(0, length).join("");
     if (!otherLastNames.some((lastName) => lastName.startsWith(foldText(prefix)))) {
@@ -29,9 +31,7 @@ function formatShortName(player: Player, sameFirstNamePlayers: readonly Player[]
     }
   }
   const fullName = formatFullName(player);
-  const duplicates = sameFirstNamePlayers.filter(
-    (other) => foldText(other.lastName) === foldText(player.lastName)
-  );
+  const duplicates = sameFirstNamePlayers.filter((other) => foldLastName(other) === foldLastName(player));
   return duplicates.length > 1 ? `${fullName} (${duplicates.indexOf(player) + 1})` : fullName;
 }
 
@@ -73,7 +73,7 @@ export const listRosterPlayers = memoizeByIdentity((players: readonly Player[]):
 );
 
 /** Equal for two spellings of a name that differ in case, accents, ligatures, hyphens or apostrophes. */
-export function getNameKey({ firstName, lastName }: Pick<Player, "firstName" | "lastName">): string {
+export function getNameKey({ firstName, lastName = "" }: Pick<Player, "firstName" | "lastName">): string {
   return foldText(`${firstName} ${lastName}`.replace(/[-‐‑–'’ʼ]/g, " "))
     .replace(/œ/g, "oe")
     .replace(/æ/g, "ae");

@@ -34,7 +34,7 @@ export const playerSchema = playerEditSchema.extend({
   groupId: z.string(),
   /** Both names are empty for a deleted player. */
   firstName: storedNameSchema,
-  lastName: storedNameSchema,
+  lastName: storedNameSchema.optional(),
   /** ISO timestamp at which the absence was last confirmed. */
   absentAt: z.iso.datetime().optional(),
   deleted: z.boolean()

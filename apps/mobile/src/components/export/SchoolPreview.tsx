@@ -21,7 +21,7 @@ function createColumns({ valueKind, decimalSeparator }: SchoolExportOptions): Ta
   const [lastNameHeader, firstNameHeader, valueHeader] = listSchoolHeaders(valueKind);
   const formatValue = ({ values }: SchoolRow): string => formatCell(values?.[valueKind], decimalSeparator);
   return [
-    { label: lastNameHeader, getText: ({ player }) => player.lastName },
+    { label: lastNameHeader, getText: ({ player }) => player.lastName ?? "" },
     { label: firstNameHeader, getText: ({ player }) => player.firstName },
     {
       label: valueHeader,

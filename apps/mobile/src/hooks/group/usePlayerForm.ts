@@ -1,4 +1,10 @@
-import { DEFAULT_GENDER, DEFAULT_LEVEL, playerEditSchema, type PlayerEdit } from "@classcourt/domain";
+import {
+  DEFAULT_GENDER,
+  DEFAULT_LEVEL,
+  playerEditSchema,
+  type Player,
+  type PlayerEdit
+} from "@classcourt/domain";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
@@ -10,8 +16,10 @@ const NEW_PLAYER: PlayerEdit = {
   absent: false
 };
 
-export function usePlayerForm(player: PlayerEdit = NEW_PLAYER): UseFormReturn<PlayerEdit> {
-  const { firstName, lastName, gender, level, absent } = player;
+export function usePlayerForm(
+  player: Pick<Player, keyof PlayerEdit> = NEW_PLAYER
+): UseFormReturn<PlayerEdit> {
+  const { firstName, lastName = "", gender, level, absent } = player;
   return useForm({
     resolver: zodResolver(playerEditSchema),
     defaultValues: { firstName, lastName, gender, level, absent }
