@@ -55,3 +55,18 @@ test("the Paste button reads the clipboard, and says when it is empty", async ()
   fireEvent.press(await screen.findByLabelText("Add 2 players"));
   expect(await screen.findByLabelText("Level of Léa MARTIN: 3")).toBeOnTheScreen();
 });
+
+test("a doubtful title starts unticked, and the pupils of one line are ticked one by one", async () => {
+  const group = createClass({ playerCount: 0 });
+  const services = createTestServices([group]);
+  services.clipboard.readText.mockResolvedValue("Les Aigles\nMARTIN Léa, DIALLO Noé\nPETIT Zoé F 3 Tom");
+  await renderApp(services, paths.toPasteList(group.id));
+  fireEvent.press(await screen.findByLabelText("Paste"));
+  await screen.findByLabelText("Add 3 players");
+  expect(screen.getByLabelText(/^Les Aigles.*Tick it if it is/)).not.toBeChecked();
+  expect(screen.getByText(/Read as several pupils: line 2/)).toBeOnTheScreen();
+  expect(screen.getByText(/“Tom” is left out/)).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByLabelText(/^Noé DIALLO/));
+  expect(screen.getByLabelText("Add 2 players")).toBeOnTheScreen();
+});

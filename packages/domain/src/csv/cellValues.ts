@@ -2,8 +2,8 @@ import { foldText } from "../common";
 import type { Gender, Level } from "../roster/schema";
 
 const GENDER_PATTERNS: readonly [Gender, RegExp][] = [
-  ["F", /^(?:f|fem|feminine?|femme|fille|female|girl|woman|mme|mlle)$/],
-  ["M", /^(?:m|g|h|masc|masculine?|garcon|homme|male|boy|man)$/],
+  ["F", /^(?:f|fem|feminine?|femme|fille|female|girl|woman|mme|mlle|♀)$/],
+  ["M", /^(?:m|g|h|masc|masculine?|garcon|homme|male|boy|man|♂)$/],
   ["X", /^(?:x|autre|neutre|other|non[ -]?binaire|non[ -]?binary)$/]
 ];
 
@@ -35,11 +35,17 @@ export function parseGender(cell: string): Gender | undefined {
   return findMatchingValue(GENDER_PATTERNS, getValueKey(cell));
 }
 
-/** "G" is "garçon", except in a column of "B" and "G", where it is "girl". */
-export function createGenderParser(columnValues: readonly string[]): typeof parseGender {
+/**
+ * Also reads the codes that depend on their column. "G" is "garçon", except beside "B" or under an English
+ * header. 1 is M and 2 is F, as in French records, except beside 0 or under a header that says "1 = F".
+ */
+export function createGenderParser(header: string, columnValues: readonly string[]): typeof parseGender {
   const keys = new Set(columnValues.map(getValueKey));
-  if (!keys.has("b") || keys.has("f")) return parseGender;
-  return (cell) => parseGender(getValueKey(cell).replace(/^b$/, "boy").replace(/^g$/, "girl"));
+  const gendersByCode = new Map<string, Gender>();
+  if (!keys.has("f") && (keys.has("b") || /\b(?:gender|sex)\b/i.test(header)))
+    gendersByCode.set("b", "M").set("g", "F");
+  if (!keys.has("0") && !/1\W*f/i.test(header)) gendersByCode.set("1", "M").set("2", "F");
+  return (cell) => gendersByCode.get(getValueKey(cell)) ?? parseGender(cell);
 }
 
 export function parseMasteryLabel(cell: string): Level | undefined {

@@ -3,7 +3,7 @@ import Papa from "papaparse";
 import { normalizeText } from "../roster/normalizeText";
 import { unescapeFormula } from "./formulaEscape";
 import { findHeaderIndex, HEADER_SEARCH_COUNT } from "./headers";
-import { removeListMarker } from "./typedLines";
+import { DECIMAL_COMMA_PATTERN, removeListMarker } from "./typedLines";
 import type { TableRecord, TextLine } from "./types";
 
 /** In order of preference: a comma also occurs inside names and titles. */
@@ -39,7 +39,7 @@ function hasDelimitedRows(lines: readonly TextLine[], delimiter: string): boolea
   });
   if (delimiter !== ",") return cellCounts.filter((cellCount) => cellCount > 1).length > lines.length / 2;
   return (
-    lines.every(({ text }) => /,(?! )/.test(text)) &&
+    lines.every(({ text }) => /,(?! )/.test(text.replace(DECIMAL_COMMA_PATTERN, ""))) &&
     cellCounts.every((cellCount) => cellCount > 1 && cellCount === cellCounts[0])
   );
 }
@@ -56,6 +56,13 @@ export function detectDelimiter(lines: readonly TextLine[]): string | undefined 
   );
 }
 
+/** True when two stray quotes, such as ditto marks, have enclosed a whole row in a cell. */
+function hasEnclosedRow(cells: readonly string[], delimiter: string): boolean {
+  const isRow = (line: string): boolean =>
+    line.split(delimiter).length >= Math.max(2, cells.length) && !line.includes(`${delimiter} `);
+  return cells.some((cell) => cell.includes("\n") && cell.split("\n").slice(1).some(isRow));
+}
+
 /** `lines` are the non-blank lines of `text`. */
 export function parseDelimitedRecords(
   text: string,
@@ -64,7 +71,8 @@ export function parseDelimitedRecords(
 ): TableRecord[] {
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: "\n" });
   // An unbalanced quote would merge the following rows into one cell.
-  if (errors.length > 0) return parseEachLine(lines, delimiter);
+  if (errors.length > 0 || data.some((cells) => hasEnclosedRow(cells, delimiter)))
+    return parseEachLine(lines, delimiter);
 
   const records: TableRecord[] = [];
   let lineNumber = 1;

@@ -1,4 +1,5 @@
 import { foldText } from "../common";
+import { getCellKind, getRecordSignature } from "./cellKinds";
 import type { NameOrder } from "./splitFullName";
 import type { RosterField, TableRecord } from "./types";
 
@@ -33,7 +34,10 @@ const HEADER_PATTERNS: readonly [HeaderKind, RegExp][] = [
   ["name", /^(?:noms?|names?)$/],
   ["firstName", /^(?:prenom|preferred(?:first|fore)?name)/],
   ["lastName", /^nom(?:d?usage|usuel|(?:de)?naissance|patronymique|legal)$/],
-  ["gender", /^(?:(?:code)?sex|genre|gender|(?:f[gmh]|[gmh]f|fillegarcon|garconfille|civilite)$)/],
+  [
+    "gender",
+    /^(?:(?:code|legal)?(?:sexe?|genre|gender)s?(?:code|identity|facultatif|optional|(?:[fghmx\d]|o[ru]|fille|garcon|masculin|feminin|e?male)*)|f[gmh]|[gmh]f|fillegarcon|garconfille|civilite)$/
+  ],
   ["level", /maitrise|mastery/],
   ["level", /niveau|level|^(?:niv|lvl|skill|ability)$/]
 ];
@@ -62,15 +66,28 @@ export function getDeclaredNameOrder(header: string): NameOrder | undefined {
   return FIRST_NAME_FIRST_PATTERN.test(fieldKey) ? "firstNameFirst" : undefined;
 }
 
+/** Whether a cell that matches a header is a value: "Élève" in a status column, or the last name "CHILD". */
+function isColumnValue(records: readonly TableRecord[], recordIndex: number, columnIndex: number): boolean {
+  const { cells } = records[recordIndex];
+  const [previousCells, nextCells] = [records[recordIndex - 1]?.cells, records[recordIndex + 1]?.cells];
+  if ([previousCells, nextCells].some((other) => other?.[columnIndex] === cells[columnIndex])) return true;
+  if (cells.filter(Boolean).length === 1) return false;
+  const kinds = cells.map(getCellKind);
+  const resemblesPupil =
+    kinds.includes("gender") || (kinds[columnIndex] === "upperCaseName" && kinds.includes("name"));
+  const signature = getRecordSignature(cells);
+  const [matchesPrevious, matchesNext] = [previousCells, nextCells ?? previousCells].map(
+    (other) => getRecordSignature(other) === signature
+  );
+  return resemblesPupil ? matchesPrevious || matchesNext : matchesPrevious && matchesNext;
+}
+
 function countHeaderKinds(records: readonly TableRecord[], recordIndex: number): number {
-  const adjacentRecords = [records[recordIndex - 1], records[recordIndex + 1]];
   const matches = records[recordIndex].cells.flatMap((cell, columnIndex) => {
     const kind = matchHeader(cell)?.kind;
-    const isRepeated = adjacentRecords.some((record) => record?.cells[columnIndex] === cell);
-    return kind ? [{ kind, isRepeated }] : [];
+    return kind ? [{ kind, columnIndex }] : [];
   });
-  // A lone match that repeats down its column is a value, such as "Élève" in a status column.
-  if (matches.length === 1 && matches[0].isRepeated) return 0;
+  if (matches.length === 1 && isColumnValue(records, recordIndex, matches[0].columnIndex)) return 0;
   const kinds = matches.map(({ kind }) => kind);
   return kinds.every((kind) => kind === "level") ? 0 : new Set(kinds).size;
 }

@@ -1,23 +1,51 @@
 import { foldText } from "../common";
+import { parseGender } from "./cellValues";
+import { isUpperCaseWord } from "./splitFullName";
 
-const KEYWORD_PATTERN =
-  /\b(?:total|effectif|moyenne|average|classe?|groupe?|liste?|page \d+|(?:eleve|student|pupil|player|joueur|fille|garcon|girl|boy|row)(?:s|\(s))\b|^1 (?:eleve|student|pupil|player)$/;
-const FILLER_WORD_PATTERN =
-  /^(?:\d.*|total|effectif|moyenne|average|classe?|groupe?|liste?|page|(?:eleve|student|pupil|player|joueur|fille|garcon|girl|boy|row)s?|nombre|nb|number|count|grand|general|generale|des?|du|la|et|dont|sur|and|of|[a-es]|)$/;
-const FOOTER_PATTERN =
-  /^(?:edite|imprime|exporte|genere|printed|exported|generated|created) (?:le|par|depuis|on|by|from|at|\d+)\b/;
-/** A comment, a heading that ends with a colon, or a code fence. */
-const MARKUP_PATTERN = /^# \D|:$|^```/;
-const HORIZONTAL_RULE_PATTERN = /^[-=_*: ]{3,}$/;
+const PUPIL_WORDS = "eleve|student|pupil|player|joueur|fille|garcon|girl|boy";
+const LIST_WORDS =
+  "total|effectif|moyenne|average|classe?|groupe?|liste?|equipe|team|poule|pool|terrain|court|niveau|level|year|prenom|etc";
+const ACTIVITY_WORDS =
+  "eps|badminton|tennis|ping.?pong|squash|padel|pickleball|escrime|fencing|lutte|wrestling|judo|boxe|boxing|echecs|chess";
+/** An annotation has one keyword at least, and no word other than keywords, numbers and fillers. */
+const KEYWORD_PATTERN = new RegExp(
+  `\\b(?:${LIST_WORDS}|${ACTIVITY_WORDS}|page \\d+|(?:${PUPIL_WORDS})\\(?s)\\b|^1 (?:${PUPIL_WORDS})$`
+);
+const FILLER_WORD_PATTERN = new RegExp(
+  `^(?:\\d.*|c[em]\\d|${LIST_WORDS}|${ACTIVITY_WORDS}|(?:${PUPIL_WORDS})s?|page|ping|pong|table|nom|sexe|nombre|nb|number|count|grand|generale?|des?|du|la|et|dont|sur|and|of|[a-hs]|)$`
+);
+/** The opening words of a title, a date, a footer or a greeting. */
+const OPENING_PATTERNS = [
+  /^(?:tournoi|tournament|cycle|seance|liste|college|lycee|ecole|etablissement|annee|matiere|prof|professeure?|enseignante?|teacher)[ :]/,
+  /^(?:(?:lun|mar|mercre|jeu|vendre|same)di|(?:mon|tues|wednes|thurs|fri|satur)day),? \d\S* ?\S/,
+  /^(?:edite|imprime|exporte|genere|envoye|printed|exported|generated|created|sent) (?:le|par|de|depuis|on|by|from|at|\d+)\b/,
+  /^(?:bonjour|cordialement|hello|regards)\W*$/
+];
+/** A comment, a Markdown heading, a heading that ends with a colon, or a code fence. */
+const MARKUP_PATTERN = /^#+ \D|:$|^```/;
+const HORIZONTAL_RULE_PATTERN = /^[-=_*:. ]{3,}$/;
+const GROUP_LABEL_PATTERN =
+  /^(?:filles|garcons|girls|boys|eleves|(?:ab|pre)sente?s?|(?:equipe|team|poule|pool|groupe?|terrain|court|niveau|level) \S+)$/;
+
+/** True for the heading of some of the pupils: "Filles", "Poule A". */
+export function isGroupLabel(text: string): boolean {
+  return GROUP_LABEL_PATTERN.test(foldText(text));
+}
 
 /** True for a title, a heading, a total or a footer: a line that describes the list and names no pupil. */
 export function isAnnotation(cells: readonly string[]): boolean {
   const values = cells.filter(Boolean);
-  const key = foldText(values.join(" "));
-  if (HORIZONTAL_RULE_PATTERN.test(key)) return true;
-  if (values.length === 1 && (FOOTER_PATTERN.test(key) || MARKUP_PATTERN.test(key))) return true;
+  const text = values.join(" ").trim();
+  const key = foldText(text);
+  if (HORIZONTAL_RULE_PATTERN.test(key) || (values.length === 1 && MARKUP_PATTERN.test(key))) return true;
+  if (values.length <= 2 && OPENING_PATTERNS.some((pattern) => pattern.test(key))) {
+    const [firstWord, secondWord = ""] = text.split(" ");
+    const startsWithLastName = isUpperCaseWord(firstWord) && /^[A-ZÀ-Þ][a-zß-ÿ]/.test(secondWord);
+    if (!startsWithLastName) return true;
+  }
   return (
     KEYWORD_PATTERN.test(key) &&
+    !values.some((value) => value.length === 1 && parseGender(value)) &&
     key.split(/[-–—\s:;,.=/()'’]+/).every((word) => FILLER_WORD_PATTERN.test(word))
   );
 }

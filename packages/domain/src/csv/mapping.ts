@@ -1,3 +1,4 @@
+import { hasRepeatedValues, isNameValue, LETTER_PATTERN } from "./cellKinds";
 import { isMissingValue, parseGender, parseLevel, parseMasteryLabel } from "./cellValues";
 import { isGuardianHeader, matchHeader, type HeaderKind } from "./headers";
 import { isUpperCaseName, splitByLetterCase } from "./splitFullName";
@@ -9,10 +10,6 @@ import {
   type RosterField,
   type RosterTable
 } from "./types";
-
-const LETTER_PATTERN = /[a-z\u00c0-\u1fff\u3040-\ud7ff]/i;
-/** With fewer values, repetition does not tell a class or a status from a name. */
-const MIN_CATEGORY_VALUE_COUNT = 4;
 
 /** The fraction of the column's values for which `read` returns a truthy result. */
 function getMatchRatio({ values }: RosterColumn, read: (value: string) => unknown): number {
@@ -56,22 +53,14 @@ function mapNamesByHeader(columns: readonly RosterColumn[]): ColumnMapping | und
   return (firstName ?? lastName) === undefined ? undefined : { firstName, lastName };
 }
 
-function isNameValue(value: string): boolean {
-  return LETTER_PATTERN.test(value) && !/^\d|.@/.test(value) && !parseGender(value) && !parseLevel(value);
-}
-
-function hasRepeatedValues({ values }: RosterColumn): boolean {
-  return values.length >= MIN_CATEGORY_VALUE_COUNT && new Set(values).size <= values.length / 2;
-}
-
 function mapNamesByValue(columns: readonly RosterColumn[], recordCount: number): ColumnMapping {
   const isClassColumn = (column: RosterColumn): boolean =>
-    hasRepeatedValues(column) && /\d/.test(column.values[0]);
+    hasRepeatedValues(column.values) && /\d/.test(column.values[0]);
   const [leading, ...others] = columns.filter(
     (column) => getMatchRatio(column, isNameValue) >= 0.5 && !isClassColumn(column)
   );
   const trailing = others.find(
-    (column) => !hasRepeatedValues(column) && column.values.length >= recordCount / 2
+    (column) => !hasRepeatedValues(column.values) && column.values.length >= recordCount / 2
   );
   if (!trailing || getMatchRatio(leading, splitByLetterCase) > 0.5) return { fullName: leading?.index };
   return getMatchRatio(trailing, isUpperCaseName) - getMatchRatio(leading, isUpperCaseName) > 0.5

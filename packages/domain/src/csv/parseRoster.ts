@@ -2,17 +2,20 @@ import { MAX_PLAYER_NAME_LENGTH } from "../common";
 import { formatFullName, getNameKey } from "../roster/names";
 import { DEFAULT_GENDER, DEFAULT_LEVEL, type Gender } from "../roster/schema";
 import { createGenderParser, isMissingValue, parseLevel } from "./cellValues";
+import { listColumns } from "./columns";
 import { decodeRoster } from "./decodeRoster";
 import { getDeclaredNameOrder, matchHeader } from "./headers";
 import { proposeMapping } from "./mapping";
-import { listColumns, readTable } from "./readTable";
-import { orderNamePair, splitFullName, type NameSplit } from "./splitFullName";
+import { readTable } from "./readTable";
+import { findUnreadText, isUnlikelyName, listUnreadColumns } from "./rowWarnings";
+import { hasSeveralNames, orderNamePair, splitFullName, type NameSplit } from "./splitFullName";
 import type {
   ColumnMapping,
   ParsedRoster,
   ParseRosterOptions,
-  PlayerName,
+  RosterColumn,
   RosterRow,
+  RosterTable,
   RowError,
   TableRecord
 } from "./types";
@@ -43,20 +46,25 @@ function createNameReader(
   };
 }
 
-function createRow(
-  record: TableRecord,
-  mapping: ColumnMapping,
-  name: NameSplit,
-  parseGender: (cell: string) => Gender | undefined
-): RosterRow {
+interface RowContext {
+  mapping: ColumnMapping;
+  unreadColumns: readonly RosterColumn[];
+  parseGender(cell: string): Gender | undefined;
+}
+
+function createRow(id: string, record: TableRecord, name: NameSplit, context: RowContext): RosterRow {
+  const { mapping, unreadColumns, parseGender } = context;
+  const fullName = formatFullName(name);
   const { lineNumber, cells } = record;
   const { firstName, lastName } = name;
   const createInvalidRow = (reason: RowError["reason"], value: string): RosterRow => ({
+    id,
     lineNumber,
     status: "invalid",
-    name: formatFullName(name),
+    name: reason === "severalNames" ? value : fullName,
     error: { reason, value }
   });
+  const fullNameCell = getCell(cells, mapping.fullName);
   const genderCell = getCell(cells, mapping.gender);
   const levelCell = getCell(cells, mapping.level);
   const gender = parseGender(genderCell);
@@ -65,20 +73,38 @@ function createRow(
 
   if (record.hasQuoteError) return createInvalidRow("unbalancedQuote", cells[cells.length - 1]);
   if (!firstName) return createInvalidRow("missingFirstName", firstName);
+  if (hasSeveralNames(fullNameCell)) return createInvalidRow("severalNames", fullNameCell);
   if (longName) return createInvalidRow("nameTooLong", longName);
   if (!gender && !isMissingValue(genderCell)) return createInvalidRow("unreadableGender", genderCell);
   if (!level && !isMissingValue(levelCell)) return createInvalidRow("unreadableLevel", levelCell);
   return {
+    id,
     lineNumber,
     status: "valid",
     player: { firstName, lastName, gender: gender ?? DEFAULT_GENDER, level: level ?? DEFAULT_LEVEL },
     isNameOrderGuessed: name.isGuessed,
     hasDefaultGender: !gender,
-    hasDefaultLevel: !level
+    hasDefaultLevel: !level,
+    unreadText: findUnreadText(
+      unreadColumns.map(({ index }) => getCell(cells, index)),
+      fullName
+    )
   };
 }
 
-function flagDuplicates(rows: readonly RosterRow[], existingPlayers: readonly PlayerName[]): RosterRow[] {
+/** A header vouches for its rows, and so does a majority: "Player 1" is no exception in a list of such names. */
+function flagDoubtfulRows(rows: RosterRow[], { headers, startsWithOutlier }: RosterTable): RosterRow[] {
+  if (headers.length > 0) return rows;
+  const unlikelyRows = new Set(rows.filter(({ player }) => player && isUnlikelyName(formatFullName(player))));
+  if (unlikelyRows.size > Math.max(1, rows.length / 2)) unlikelyRows.clear();
+  if (startsWithOutlier) unlikelyRows.add(rows[0]);
+  return rows.map((row) => (row.player && unlikelyRows.has(row) ? { ...row, isDoubtful: true } : row));
+}
+
+function flagDuplicates(
+  rows: readonly RosterRow[],
+  existingPlayers: ParseRosterOptions["existingPlayers"] = []
+): RosterRow[] {
   const lineNumbersByKey = new Map<string, number | undefined>(
     existingPlayers.map((player) => [getNameKey(player), undefined])
   );
@@ -101,12 +127,18 @@ export function parseRoster(input: Uint8Array | string, options: ParseRosterOpti
   const table = readTable(decodeRoster(input));
   const columns = listColumns(table);
   const proposedMapping = proposeMapping(table, columns);
-  const { mapping = proposedMapping, existingPlayers = [], swappedLineNumbers = new Set() } = options;
+  const { mapping = proposedMapping, existingPlayers, swappedRowIds = new Set() } = options;
   const readName = createNameReader(table.headers, mapping, mapping.firstName === proposedMapping.firstName);
-  const parseGender = createGenderParser(table.records.map(({ cells }) => getCell(cells, mapping.gender)));
-  const rows = table.records.map((record) =>
-    createRow(record, mapping, readName(record.cells, swappedLineNumbers.has(record.lineNumber)), parseGender)
-  );
+  const genderCells = table.records.map(({ cells }) => getCell(cells, mapping.gender));
+  const parseGender = createGenderParser(getCell(table.headers, mapping.gender), genderCells);
+  const context = { mapping, parseGender, unreadColumns: listUnreadColumns(columns, mapping) };
+  let indexInLine = 0;
+  const recordRows = table.records.map((record, index) => {
+    indexInLine = record.lineNumber === table.records[index - 1]?.lineNumber ? indexInLine + 1 : 0;
+    const id = `${record.lineNumber}:${indexInLine}`;
+    return createRow(id, record, readName(record.cells, swappedRowIds.has(id)), context);
+  });
+  const rows = flagDuplicates(flagDoubtfulRows(recordRows, table), existingPlayers);
   const { ignoredLineNumbers, isTypedList } = table;
-  return { columns, mapping, rows: flagDuplicates(rows, existingPlayers), ignoredLineNumbers, isTypedList };
+  return { columns, mapping, rows, ignoredLineNumbers, isTypedList };
 }

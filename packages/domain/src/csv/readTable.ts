@@ -1,9 +1,13 @@
 import { DomainError, MAX_ROSTER_ROW_COUNT } from "../common";
+import { getRecordSignature } from "./cellKinds";
+import { stackColumnBlocks } from "./columns";
 import { detectDelimiter, parseDelimitedRecords } from "./delimitedRecords";
 import { findHeaderIndex, HEADER_SEARCH_COUNT } from "./headers";
-import { isAnnotation } from "./isAnnotation";
-import { expandInlineList, splitTypedLines } from "./typedLines";
-import type { RosterColumn, RosterTable, TextLine } from "./types";
+import { isAnnotation, isGroupLabel } from "./isAnnotation";
+import { startsWithOutlier } from "./rowWarnings";
+import { joinAlternatingNames, separatePupils } from "./separatePupils";
+import { splitTypedLines } from "./typedLines";
+import type { RosterTable, TableRecord, TextLine } from "./types";
 
 /** Excel's first line, which names the delimiter. */
 const DIRECTIVE_PATTERN = /^"?sep=([\t;,|]).*/i;
@@ -24,44 +28,67 @@ function listContentLines(text: string): TextLine[] {
     .flatMap((line, index) => (CONTENT_PATTERN.test(line) ? [{ lineNumber: index + 1, text: line }] : []));
 }
 
+/** The records above a header are titles, except those shaped like the pupils below: a sort moves a header. */
+function listPupilsAbove(above: readonly TableRecord[], below: readonly TableRecord[]): TableRecord[] {
+  if (above.length === 0) return [];
+  const signatures = new Set(
+    below.slice(0, HEADER_SEARCH_COUNT).map(({ cells }) => getRecordSignature(cells))
+  );
+  signatures.delete("");
+  const pupils = above.filter(({ cells }) => signatures.has(getRecordSignature(cells)));
+  // One cell is too little evidence: any title is shaped like a name.
+  return pupils.flatMap(({ cells }) => cells.filter(Boolean)).length > 1 ? pupils : [];
+}
+
+/** `texts` is the source of each record of a typed list. */
+function createTable(allRecords: readonly TableRecord[], texts?: readonly string[]): RosterTable {
+  // Without its number, the closing "8 élèves" of a typed list would read as a header.
+  const headerIndex = findHeaderIndex(
+    allRecords.map((record, index) => (texts && /\d/.test(texts[index]) ? { ...record, cells: [] } : record))
+  );
+  const { cells: headers = [], lineNumber: headerLineNumber = 0 } = allRecords[headerIndex ?? -1] ?? {};
+  const headerText = headerIndex === undefined ? undefined : headers.join("");
+  const candidates = allRecords.filter(
+    ({ cells }, index) => cells.join("") !== headerText && !isAnnotation(texts ? [texts[index]] : cells)
+  );
+  const above = candidates.filter(({ lineNumber }) => lineNumber < headerLineNumber);
+  const below = candidates.slice(above.length);
+  const records = [...listPupilsAbove(above, below), ...below];
+  const readLineNumbers = new Set([headerLineNumber, ...records.map(({ lineNumber }) => lineNumber)]);
+  const ignoredLineNumbers = allRecords
+    .map(({ lineNumber }) => lineNumber)
+    .filter((lineNumber) => !readLineNumbers.has(lineNumber));
+  return { headers, records, ignoredLineNumbers, isTypedList: texts !== undefined };
+}
+
+function readTypedList(sourceLines: readonly TextLine[]): RosterTable {
+  const lines = separatePupils(joinAlternatingNames(sourceLines));
+  return createTable(
+    splitTypedLines(lines),
+    lines.map(({ text }) => text)
+  );
+}
+
+function readDelimitedTable(text: string, lines: readonly TextLine[], delimiter: string): RosterTable {
+  const records = parseDelimitedRecords(text, lines, delimiter);
+  return stackColumnBlocks(createTable(records), records.at(0)?.cells.filter(isGroupLabel).length ?? 0);
+}
+
 /** Finds the header and the pupils' records in delimited text or in a typed list. */
 export function readTable(sourceText: string): RosterTable {
-  const text = expandInlineList(sourceText.replace(DIRECTIVE_PATTERN, ""));
+  const text = sourceText.replace(DIRECTIVE_PATTERN, "");
   const lines = listContentLines(text);
   // Refuses before parsing; titles and the header are not rows.
   assertRowCount(lines.length, HEADER_SEARCH_COUNT);
 
+  const isInlineList = lines.length === 1 && separatePupils(lines).length > 1;
   const delimiter = detectDelimiter(lines) ?? DIRECTIVE_PATTERN.exec(sourceText)?.[1];
-  const allRecords = delimiter ? parseDelimitedRecords(text, lines, delimiter) : splitTypedLines(lines);
-  const isAnnotationAt = (index: number): boolean =>
-    isAnnotation(delimiter ? allRecords[index].cells : [lines[index].text]);
-  // Without its number, the closing "8 élèves" of a typed list would read as a header.
-  const headerIndex = findHeaderIndex(
-    allRecords.map((record, index) =>
-      !delimiter && /\d/.test(lines[index].text) ? { ...record, cells: [] } : record
-    )
-  );
-  const headers = headerIndex === undefined ? [] : allRecords[headerIndex].cells;
-  const headerText = headers.join("");
-
-  const table: RosterTable = { headers, records: [], ignoredLineNumbers: [], isTypedList: !delimiter };
-  for (const [index, record] of allRecords.entries()) {
-    if (index === headerIndex) continue;
-    const isTitleOrHeader =
-      headerIndex !== undefined && (index < headerIndex || record.cells.join("") === headerText);
-    if (isTitleOrHeader || isAnnotationAt(index)) table.ignoredLineNumbers.push(record.lineNumber);
-    else table.records.push(record);
-  }
+  const table =
+    delimiter && !isInlineList ? readDelimitedTable(text, lines, delimiter) : readTypedList(lines);
   assertRowCount(table.records.length);
-  return table;
-}
 
-/** The columns that have a header or a value. */
-export function listColumns({ headers, records }: RosterTable): RosterColumn[] {
-  const columnCount = records.reduce((count, { cells }) => Math.max(count, cells.length), headers.length);
-  return Array.from({ length: columnCount }, (_, index) => ({
-    index,
-    header: headers[index] ?? "",
-    values: records.map(({ cells }) => cells[index]).filter(Boolean)
-  })).filter(({ header, values }) => header !== "" || values.length > 0);
+  const sampleLines = lines
+    .slice(0, HEADER_SEARCH_COUNT)
+    .filter(({ lineNumber }) => !table.ignoredLineNumbers.includes(lineNumber));
+  return { ...table, startsWithOutlier: table.headers.length === 0 && startsWithOutlier(sampleLines) };
 }

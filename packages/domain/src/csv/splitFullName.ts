@@ -27,6 +27,20 @@ export function isUpperCaseName(name: string): boolean {
   );
 }
 
+/** Particles and dashes do not count. */
+export function countNameWords(name: string): number {
+  return name.split(" ").filter((word) => !PARTICLE_PATTERN.test(word) && !DASH_PATTERN.test(word)).length;
+}
+
+/** True when upper-case and capitalized words alternate twice, as in "MARTIN Léa DURAND Tom". */
+export function hasSeveralNames(fullName: string): boolean {
+  const upperCaseFlags = fullName
+    .split(" ")
+    .filter((word) => word.length > 2 && word !== word.toLowerCase() && !PARTICLE_PATTERN.test(word))
+    .map(isUpperCaseWord);
+  return upperCaseFlags.filter((flag, index) => flag !== upperCaseFlags[index - 1]).length >= 4;
+}
+
 /** Joins `words` without a dash at either end, where it only separated the two names. */
 function joinWords(words: readonly string[]): string {
   return words

@@ -1,22 +1,30 @@
 import { foldText } from "../common";
 import { normalizeText } from "../roster/normalizeText";
+import { isRemark } from "./cellKinds";
 import { parseGender, parseLevel } from "./cellValues";
 import { unescapeFormula } from "./formulaEscape";
-import { isUpperCaseWord, splitByLetterCase } from "./splitFullName";
+import { isUpperCaseName, isUpperCaseWord, splitByLetterCase } from "./splitFullName";
 import type { TableRecord, TextLine } from "./types";
 
-/** The cell index of each value in the records of `splitTypedLines`. */
+/** The cell index of each value in the records of `splitTypedLines`. A last cell holds the other words. */
 export const TYPED_COLUMNS = { name: 0, gender: 1, level: 2 } as const;
+/** The comma of a closing "2,5" is no delimiter. */
+export const DECIMAL_COMMA_PATTERN = /( \d),(\d)$/;
 
 const MIN_SERIES_LENGTH = 3;
 const BULLET_PATTERN = /^\s*(?:[-–—*•◦▪■●○·‣⁃➢►→☐☑✓✔\uf0a7\uf0b7]+|[+>](?=\s))\s*(?:\[[ x]?\]\s*)?/i;
-const NUMBERING_PATTERN = /^\s*(?:[(#]|n°\s?)?\d{1,4}(?:\s?[-–—.,):/]+(?!\d)\s*|°?\s+)/i;
+const NUMBERING_PATTERN = /^\s*(?:(?:[(#]|n°\s?)?\d{1,4}(?:\s?[-–—.,):/]+(?!\d)\s*|°?\s+)|[a-z]\) )/i;
+/** Emoji and Markdown emphasis. */
+const DECORATION_PATTERN = /[\ud83c-\ud83e][\udc00-\udfff]|[\u2643-\u27bf\u2b50]|\ufe0f|\*\*/g;
 const SEPARATOR_PATTERN = /^[-–—,/:]+$/;
-const NUMBER_PATTERN = /^-?\d+(?:[./]\d+)?$/;
+const NUMBER_PATTERN = /^-?\d+(?:[./]\d+)?[+-]?$/;
 /** A date, a class such as "5B" or "4ème", or an e-mail address. */
 const DETAIL_PATTERN = /^\d+[-/.]\d+[-/.]\d+$|^\d{1,2}[a-zè°]|^[^@]+@[^@.]+\./i;
-const LETTER_PATTERN = /^[a-z?]$/i;
-const LABEL_WORD_PATTERN = /^(?:tres|bonne|maitrise|niveau|niv\.?|level|sexe|genre|gender)$/;
+const SINGLE_LETTER_PATTERN = /^[a-z?]$/i;
+const LABEL_WORD_PATTERN =
+  /^(?:tres|bonne|maitrise|niveau|niv\.?|level|sexe|genre|gender|absente?|dispensee?|inapte)$/;
+/** Names that, in another letter case, are a level or a gender. */
+const HOMONYM_PATTERN = /^(?:Mi|Man)$/;
 
 export function removeListMarker(text: string): string {
   return text.replace(BULLET_PATTERN, "").replace(NUMBERING_PATTERN, "");
@@ -25,14 +33,18 @@ export function removeListMarker(text: string): string {
 /** Words, with a "," token for each delimiter and a "(" token where a parenthesis opens a remark. */
 function tokenizeLine(text: string): string[] {
   const unquotedText = text.replace(/^"(.*)"$/, (_, content: string) => content.replace(/""/g, '"'));
-  const spacedText = unescapeFormula(removeListMarker(unquotedText).trim())
+  const spacedText = unescapeFormula(removeListMarker(unquotedText.replace(DECORATION_PATTERN, "")).trim())
+    .replace(/([a-zß-ÿ]{2})\.$/, "$1")
+    .replace(/([a-zß-ÿ])[:=](?=[\s\d])/gi, "$1 : ")
+    .replace(DECIMAL_COMMA_PATTERN, "$1.$2")
     .replace(/\s[([]([^()[\]]*)[)\]]/g, " ( $1 ")
     .replace(/"?[\t;,|] ?"?/g, " , ")
     .replace(/(\s[FGHMX])[-/]?(\d)\b/i, "$1 $2");
-  return normalizeText(spacedText).split(" ");
+  const tokens = normalizeText(spacedText).split(" ");
+  return DETAIL_PATTERN.test(tokens[0]) && tokens[1]?.length > 1 ? tokens.slice(1) : tokens;
 }
 
-function isAttributeWord(token: string): boolean {
+export function isAttributeWord(token: string): boolean {
   return (parseGender(token) ?? parseLevel(token)) !== undefined || LABEL_WORD_PATTERN.test(foldText(token));
 }
 
@@ -41,17 +53,23 @@ function isTrailingAttribute(tokens: readonly string[], index: number, hasInitia
   const token = tokens[index];
   if (SEPARATOR_PATTERN.test(token)) return true;
   if (index === 0) return tokens.length > 1 && token.length === 1 && parseGender(token) !== undefined;
-  if (LETTER_PATTERN.test(token))
+  if (SINGLE_LETTER_PATTERN.test(token))
     return index !== 1 || token === "?" || (!hasInitials && isAttributeWord(token));
   // "Léa M.", "Léa GARÇON" and "NGUYEN Man" are whole names.
-  const isNameWord = token.endsWith(".") || (index === 1 && tokens.slice(0, 2).some(isUpperCaseWord));
+  const isNameWord =
+    token.endsWith(".") ||
+    HOMONYM_PATTERN.test(token) ||
+    (index === 1 && tokens.slice(0, 2).some(isUpperCaseWord));
   return !isNameWord && isAttributeWord(token);
 }
 
 /** Whether `segment` is the first name of "Last, First", and not a gender, a level or a remark. */
 function isSecondName(leadingName: string, segment: string): boolean {
-  const isRemark = segment[0] !== segment[0].toUpperCase() && leadingName !== leadingName.toLowerCase();
-  return !isRemark && !isAttributeWord(segment) && !splitByLetterCase(leadingName);
+  // In "de ROUVELZAC", the only candidate for a first name is a particle.
+  const { firstName = "" } = splitByLetterCase(leadingName) ?? {};
+  const lacksFirstName =
+    firstName === "" || (isUpperCaseName(leadingName) && firstName === firstName.toLowerCase());
+  return lacksFirstName && !isRemark(segment, leadingName) && !isAttributeWord(segment);
 }
 
 function countNameTokens(tokens: readonly string[], hasInitials: boolean): number {
@@ -76,12 +94,18 @@ function splitTokens(tokens: readonly string[], hasInitials: boolean): string[] 
     )
     .filter((token) => token !== "(" && !SEPARATOR_PATTERN.test(token) && !DETAIL_PATTERN.test(token));
   const gender =
-    attributes.find(parseGender) ?? (LETTER_PATTERN.test(attributes[0] ?? "") ? attributes[0] : "");
+    attributes.find(parseGender) ?? (SINGLE_LETTER_PATTERN.test(attributes[0] ?? "") ? attributes[0] : "");
   const levelPhrase = attributes.filter((token) => token !== gender).join(" ");
   const level = parseLevel(levelPhrase)
     ? levelPhrase
     : attributes.find((token) => NUMBER_PATTERN.test(token));
-  return [tokens.slice(0, nameTokenCount).join(" ").replace(" , ", ", "), gender, level ?? ""];
+  const otherWords = attributes.filter((token) => token !== gender && !isAttributeWord(token));
+  return [
+    tokens.slice(0, nameTokenCount).join(" ").replace(" , ", ", "),
+    gender,
+    level ?? "",
+    otherWords.join(" ")
+  ];
 }
 
 /** In a series such as "Player 1", "Player 2", "Player 3", the number is part of the name and not a level. */
@@ -97,7 +121,7 @@ function mergeSerialNumbers(tokenLists: readonly string[][]): string[][] {
   );
 }
 
-/** Cuts free-text lines such as "3. MARTIN Léa F 2" into `TYPED_COLUMNS`. Other details are dropped. */
+/** Cuts free-text lines such as "3. MARTIN Léa F 2" into `TYPED_COLUMNS`. */
 export function splitTypedLines(lines: readonly TextLine[]): TableRecord[] {
   const tokenLists = mergeSerialNumbers(lines.map(({ text }) => tokenizeLine(text)));
   // Beside "Tom B" and "Zoé D", the letter of "Léa M" is an initial.
@@ -109,12 +133,7 @@ export function splitTypedLines(lines: readonly TextLine[]): TableRecord[] {
   }));
 }
 
-/** Puts each name of a lone line such as "Léa, Tom, Noé" on its own line. Other text is unchanged. */
-export function expandInlineList(text: string): string {
-  const line = text.trim();
-  if (/[\n\t\d"]/.test(line)) return text;
-  const names = line.split(/[,;] ?/);
-  const isList =
-    names.every(splitByLetterCase) || (line.split(/[,;] /).length > 2 && !names.some(isAttributeWord));
-  return isList && names.length > 1 ? names.join("\n") : text;
+/** The cells of one line, read without the context of the other lines. */
+export function splitTypedLine(text: string): string[] {
+  return splitTokens(tokenizeLine(text), false);
 }

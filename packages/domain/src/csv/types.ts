@@ -1,4 +1,4 @@
-import type { PlayerInput } from "../roster/schema";
+import type { Player, PlayerInput } from "../roster/schema";
 
 export const ROSTER_FIELDS = ["lastName", "firstName", "fullName", "gender", "level"] as const;
 
@@ -28,6 +28,8 @@ export interface RosterTable {
   ignoredLineNumbers: number[];
   /** True when the cells were cut from free text by `splitTypedLines`. */
   isTypedList: boolean;
+  /** True when the first record is unlike the others, and may be a title. */
+  startsWithOutlier?: boolean;
 }
 
 export interface RosterColumn {
@@ -39,13 +41,24 @@ export interface RosterColumn {
 }
 
 export interface RowError {
-  reason: "missingFirstName" | "nameTooLong" | "unreadableGender" | "unreadableLevel" | "unbalancedQuote";
+  reason:
+    | "missingFirstName"
+    | "severalNames"
+    | "nameTooLong"
+    | "unreadableGender"
+    | "unreadableLevel"
+    | "unbalancedQuote";
   /** The offending cell. */
   value: string;
 }
 
-export interface InvalidRosterRow {
+interface RowOrigin {
+  /** Unique in the roster, unlike `lineNumber`, which the pupils of one line share. */
+  id: string;
   lineNumber: number;
+}
+
+export interface InvalidRosterRow extends RowOrigin {
   status: "invalid";
   player?: undefined;
   /** As much of the name as could be read. */
@@ -53,14 +66,17 @@ export interface InvalidRosterRow {
   error: RowError;
 }
 
-export interface PlayerRosterRow {
-  lineNumber: number;
+export interface PlayerRosterRow extends RowOrigin {
   status: "valid" | "duplicate";
   player: PlayerInput;
   /** Letter case did not tell the last name from the first name. */
   isNameOrderGuessed: boolean;
   hasDefaultGender: boolean;
   hasDefaultLevel: boolean;
+  /** The row may be a title or a remark, so it is imported only when the teacher selects it. */
+  isDoubtful?: boolean;
+  /** Text of the line that is not imported, and may name another pupil. */
+  unreadText?: string;
   /** The earlier line with the same names. Undefined for the duplicate of an existing player. */
   originalLineNumber?: number;
 }
@@ -72,9 +88,9 @@ export interface ParseRosterOptions {
   /** Replaces the proposed mapping. */
   mapping?: ColumnMapping;
   /** The players of the destination group, for duplicate detection. */
-  existingPlayers?: readonly PlayerName[];
-  /** The lines whose guessed name order is reversed. */
-  swappedLineNumbers?: ReadonlySet<number>;
+  existingPlayers?: readonly Pick<Player, "firstName" | "lastName">[];
+  /** The rows whose guessed name order is reversed. */
+  swappedRowIds?: ReadonlySet<string>;
 }
 
 export interface ParsedRoster extends Pick<RosterTable, "ignoredLineNumbers" | "isTypedList"> {

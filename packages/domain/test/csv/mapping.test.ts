@@ -48,7 +48,7 @@ test("a chosen mapping replaces the proposal", () => {
 test("two name columns without a header or upper case are a guess, until the teacher maps them", () => {
   const text = "Léa;Martin\nTom;Durand";
   assert.equal(parseRoster(text).rows[0].isNameOrderGuessed, true);
-  assert.deepEqual(summarizeRoster(text, { swappedLineNumbers: new Set([1]) }), [
+  assert.deepEqual(summarizeRoster(text, { swappedRowIds: new Set([parseRoster(text).rows[0].id]) }), [
     "Léa|Martin|X|2",
     "Durand|Tom|X|2"
   ]);

@@ -50,6 +50,31 @@ test("G is a girl beside B, and a boy beside F", () => {
   ]);
 });
 
+test("a column of G alone holds girls under an English header, and boys under a French one", () => {
+  assert.deepEqual(summarizeRoster("Name,Gender\nZoé,G"), ["Zoé||F|2"]);
+  assert.deepEqual(summarizeRoster("Prénom;Sexe\nTom;G"), ["Tom||M|2"]);
+});
+
+test("the gender codes 1 and 2 are M and F, unless the column follows another convention", () => {
+  assert.deepEqual(summarizeRoster("Prénom;Sexe;Niveau\nLéa;2;1\nTom;1;2\nZoé;3;1"), [
+    "Léa||F|1",
+    "Tom||M|2",
+    "line 4: unreadableGender"
+  ]);
+  assert.deepEqual(summarizeRoster("Prénom;Sexe (1 = masculin, 2 = féminin)\nLéa;2"), ["Léa||F|2"]);
+  for (const text of ["Prénom;Sexe\nLéa;1\nTom;0", "Prénom;Sexe (1 = F, 2 = G)\nLéa;1\nTom;2"]) {
+    assert.deepEqual(summarizeRoster(text), ["line 2: unreadableGender", "line 3: unreadableGender"]);
+  }
+});
+
+test("two ditto marks do not hide the row between them", () => {
+  assert.deepEqual(summarizeRoster('Nom;Prénom;Classe\nPETIT;Zoé;5B\nMARTIN;Léa;"\nDURAND;Tom;"'), [
+    "Zoé|PETIT|X|2",
+    "line 3: unbalancedQuote",
+    "line 4: unbalancedQuote"
+  ]);
+});
+
 test("the rule under the header of a Markdown table is not a pupil", () => {
   assert.deepEqual(summarizeRoster("| Nom | Prénom |\n|---|---|\n| MARTIN | Léa |"), ["Léa|MARTIN|X|2"]);
 });
@@ -167,8 +192,9 @@ test("arbitrary bytes give valid rows or a typed error", () => {
       assert.ok(error instanceof DomainError, error);
       return;
     }
+    assert.equal(new Set(rows.map(({ id }) => id)).size, rows.length);
     for (const [index, { lineNumber, player, error }] of rows.entries()) {
-      assert.ok(lineNumber > (rows[index - 1]?.lineNumber ?? 0));
+      assert.ok(lineNumber >= (rows[index - 1]?.lineNumber ?? 1));
       if (!error) assert.deepEqual(playerInputSchema.parse(player), player);
     }
   });

@@ -26,12 +26,19 @@ const LINES_BY_EXPECTED_ROW = {
     "MARTIN Léa 5ème 3",
     "MARTIN Léa 14/02/2014",
     "MARTIN Léa (asthme)",
-    "Léa MARTIN <lea@example.org>"
+    "Léa MARTIN <lea@example.org>",
+    "a) MARTIN Léa",
+    "5B MARTIN Léa",
+    "**MARTIN Léa** 🏸",
+    "MARTIN Léa.",
+    "MARTIN Léa - dispensée"
   ],
   "Léa|MARTIN|F|3": [
     "MARTIN Léa F 3",
     "MARTIN Léa 3 F",
     "MARTIN Léa F3",
+    "MARTIN Léa: F 3",
+    "MARTIN Léa ♀ 3,0",
     "MARTIN Léa F/3",
     "MARTIN Léa, F, 3",
     "MARTIN, Léa F 3",
@@ -49,12 +56,17 @@ const LINES_BY_EXPECTED_ROW = {
     "MARTIN     Léa    F   3"
   ],
   "Léa|Martin|F|4": ["Léa Martin f 4", "Martin, Léa, F, 4", "Léa Martin girl très bonne maîtrise"],
+  "Apolline|de ROUVELZAC|X|2": ["de ROUVELZAC, Apolline"],
+  "Zoé|ORTEGA y GASSET|X|2": ["ORTEGA y GASSET Zoé"],
+  "Kim|Mi|X|2": ["Kim Mi"],
+  "Ping||F|3": ["Ping F 3"],
   "A||F|3": ["A F 3"],
   "Léa|M.|X|2": ["Léa M."],
   "Léa|GARÇON|X|2": ["Léa GARÇON"],
   "Man|NGUYEN|M|2": ["NGUYEN Man M"],
   "=1+1||X|2": ["=1+1", "'=1+1"],
-  "line 1: unreadableLevel": ["MARTIN Léa F 7"],
+  "line 1: unreadableLevel": ["MARTIN Léa F 7", "MARTIN Léa F 2,5", "MARTIN Léa F 3+"],
+  "line 1: severalNames": ["MARTIN Léa DURAND Tom", "Léa MARTIN Tom DURAND"],
   "line 1: unreadableGender": ["MARTIN Léa Z 3", "MARTIN Léa ?"],
   "line 1: missingFirstName": ["F 2", "12.", "14/02/2014"]
 };

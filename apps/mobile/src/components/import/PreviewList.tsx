@@ -10,7 +10,10 @@ import { InvalidPreviewRow, PlayerPreviewRow } from "./PreviewRow";
 import { PreviewSummary } from "./PreviewSummary";
 
 /** Rows that need the teacher's attention come first. */
-const STATUS_ORDER = ["invalid", "duplicate", "valid"] as const;
+function getSortKey(row: RosterRow): number {
+  if (row.status === "invalid") return 0;
+  return row.status === "duplicate" || row.isDoubtful || row.unreadText ? 1 : 2;
+}
 
 interface PreviewListProps {
   preview: RosterPreview;
@@ -35,8 +38,8 @@ export function PreviewList({ preview, emptyMessage, children }: PreviewListProp
 
   return (
     <FlashList
-      data={STATUS_ORDER.flatMap((status) => preview.rows.filter((row) => row.status === status))}
-      keyExtractor={({ lineNumber }) => String(lineNumber)}
+      data={[...preview.rows].sort((first, second) => getSortKey(first) - getSortKey(second))}
+      keyExtractor={({ id }) => id}
       getItemType={({ status }) => status}
       renderItem={renderRow}
       keyboardShouldPersistTaps="handled"

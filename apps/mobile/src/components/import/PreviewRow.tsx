@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { spacing, touchSize } from "../../theme";
 import { AppText, Card, Column, Icon, IconButton, Touchable, useToneStyles } from "../ui";
-import { describeRowError, formatExcerpt } from "./importText";
+import { describeRowError, describeRowWarning, formatExcerpt } from "./importText";
 
 export function InvalidPreviewRow({ row }: { row: InvalidRosterRow }): ReactElement {
   return (
@@ -28,16 +28,11 @@ interface PlayerPreviewRowProps {
   onSwap(): void;
 }
 
-function describeDuplicate({ status, originalLineNumber }: PlayerRosterRow): string | undefined {
-  if (status !== "duplicate") return undefined;
-  return originalLineNumber ? `Duplicate of line ${originalLineNumber}` : "Duplicate: already in the group";
-}
-
 export function PlayerPreviewRow({ row, isSelected, onSelect, onSwap }: PlayerPreviewRowProps): ReactElement {
   const { player, isNameOrderGuessed } = row;
   const fullName = formatFullName(player);
   const details = `${player.gender} · Level ${player.level}${isNameOrderGuessed ? ` · First name: ${player.firstName}` : ""}`;
-  const warning = describeDuplicate(row);
+  const warning = describeRowWarning(row);
   return (
     <Card padding="none" style={styles.card}>
       <Touchable

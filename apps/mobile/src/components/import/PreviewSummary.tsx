@@ -1,17 +1,22 @@
 import { DEFAULT_GENDER, DEFAULT_LEVEL, formatCount } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
-import type { RosterPreview } from "../../hooks/import/useRosterPreview";
+import { isSelectedByDefault, type RosterPreview } from "../../hooks/import/useRosterPreview";
 import { Badge, Button, Notice, Row, Section } from "../ui";
 import { formatLineNumbers } from "./importText";
 
-function listAssumptions({ selectedRows, ignoredLineNumbers }: RosterPreview): string[] {
+function listAssumptions({ rows, selectedRows, ignoredLineNumbers }: RosterPreview): string[] {
+  const lineNumbers = rows.map(({ lineNumber }) => lineNumber);
+  const sharedLineNumbers = new Set(
+    lineNumbers.filter((lineNumber, index) => lineNumber === lineNumbers[index - 1])
+  );
   const genderCount = [...selectedRows].filter(({ hasDefaultGender }) => hasDefaultGender).length;
   const levelCount = [...selectedRows].filter(({ hasDefaultLevel }) => hasDefaultLevel).length;
   return [
     genderCount > 0 &&
       `No gender for ${formatCount(genderCount, "player")}: set to ${DEFAULT_GENDER} (other).`,
     levelCount > 0 && `No level for ${formatCount(levelCount, "player")}: set to ${DEFAULT_LEVEL}.`,
+    sharedLineNumbers.size > 0 && `Read as several pupils: ${formatLineNumbers([...sharedLineNumbers])}.`,
     ignoredLineNumbers.length > 0 && `Left out as titles or totals: ${formatLineNumbers(ignoredLineNumbers)}.`
   ].filter((sentence) => sentence !== false);
 }
@@ -19,9 +24,9 @@ function listAssumptions({ selectedRows, ignoredLineNumbers }: RosterPreview): s
 export function PreviewSummary({ preview }: { preview: RosterPreview }): ReactElement {
   const { rows, selectedRows, selectRows, swapNames } = preview;
   const playerRows = rows.filter((row) => row.status !== "invalid");
-  const validRows = playerRows.filter(({ status }) => status === "valid");
+  const newRows = playerRows.filter(isSelectedByDefault);
   const guessedRows = playerRows.filter(({ isNameOrderGuessed }) => isNameOrderGuessed);
-  const duplicateCount = playerRows.length - validRows.length;
+  const duplicateCount = playerRows.filter(({ status }) => status === "duplicate").length;
   const invalidCount = rows.length - playerRows.length;
   const assumptions = listAssumptions(preview);
   const hasSelection = selectedRows.size > 0;
@@ -30,11 +35,11 @@ export function PreviewSummary({ preview }: { preview: RosterPreview }): ReactEl
     <Section
       title="Preview"
       action={
-        validRows.length > 1 && (
+        newRows.length > 1 && (
           <Button
             variant="ghost"
             label={hasSelection ? "Untick all" : "Tick all new"}
-            onPress={() => selectRows(hasSelection ? playerRows : validRows, !hasSelection)}
+            onPress={() => selectRows(hasSelection ? playerRows : newRows, !hasSelection)}
           />
         )
       }

@@ -1,5 +1,5 @@
 import { formatList, MAX_PLAYER_NAME_LENGTH } from "@classcourt/domain";
-import type { RosterColumn, RosterField, RowError } from "@classcourt/domain/csv";
+import type { PlayerRosterRow, RosterColumn, RosterField, RowError } from "@classcourt/domain/csv";
 
 const SAMPLE_COUNT = 3;
 const MAX_EXCERPT_LENGTH = 32;
@@ -32,11 +32,30 @@ export function formatLineNumbers(lineNumbers: readonly number[]): string {
   return `${lineNumbers.length === 1 ? "line" : "lines"} ${formatList(items)}`;
 }
 
+/** "" for a row without a warning. */
+export function describeRowWarning({
+  status,
+  originalLineNumber,
+  isDoubtful,
+  unreadText
+}: PlayerRosterRow): string {
+  return [
+    status === "duplicate" &&
+      (originalLineNumber ? `Duplicate of line ${originalLineNumber}` : "Duplicate: already in the group"),
+    isDoubtful && "This does not look like one pupil's name. Tick it if it is",
+    unreadText && `“${formatExcerpt(unreadText)}” is left out. If it is a pupil, give them their own line`
+  ]
+    .filter(Boolean)
+    .join(". ");
+}
+
 export function describeRowError({ reason, value }: RowError): string {
   const excerpt = `“${formatExcerpt(value)}”`;
   switch (reason) {
     case "missingFirstName":
       return "No first name";
+    case "severalNames":
+      return "Several names together. Put each pupil on their own line";
     case "nameTooLong":
       return `A name is longer than ${MAX_PLAYER_NAME_LENGTH} characters`;
     case "unreadableGender":

@@ -32,11 +32,11 @@ export function useParsedRoster(input: Uint8Array | string, group: Group | undef
   const [options, setOptions] = useLineBoundState<ParseRosterOptions>(input);
 
   function swapNames(rows: readonly RosterRow[]): void {
-    const swappedLineNumbers = new Set(options?.swappedLineNumbers);
-    for (const { lineNumber } of rows) {
-      if (!swappedLineNumbers.delete(lineNumber)) swappedLineNumbers.add(lineNumber);
+    const swappedRowIds = new Set(options?.swappedRowIds);
+    for (const { id } of rows) {
+      if (!swappedRowIds.delete(id)) swappedRowIds.add(id);
     }
-    setOptions({ ...options, swappedLineNumbers });
+    setOptions({ ...options, swappedRowIds });
   }
 
   return {

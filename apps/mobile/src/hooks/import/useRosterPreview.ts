@@ -9,18 +9,22 @@ export interface RosterPreview extends EditableRoster {
   selectRows(rows: readonly RosterRow[], isSelected: boolean): void;
 }
 
-/** Adds the selection to `useParsedRoster`. Valid rows start selected, and duplicates unselected. */
+export function isSelectedByDefault({ status, isDoubtful }: PlayerRosterRow): boolean {
+  return status === "valid" && !isDoubtful;
+}
+
+/** Adds the selection to `useParsedRoster`. */
 export function useRosterPreview(input: Uint8Array | string, group: Group | undefined): RosterPreview {
   const roster = useParsedRoster(input, group);
-  const [selectionByLineNumber, setSelection] = useLineBoundState<Record<number, boolean>>(input);
+  const [selectionByRowId, setSelection] = useLineBoundState<Record<string, boolean>>(input);
 
   function selectRows(rows: readonly RosterRow[], isSelected: boolean): void {
-    const changes = Object.fromEntries(rows.map(({ lineNumber }) => [lineNumber, isSelected]));
-    setSelection({ ...selectionByLineNumber, ...changes });
+    const changes = Object.fromEntries(rows.map(({ id }) => [id, isSelected]));
+    setSelection({ ...selectionByRowId, ...changes });
   }
 
   const selectedRows = roster.rows
     .filter((row) => row.status !== "invalid")
-    .filter(({ lineNumber, status }) => selectionByLineNumber?.[lineNumber] ?? status === "valid");
+    .filter((row) => selectionByRowId?.[row.id] ?? isSelectedByDefault(row));
   return { ...roster, selectedRows: new Set(selectedRows), selectRows };
 }

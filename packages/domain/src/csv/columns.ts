@@ -1,0 +1,64 @@
+import { foldText } from "../common";
+import { getCellKind, hasRepeatedValues, isNameValue, type CellKind } from "./cellKinds";
+import { countNameWords } from "./splitFullName";
+import type { RosterColumn, RosterTable, TableRecord } from "./types";
+
+const SAMPLE_COUNT = 40;
+
+/** The columns that have a header or a value. */
+export function listColumns({ headers, records }: RosterTable): RosterColumn[] {
+  const columnCount = records.reduce((count, { cells }) => Math.max(count, cells.length), headers.length);
+  return Array.from({ length: columnCount }, (_, index) => ({
+    index,
+    header: headers[index] ?? "",
+    values: records.map(({ cells }) => cells[index]).filter(Boolean)
+  })).filter(({ header, values }) => header !== "" || values.length > 0);
+}
+
+function getColumnKind({ values }: RosterColumn): CellKind {
+  const sample = values.slice(0, SAMPLE_COUNT);
+  const kinds = sample.map(getCellKind);
+  const kind = kinds.find((first) => kinds.filter((second) => second === first).length > kinds.length / 2);
+  if (!kind || (kind !== "gender" && hasRepeatedValues(sample))) return "other";
+  const multiWordCount = sample.filter((value) => countNameWords(value) > 1).length;
+  return kind === "name" && multiWordCount > Math.max(1, sample.length / 2) ? "fullName" : kind;
+}
+
+/** A pupil and a guardian usually share a last name. */
+function hasRepeatedName({ cells }: TableRecord): boolean {
+  const words = cells.join(" ").split(" ").filter(isNameValue);
+  return new Set(words).size < words.length;
+}
+
+/** The number of columns per pupil when the columns repeat, by header or else by kind of value. */
+function findBlockWidth(columns: readonly RosterColumn[], hasHeader: boolean): number | undefined {
+  const keys = columns.map((column) => (hasHeader ? foldText(column.header) : getColumnKind(column)));
+  const width = keys.findIndex(
+    (_, period) => keys.length % period === 0 && keys.every((key, index) => key === keys[index % period])
+  );
+  const holdsPupil = hasHeader || keys.includes("fullName") || (width > 1 && keys.includes("name"));
+  return width > 0 && holdsPupil ? width : undefined;
+}
+
+/**
+ * Gives one record per pupil for lists laid out side by side, as in "Nom;Prénom;Nom;Prénom". `labelCount` is the
+ * number of headings such as "Poule A" on the first line.
+ */
+export function stackColumnBlocks(table: RosterTable, labelCount: number): RosterTable {
+  const columns = listColumns(table);
+  const hasHeader = table.headers.length > 0;
+  const hasLabels = !hasHeader && labelCount > 1 && columns.length % labelCount === 0;
+  const width = hasLabels ? columns.length / labelCount : findBlockWidth(columns, hasHeader);
+  if (!width || table.records.filter(hasRepeatedName).length > table.records.length / 2) return table;
+  const splitCells = (cells: readonly string[]): string[][] =>
+    Array.from({ length: columns.length / width }, (_, blockIndex) =>
+      columns.slice(blockIndex * width, (blockIndex + 1) * width).map(({ index }) => cells[index] ?? "")
+    ).filter((block) => block.some(Boolean));
+  return {
+    ...table,
+    headers: splitCells(table.headers)[0] ?? [],
+    records: table.records.flatMap((record) =>
+      splitCells(record.cells).map((cells) => ({ ...record, cells }))
+    )
+  };
+}
