@@ -6,7 +6,7 @@ export const ATP_POINTS_STEP = 2;
 export const MAX_GRADE = 20;
 
 function assertPosition(position: number, playerCount: number): void {
-  if (Number.isInteger(position) && position >= 1 && position <= playerCount) return;
+  if ([position, playerCount].every(Number.isInteger) && position >= 1 && position <= playerCount) return;
   throw new DomainError(
     "positionOutOfRange",
     { position },
@@ -15,7 +15,8 @@ function assertPosition(position: number, playerCount: number): void {
 }
 
 export function getAtpPoints(position: number, atpScale: readonly number[] = DEFAULT_ATP_SCALE): number {
-  assertPosition(position, Infinity);
+  assertPosition(position, Number.MAX_SAFE_INTEGER);
+  if (atpScale.length === 0) return MIN_ATP_POINTS;
   const listedPosition = Math.min(position, atpScale.length);
   const points = atpScale[listedPosition - 1] - ATP_POINTS_STEP * (position - listedPosition);
   return Math.max(MIN_ATP_POINTS, points);

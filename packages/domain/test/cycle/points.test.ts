@@ -62,5 +62,10 @@ test("a grade is 20 × (N − position + 1) / N, rounded half up to one decimal"
 test("a position outside the ranking is refused", () => {
   for (const position of [0, -1, 1.5, NaN])
     assert.throws(() => getAtpPoints(position), { code: "positionOutOfRange" });
-  assert.throws(() => getGrade(5, 4), { code: "positionOutOfRange" });
+  for (const playerCount of [4, 5.5, Infinity])
+    assert.throws(() => getGrade(5, playerCount), { code: "positionOutOfRange" });
+});
+
+test("an empty scale gives every participant the minimum", () => {
+  assert.equal(getAtpPoints(1, []), 10);
 });
