@@ -48,7 +48,7 @@ export function assignCourts(tournament: Tournament, matches: readonly Match[]):
   if (plan.courtNumbers.length + plan.assignments.length === 0 && !plan.refereeIdsByMatchKey) return plan;
 
   const matchesById = new Map(matches.map((match) => [match.id, match]));
-  const duties = recordDuties(tournament, matchesById);
+  const duties = recordDuties(tournament);
   let bookings = tournament.status === "done" ? [] : bookCourts(tournament, matches, matchesById);
   if (plan.hasReferees) bookings = assignReferees(tournament, matches, bookings, duties.dutyCounts);
   const nextPlan: CourtPlan = { ...plan, ...duties, assignments: bookings.map(toAssignment) };

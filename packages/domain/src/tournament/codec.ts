@@ -1,12 +1,13 @@
 import { z } from "zod";
 
 import { DomainError, MAX_PLAYER_COUNT } from "../common";
-import { courtPlanSchema, matchTimerSchema } from "../courts/schema";
+import { matchTimerSchema } from "../courts/schema";
 import { formulaSchema } from "../draw/schema";
 import { levelSchema } from "../roster/schema";
 import { scoreSchema, scoringSchema } from "../score/schema";
 import { findInconsistentField } from "./encoding/findInconsistentField";
 import { formatResults, resultsSchema } from "./encoding/resultText";
+import { decodeCourtPlan, encodeCourtPlan, storedCourtPlanSchema } from "./encoding/storedCourtPlan";
 import { getEntrantIndex } from "./entrants";
 import { createPool } from "./pools";
 import type { Tournament } from "./types";
@@ -19,6 +20,9 @@ export type TournamentHeader = Pick<
 
 const indexSchema = z.int().min(0);
 const rankedEntrantsSchema = z.array(z.tuple([indexSchema, z.int().min(1)]));
+const targetSchema = z
+  .tuple([indexSchema, indexSchema, z.boolean()])
+  .transform(([challengerIndex, holderIndex, isVacant]) => ({ challengerIndex, holderIndex, isVacant }));
 
 /** A player id appears once, in `entrants`; the engine's other fields hold entrant indexes. */
 const bodySchema = z.object({
@@ -34,7 +38,7 @@ const bodySchema = z.object({
   results: resultsSchema,
   withdrawnPlayerIds: z.array(indexSchema),
   liveScores: z.record(z.string(), scoreSchema),
-  courtPlan: courtPlanSchema,
+  courtPlan: storedCourtPlanSchema,
   timer: matchTimerSchema.optional(),
   matchDurationMin: z.number().optional(),
   attendanceAt: z.iso.datetime().optional(),
@@ -45,9 +49,7 @@ const bodySchema = z.object({
       isLocked: z.boolean()
     })
     .optional(),
-  repechageTargets: z
-    .array(z.object({ challengerIndex: indexSchema, holderIndex: indexSchema, isVacant: z.boolean() }))
-    .optional(),
+  repechageTargets: z.array(targetSchema).optional(),
   isFinishedEarly: z.boolean().optional(),
   finalRanking: rankedEntrantsSchema.optional()
 } satisfies Record<Exclude<keyof Tournament, keyof TournamentHeader>, z.ZodType>);
@@ -63,6 +65,12 @@ export function encodeTournamentBody(tournament: Tournament): string {
     pools: pools.map(({ playerIds }) => playerIds.map(getIndex)),
     results: formatResults(results),
     withdrawnPlayerIds: withdrawnPlayerIds.map(getIndex),
+    courtPlan: encodeCourtPlan(tournament),
+    repechageTargets: fields.repechageTargets?.map((target) => [
+      target.challengerIndex,
+      target.holderIndex,
+      target.isVacant
+    ]),
     seedOrder: seedOrder && {
       ...seedOrder,
       seeds: seedOrder.seeds.map(({ entrantIndex, poolRank }) => [entrantIndex, poolRank])
@@ -89,6 +97,11 @@ function parseTournament(header: TournamentHeader, body: string): Tournament {
       createPool(header.id, index, entrantIndexes.map(getPlayerId))
     ),
     withdrawnPlayerIds: withdrawnPlayerIds.map(getPlayerId),
+    courtPlan: decodeCourtPlan(
+      fields.courtPlan,
+      entrants.map(([playerId]) => playerId),
+      fields.results
+    ),
     seedOrder: seedOrder && {
       ...seedOrder,
       seeds: seedOrder.seeds.map(([entrantIndex, poolRank]) => ({ entrantIndex, poolRank }))

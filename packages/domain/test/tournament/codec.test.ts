@@ -1,26 +1,28 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { decodeTournament, encodeTournamentBody, putTournament } from "../../src";
+import { clearResult, decodeTournament, encodeTournamentBody, putTournament } from "../../src";
 import { assertCodecRoundTrip } from "../simulation/stateAssertions";
 import { CREATED_AT, createPlayers, createTestGroup } from "../support/players";
-import { playAllMatches } from "../support/tournaments";
-import { reachFinalPhase } from "./scenarios";
+import { createFormula, drawTestTournament, playAllMatches, playMatches } from "../support/tournaments";
 
 const createId = (index) => String(index).padStart(12, "x");
-const tournament = playAllMatches(
-  reachFinalPhase(
-    30,
-    { repechage: true, consolation: true, placement: "all" },
-    {
-      id: createId(100),
-      groupId: createId(101),
-      players: createPlayers(30, (index) => ({ id: createId(index) }))
-    }
-  )
+const drawn = drawTestTournament(
+  30,
+  createFormula({ repechage: true, consolation: true, placement: "all" }),
+  {
+    id: createId(100),
+    groupId: createId(101),
+    players: createPlayers(30, (index) => ({ id: createId(index) })),
+    randomSeed: 2 ** 31 - 1,
+    courtNumbers: [1, 2, 3, 4, 5, 6, 7],
+    hasReferees: true,
+    refereeOnlyIds: [createId(30)]
+  }
 );
+const tournament = playMatches(drawn, ({ court }) => court !== undefined);
 
-test("the entry of a finished tournament of 30 players and 101 matches takes at most 4 kB", () => {
+test("the entry of a finished tournament of 30 players and 101 refereed matches takes at most 4 kB", () => {
   const [entry] = putTournament(createTestGroup([]), tournament).tournamentEntries;
   assert.equal(tournament.results.length, 101);
   assert.ok(Buffer.byteLength(JSON.stringify(entry)) <= 4000);
@@ -35,6 +37,12 @@ test("the optional fields survive a round trip", () => {
     matchDurationMin: 6,
     attendanceAt: CREATED_AT
   });
+});
+
+test("referees survive a round trip before any result, for matches off court and after a cleared result", () => {
+  const cleared = clearResult(tournament, tournament.results[0].matchId).tournament;
+  assert.equal(Object.keys(cleared.courtPlan.refereeIdsByMatchKey).length, 101);
+  for (const state of [drawn, playAllMatches(drawn), cleared]) assertCodecRoundTrip(state);
 });
 
 const CORRUPTIONS = {
@@ -52,14 +60,15 @@ const CORRUPTIONS = {
   "a duplicated seed": (body) => (body.seedOrder.seeds[1] = body.seedOrder.seeds[0]),
   "a wrong pool rank": (body) => (body.seedOrder.seeds[0][1] = 4),
   "a missing seed order": (body) => delete body.seedOrder,
-  "a holder out of range": (body) => (body.repechageTargets[0].holderIndex = 8),
-  "a vacant target out of range": (body) =>
-    (body.repechageTargets[0] = { challengerIndex: 9, holderIndex: 0, isVacant: true }),
+  "a holder out of range": (body) => (body.repechageTargets[0][1] = 8),
+  "a vacant target out of range": (body) => (body.repechageTargets[0] = [9, 0, true]),
   "a duplicated target": (body) => (body.repechageTargets[1] = body.repechageTargets[0]),
   "an incomplete ranking": (body) => body.finalRanking.pop(),
   "an impossible position": (body) => (body.finalRanking[0][1] = 2),
   "a missing ranking": (body) => delete body.finalRanking,
   "a live score of a done match": (body) => (body.liveScores["m-1-0"] = { scoreA: 1, scoreB: 0 }),
+  "an unknown referee": (body) => delete body.courtPlan.referees.otherIds,
+  "a referee without a result": (body) => (body.courtPlan.referees.indexes += ",0"),
   "a court of an unknown match": (body) => body.courtPlan.assignments.push({ matchId: "z", court: 1 })
 };
 
