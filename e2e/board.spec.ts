@@ -95,6 +95,28 @@ test("the last of 100 pools can be scored", async ({ page }) => {
   await expect(getTab(page, "Pool CV")).toHaveAccessibleName("Pool CV, 5 to play");
 });
 
+test("a virtualized ranking keeps its scroll position after a visit to a player's statistics", async ({
+  page
+}) => {
+  await openBoard(
+    page,
+    addTournament(createClass({ playerCount: 100 }), { formula: { kind: "quick" }, resultCount: Infinity })
+  );
+  await getTab(page, "Positions").click();
+  await getButton(page, /^1st, /).hover();
+  await page.mouse.wheel(0, 2400);
+  // A locator's click could scroll again, in the same frame as the navigation.
+  const point = { x: 150, y: 400 };
+  const readRowLabel = () =>
+    page.evaluate(({ x, y }) => document.elementFromPoint(x, y).closest("button")?.ariaLabel ?? "", point);
+  await expect.poll(readRowLabel).toMatch(/^Joint 33rd, /);
+  const label = await readRowLabel();
+  await page.mouse.click(point.x, point.y);
+  await expect(page).toHaveURL(/\/stats\//);
+  await getButton(page, "Go back").click();
+  await expect(getButton(page, label)).toBeInViewport();
+});
+
 test("a link to a deleted tournament says so", async ({ page }) => {
   for (const path of ["/tournaments/unknown", "/tournaments/unknown/ranking"]) {
     await openApp(page, [createClass()], path);

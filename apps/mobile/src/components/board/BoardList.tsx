@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from "react";
-import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
 
 import { useBoard } from "./BoardContext";
 import { RowList, type RowListProps } from "./RowList";
@@ -14,15 +13,12 @@ export function BoardList({ viewKey, ...listProps }: BoardListProps): ReactEleme
   const { tournamentId, playerCount, viewOffsets } = useBoard();
   const offsetKey = `${tournamentId}/${viewKey}`;
   const [initialOffset] = useState(() => viewOffsets.get(offsetKey));
-
-  function storeOffset({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    // react-native-web sends a last event on a timer, which reads zeros from a list that is already unmounted.
-    if (nativeEvent.layoutMeasurement.height === 0) return;
-    // The offset is negative during an iOS overscroll.
-    viewOffsets.set(offsetKey, Math.max(0, nativeEvent.contentOffset.y));
-  }
-
   return (
-    <RowList {...listProps} playerCount={playerCount} initialOffset={initialOffset} onScroll={storeOffset} />
+    <RowList
+      {...listProps}
+      playerCount={playerCount}
+      initialOffset={initialOffset}
+      onOffsetChange={(offset) => viewOffsets.set(offsetKey, offset)}
+    />
   );
 }

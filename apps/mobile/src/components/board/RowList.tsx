@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useIsFocused } from "expo-router";
 import {
   Children,
   useDeferredValue,
@@ -7,7 +8,7 @@ import {
   type ReactElement,
   type ReactNode
 } from "react";
-import { StyleSheet, type ScrollView, type ScrollViewProps } from "react-native";
+import { Platform, StyleSheet, type NativeScrollEvent, type ScrollView } from "react-native";
 
 import { CONTENT_PADDING, ScrollPane } from "../ui";
 
@@ -15,13 +16,34 @@ const SCROLL_EVENT_INTERVAL_MS = 16;
 /** Up to a large class, FlashList's measuring passes cost more than the rows that they skip. */
 const MAX_UNVIRTUALIZED_PLAYER_COUNT = 40;
 
-interface ListProps extends Pick<ScrollViewProps, "onScroll"> {
+interface ListProps {
   rows: ReactElement[];
   initialOffset: number;
+  onOffsetChange?(offset: number): void;
 }
 
-function VirtualizedList({ rows, initialOffset, onScroll }: ListProps): ReactElement {
+function reportOffset(
+  { layoutMeasurement, contentOffset }: NativeScrollEvent,
+  onOffsetChange: ListProps["onOffsetChange"]
+): void {
+  // react-native-web sends a last event on a timer, which reads zeros from a list that is already unmounted.
+  if (layoutMeasurement.height === 0) return;
+  // The offset is negative during an iOS overscroll.
+  onOffsetChange?.(Math.max(0, contentOffset.y));
+}
+
+function VirtualizedList({ rows, initialOffset, onOffsetChange }: ListProps): ReactElement | null {
   const listRef = useRef<FlashListRef<ReactElement>>(null);
+  const offsetRef = useRef(initialOffset);
+  const isFocused = useIsFocused();
+
+  function storeOffset(offset: number): void {
+    offsetRef.current = offset;
+    onOffsetChange?.(offset);
+  }
+
+  // A browser hides an unfocused screen with `display: none`, where FlashList measures every row as 0 dp high.
+  if (!isFocused && Platform.OS === "web") return null;
   return (
     <FlashList
       ref={listRef}
@@ -30,8 +52,9 @@ function VirtualizedList({ rows, initialOffset, onScroll }: ListProps): ReactEle
       keyExtractor={({ key }) => String(key)}
       renderItem={({ item }) => item}
       contentContainerStyle={CONTENT_PADDING}
-      onLoad={() => listRef.current?.scrollToOffset({ offset: initialOffset, animated: false })}
-      onScroll={onScroll}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+      onLoad={() => listRef.current?.scrollToOffset({ offset: offsetRef.current, animated: false })}
+      onScroll={({ nativeEvent }) => reportOffset(nativeEvent, storeOffset)}
     />
   );
 }
@@ -40,7 +63,7 @@ function DeferredList({
   rows,
   initialOffset,
   initialRowCount,
-  onScroll
+  onOffsetChange
 }: ListProps & { initialRowCount: number }): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const isComplete = useDeferredValue(true, initialOffset > 0 || rows.length <= initialRowCount);
@@ -57,14 +80,14 @@ function DeferredList({
       contentOffset={{ x: 0, y: initialOffset }}
       contentContainerStyle={styles.content}
       scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-      onScroll={onScroll}
+      onScroll={({ nativeEvent }) => reportOffset(nativeEvent, onOffsetChange)}
     >
       {isComplete ? rows : rows.slice(0, initialRowCount)}
     </ScrollPane>
   );
 }
 
-export interface RowListProps extends Pick<ScrollViewProps, "onScroll"> {
+export interface RowListProps extends Pick<ListProps, "onOffsetChange"> {
   /** The size of the tournament, which decides whether the rows are virtualized. */
   playerCount: number;
   /** Must not change after mount. */
@@ -79,10 +102,10 @@ export function RowList({
   playerCount,
   initialOffset = 0,
   initialRowCount = 12,
-  onScroll,
+  onOffsetChange,
   children
 }: RowListProps): ReactElement {
-  const listProps = { rows: Children.toArray(children) as ReactElement[], initialOffset, onScroll };
+  const listProps = { rows: Children.toArray(children) as ReactElement[], initialOffset, onOffsetChange };
   return playerCount > MAX_UNVIRTUALIZED_PLAYER_COUNT ? (
     <VirtualizedList {...listProps} />
   ) : (
