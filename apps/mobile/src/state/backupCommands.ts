@@ -1,4 +1,4 @@
-import { formatTime, getCalendarDate } from "@classcourt/domain";
+import { formatTime, getCalendarDate, sortByKeys } from "@classcourt/domain";
 
 import type { BackupFile } from "../services/Services";
 import { countData, encodeSnapshot, type DataCounts, type Snapshot } from "../storage/snapshot";
@@ -36,9 +36,8 @@ function takeSnapshot({ state, services }: App): Snapshot {
 /** Newest first. */
 export async function listBackups(app: App): Promise<Backup[]> {
   const files = await app.services.backupStore.listFiles();
-  return files
-    .flatMap((file) => parseBackupFile(file) ?? [])
-    .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+  const backups = files.flatMap((file) => parseBackupFile(file) ?? []);
+  return sortByKeys(backups, ({ createdAt }) => [-Date.parse(createdAt)]);
 }
 
 /** Call it inside a queued write, so that the snapshot includes every earlier command. */

@@ -1,8 +1,7 @@
-import { listSides } from "../courts/linkedSides";
+import { sortByKeys, sumBy } from "../common";
 import { removeRefereeOnlyPlayer } from "../courts/refereeOnly";
-import { sortByKeys } from "../courts/sortByKeys";
 import type { Group } from "../group/schema";
-import { getTournament, putTournament } from "../group/tournaments";
+import { getTournament, listSides, putTournament } from "../group/tournaments";
 import { setPlayerAbsence } from "../roster/attendance";
 import { listRosterPlayers } from "../roster/names";
 import { getRosterPlayer } from "../roster/players";
@@ -21,7 +20,7 @@ export function listNonEntrants(group: Group, tournamentId: string): Player[] {
 
 function getSideDistance({ split, entrants }: Tournament, { gender, level }: Player): number {
   if (split?.criterion === "gender") return Number(gender !== SIDE_GENDERS[split.sideIndex]);
-  return Math.abs(level - entrants.reduce((sum, entrant) => sum + entrant.level, 0) / entrants.length);
+  return Math.abs(level - sumBy(entrants, (entrant) => entrant.level) / entrants.length);
 }
 
 /** The side of the player's gender, or of the nearest mean level. On a tie, the smaller side. */

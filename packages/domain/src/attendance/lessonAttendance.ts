@@ -1,8 +1,7 @@
 import { getCalendarDate } from "../common";
-import { listSides } from "../courts/linkedSides";
 import { listRefereeOnlyIds, setRefereeOnlyPlayers } from "../courts/refereeOnly";
 import type { Group } from "../group/schema";
-import { putTournament } from "../group/tournaments";
+import { listSides, putTournament } from "../group/tournaments";
 import { listEarlierAbsences, setAttendance } from "../roster/attendance";
 import { listRosterPlayers } from "../roster/names";
 import type { Player } from "../roster/schema";

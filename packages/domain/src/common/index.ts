@@ -1,3 +1,4 @@
+export * from "./arrays";
 export * from "./dates";
 export * from "./DomainError";
 export * from "./limits";

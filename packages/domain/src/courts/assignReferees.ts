@@ -1,7 +1,7 @@
+import { sortByKeys } from "../common";
 import type { Match, Tournament } from "../tournament/types";
 import { countMatchesByPlayer, getBusyPlayerIds, isReadyMatch, type Booking } from "./readyMatches";
 import type { CourtPlan } from "./schema";
-import { sortByKeys } from "./sortByKeys";
 
 function getAvailableRefereeIds(tournament: Tournament, bookings: readonly Booking[]): Set<string> {
   const playerIds = new Set(tournament.entrants.map(({ playerId }) => playerId));

@@ -2,9 +2,9 @@ import { DomainError } from "../common";
 import type { Group } from "../group/schema";
 import type { Tournament } from "../tournament/types";
 import { getTournamentProgress } from "../tournament/views/progress";
-import { updateCourtPlans } from "./linkedSides";
 import { courtPlanSchema } from "./schema";
 import { listCourtNumbers, shareCourts } from "./shareCourts";
+import { updateCourtPlans } from "./updateCourtPlans";
 
 /** The courts of one tournament or of a pair. Sides are in the order of `listLinkedTournaments`. */
 export interface CourtSettings {

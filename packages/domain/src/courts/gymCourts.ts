@@ -10,6 +10,10 @@ export interface GymCourt {
   match?: ReadyMatch;
 }
 
+export function hasCourts({ courtPlan }: Tournament): boolean {
+  return courtPlan.courtNumbers.length > 0;
+}
+
 /** Every court of `sides`, free ones included, by court number. */
 export function listGymCourts(sides: readonly Tournament[]): GymCourt[] {
   return sides

@@ -1,7 +1,9 @@
 import type { Group } from "../group/schema";
+import { listSides } from "../group/tournaments";
 import type { Tournament } from "../tournament/types";
-import { listSides, updateCourtPlans } from "./linkedSides";
+import { hasCourts } from "./gymCourts";
 import { listRefereeOnlyIds, setRefereeOnlyPlayers } from "./refereeOnly";
+import { updateCourtPlans } from "./updateCourtPlans";
 
 export interface CourtHandover {
   finishedSide: Tournament;
@@ -10,9 +12,7 @@ export interface CourtHandover {
 
 /** Defined while a finished side of a pair holds courts and the other side is running. */
 export function findCourtHandover(sides: readonly Tournament[]): CourtHandover | undefined {
-  const finishedSide = sides.find(
-    ({ status, courtPlan }) => status === "done" && courtPlan.courtNumbers.length > 0
-  );
+  const finishedSide = sides.find((side) => side.status === "done" && hasCourts(side));
   const runningSide = sides.find(({ status }) => status !== "done");
   return finishedSide && runningSide && { finishedSide, runningSide };
 }

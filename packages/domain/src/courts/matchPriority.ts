@@ -1,3 +1,4 @@
+import { sortByKeys } from "../common";
 import type { Match, Tournament } from "../tournament/types";
 import {
   countMatchesByPlayer,
@@ -6,7 +7,6 @@ import {
   type Booking,
   type ReadyMatch
 } from "./readyMatches";
-import { sortByKeys } from "./sortByKeys";
 
 /** The returned function counts the matches in the longest dependency chain that starts at `matchId`. */
 function createChainCounter(matches: readonly Match[]): (matchId: string | undefined) => number {

@@ -1,7 +1,6 @@
 import type { Group } from "../group/schema";
-import { getTournament, putTournament } from "../group/tournaments";
+import { getTournament, listSides, putTournament } from "../group/tournaments";
 import type { Tournament } from "../tournament/types";
-import { listSides } from "./linkedSides";
 import type { MatchTimer } from "./schema";
 
 export const MS_PER_MINUTE = 60_000;

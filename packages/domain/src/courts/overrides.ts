@@ -4,16 +4,14 @@ import { findMatch } from "../tournament/derive/listMatches";
 import type { Tournament } from "../tournament/types";
 import { getPoolCourts } from "./courtPerPool";
 import { listGymCourts, type GymCourt } from "./gymCourts";
-import { listBookings, listWaitingMatches } from "./queue";
+import { listBookings, listCallCandidates } from "./queue";
 import {
-  getBusyPlayerIds,
   hasAnyPlayer,
   isReadyMatch,
   listMatchPlayerIds,
   type Booking,
   type ReadyMatch
 } from "./readyMatches";
-import { sortByKeys } from "./sortByKeys";
 
 /** The booking, on a court other than `court`, that holds a player of `match`. */
 function findConflict(bookings: readonly Booking[], match: ReadyMatch, court: number): Booking | undefined {
@@ -67,17 +65,11 @@ export function moveMatchToCourt(tournament: Tournament, matchId: string, court:
  * not ready, so one without either player comes first.
  */
 export function findReplacementMatch(tournament: Tournament, court: number): ReadyMatch | undefined {
-  const { deferredMatchIds = [] } = tournament.courtPlan;
   const bookings = listBookings(tournament);
-  const busyPlayerIds = getBusyPlayerIds(bookings);
   const poolCourts = getPoolCourts(tournament);
-  const candidates = listWaitingMatches(tournament).filter(
+  return listCallCandidates(tournament).find(
     (match) => (poolCourts.get(match.poolId) ?? court) === court && !findConflict(bookings, match, court)
   );
-  return sortByKeys(candidates, (match) => [
-    deferredMatchIds.indexOf(match.id),
-    Number(hasAnyPlayer(match, busyPlayerIds))
-  ]).at(0);
 }
 
 /** Sends a match from its court to the back of the queue. Its live score is kept. */

@@ -1,17 +1,15 @@
-import { memoizeByIdentity } from "../common";
-import { listMatches } from "../tournament/derive/listMatches";
+import { memoizeByIdentity, sortByKeys } from "../common";
+import { listMatches, listReadyMatches } from "../tournament/derive/listMatches";
 import type { Tournament } from "../tournament/types";
 import { getPoolCourts } from "./courtPerPool";
 import { sortWaitingMatches } from "./matchPriority";
 import {
   getBusyPlayerIds,
   hasAnyPlayer,
-  isReadyMatch,
   listMatchPlayerIds,
   type Booking,
   type ReadyMatch
 } from "./readyMatches";
-import { sortByKeys } from "./sortByKeys";
 
 export interface QueueEntry {
   match: ReadyMatch;
@@ -23,8 +21,7 @@ export interface QueueEntry {
 
 /** The matches on court, by court number. */
 export function listBookings(tournament: Tournament): Booking[] {
-  return listMatches(tournament)
-    .filter(isReadyMatch)
+  return listReadyMatches(tournament)
     .flatMap((match) => (match.court ? { match, court: match.court, refereeId: match.refereeId } : []))
     .sort((first, second) => first.court - second.court);
 }
@@ -42,21 +39,27 @@ export const listWaitingMatches = memoizeByIdentity((tournament: Tournament): Re
   sortWaitingMatches(tournament, listMatches(tournament), listBookings(tournament))
 );
 
+/** The waiting matches: those whose players are free, then the blocked ones, then the deferred ones. */
+export function listCallCandidates(tournament: Tournament): ReadyMatch[] {
+  const { deferredMatchIds = [] } = tournament.courtPlan;
+  const busyPlayerIds = getBusyPlayerIds(listBookings(tournament));
+  return sortByKeys(listWaitingMatches(tournament), (match) => [
+    deferredMatchIds.indexOf(match.id),
+    Number(hasAnyPlayer(match, busyPlayerIds))
+  ]);
+}
+
 /**
  * "Who is next": the waiting matches expected in the next rotation, at most one per court and per player.
  * Those that can start at once come first. The actual order depends on which court is freed first.
  */
 export const listNextMatches = memoizeByIdentity((tournament: Tournament): QueueEntry[] => {
-  const { courtNumbers, deferredMatchIds = [] } = tournament.courtPlan;
+  const { courtNumbers } = tournament.courtPlan;
   const busyPlayerIds = getBusyPlayerIds(listBookings(tournament));
   const poolCourts = getPoolCourts(tournament);
-  const candidates = sortByKeys(listWaitingMatches(tournament), (match) => [
-    deferredMatchIds.indexOf(match.id),
-    Number(hasAnyPlayer(match, busyPlayerIds))
-  ]);
   const queuedPlayerIds = new Set<string>();
   const entries: QueueEntry[] = [];
-  for (const match of candidates) {
+  for (const match of listCallCandidates(tournament)) {
     if (entries.length === courtNumbers.length) break;
     const poolCourt = poolCourts.get(match.poolId);
     const isCourtTaken = poolCourt !== undefined && entries.some((entry) => entry.poolCourt === poolCourt);

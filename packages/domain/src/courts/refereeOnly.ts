@@ -1,14 +1,13 @@
+import { sortByKeys } from "../common";
 import type { Group } from "../group/schema";
+import { listSides } from "../group/tournaments";
 import { applyCourtPlan } from "../tournament/changes/settleChange";
-import { isEntrant } from "../tournament/entrants";
+import { isActiveEntrant, isEntrant } from "../tournament/entrants";
 import type { Tournament } from "../tournament/types";
-import { listSides, updateCourtPlans } from "./linkedSides";
-import { sortByKeys } from "./sortByKeys";
+import { updateCourtPlans } from "./updateCourtPlans";
 
 function listInactivePlayerIds(sides: readonly Tournament[], playerIds: readonly string[]): string[] {
-  return [...new Set(playerIds)].filter((playerId) =>
-    sides.every((side) => !isEntrant(side, playerId) || side.withdrawnPlayerIds.includes(playerId))
-  );
+  return [...new Set(playerIds)].filter((playerId) => !sides.some((side) => isActiveEntrant(side, playerId)));
 }
 
 /** The referee-only players of `tournamentId` and of its linked side. */

@@ -1,10 +1,9 @@
-import { DomainError, MAX_COURT_COUNT } from "../common";
-import { sortByKeys } from "./sortByKeys";
+import { DomainError, listIntegers, MAX_COURT_COUNT, sortByKeys } from "../common";
 
 /** Courts 1 to `courtCount`. */
 export function listCourtNumbers(courtCount: number): number[] {
   if (Number.isInteger(courtCount) && courtCount >= 0 && courtCount <= MAX_COURT_COUNT) {
-    return Array.from({ length: courtCount }, (_, index) => index + 1);
+    return listIntegers(1, courtCount);
   }
   throw new DomainError(
     "tooManyCourts",

@@ -1,5 +1,4 @@
-import { memoizeByIdentity } from "../common";
-import { sortByKeys } from "../courts/sortByKeys";
+import { memoizeByIdentity, sortByKeys, sumBy } from "../common";
 import type { Group } from "../group/schema";
 import { listRosterPlayers } from "../roster/names";
 import type { Player } from "../roster/schema";
@@ -65,7 +64,7 @@ function sumRecords(player: Player, records: AtpTotals["records"]): AtpTotals | 
   const attendedRecords = records.filter((record) => record !== undefined);
   const attendedCount = attendedRecords.length;
   if (attendedCount === 0) return undefined;
-  const totalPoints = attendedRecords.reduce((sum, { points }) => sum + points, 0);
+  const totalPoints = sumBy(attendedRecords, ({ points }) => points);
   const bestPosition = Math.min(...attendedRecords.map(({ position }) => position));
   return {
     player,

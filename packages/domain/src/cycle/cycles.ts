@@ -1,6 +1,6 @@
 import { DomainError } from "../common";
 import type { Group } from "../group/schema";
-import { getTournament, listLinkedTournaments } from "../group/tournaments";
+import { getTournament, listSides } from "../group/tournaments";
 import { atpScaleSchema, cycleInputSchema, DEFAULT_ATP_SCALE, type Cycle, type CycleInput } from "./schema";
 import type { PairScale } from "./sessions";
 
@@ -28,7 +28,7 @@ function patchCycle(group: Group, cycleId: string, changes: Partial<Cycle>): Gro
 }
 
 function listLinkedIds(group: Group, tournamentId: string): string[] {
-  return listLinkedTournaments(group, getTournament(group, tournamentId)).map(({ id }) => id);
+  return listSides(group, tournamentId).map(({ id }) => id);
 }
 
 /** The cycle keeps its own copy of `atpScale`. */

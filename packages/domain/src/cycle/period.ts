@@ -1,5 +1,4 @@
-import { getCalendarDate, MAX_TITLE_LENGTH } from "../common";
-import { sortByKeys } from "../courts/sortByKeys";
+import { getCalendarDate, MAX_TITLE_LENGTH, sortByKeys } from "../common";
 import type { Group } from "../group/schema";
 import type { Tournament } from "../tournament/types";
 import { listTournamentCycles } from "./cycles";

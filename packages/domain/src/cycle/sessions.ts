@@ -1,4 +1,4 @@
-import { sortByKeys } from "../courts/sortByKeys";
+import { sortByKeys } from "../common";
 import type { Group } from "../group/schema";
 import { listLinkedTournaments, loadTournament } from "../group/tournaments";
 import type { RankingEntry, Tournament } from "../tournament/types";

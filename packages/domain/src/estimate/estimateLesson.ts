@@ -1,3 +1,4 @@
+import { sumBy } from "../common";
 import { canUseCourtPerPool } from "../courts/courtPerPool";
 import { shareCourts } from "../courts/shareCourts";
 import { summarizeFormula } from "../tournament/views/summarizeFormula";
@@ -43,7 +44,7 @@ export function estimateLesson(plan: LessonPlan): LessonEstimate {
     !poolCounts.includes(0) &&
     canUseCourtPerPool(
       courtCount,
-      poolCounts.reduce((sum, count) => sum + count)
+      sumBy(summaries, ({ poolSizes }) => poolSizes.length)
     );
   const isCourtPerPool = hasCourtForEachPool && plan.isCourtPerPool === true;
   const matchCounts = summaries.map(({ totalMatchCount }) => totalMatchCount);
@@ -66,7 +67,7 @@ export function estimateLesson(plan: LessonPlan): LessonEstimate {
   const availableMin = getAvailableMin(plan);
   return {
     sides,
-    matchCount: matchCounts.reduce((sum, count) => sum + count),
+    matchCount: sumBy(sides, (side) => side.matchCount),
     minMatchesPerPlayer: Math.min(...sides.map((side) => side.minMatchesPerPlayer)),
     maxMatchesPerPlayer: Math.max(...sides.map((side) => side.maxMatchesPerPlayer)),
     canUseCourtPerPool: hasCourtForEachPool,

@@ -1,4 +1,4 @@
-import { MAX_COURT_COUNT } from "../common";
+import { listIntegers, MAX_COURT_COUNT } from "../common";
 import { getPoolSizes } from "../draw/poolSizes";
 import { MIN_POOL_SIZE, type FullFormula } from "../draw/schema";
 import type { Scoring } from "../score";
@@ -43,16 +43,11 @@ export function applyStructureChange(plan: LessonPlan, change: StructureChange):
   return { ...plan, sides };
 }
 
-/** The integers from `max` down to `min`. */
-export function listDescending(max: number, min: number): number[] {
-  return Array.from({ length: Math.max(0, max - min + 1) }, (_, index) => max - index);
-}
-
 /** The changes that apply to `plan`, least disruptive first. */
 export function listStructureChanges({ sides, courtCount, isCourtPerPool }: LessonPlan): StructureChange[] {
   const formulas = sides.flatMap(({ formula }) => (formula.kind === "full" ? formula : []));
   const listLowerValues = (field: "poolSize" | "qualifiersPerPool", min: number): number[] =>
-    listDescending(Math.max(0, ...formulas.map((formula) => formula[field])) - 1, min);
+    listIntegers(min, Math.max(0, ...formulas.map((formula) => formula[field])) - 1).reverse();
   const changes: StructureChange[] = [];
   if (isCourtPerPool) changes.push({ kind: "noCourtPerPool" });
   if (formulas.some(({ placement }) => placement === "all"))

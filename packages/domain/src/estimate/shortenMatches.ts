@@ -1,4 +1,4 @@
-import { listDescending } from "./lessonChanges";
+import { listIntegers } from "../common";
 import type { LessonPlan, LessonSide } from "./lessonPlan";
 import { getMatchDurationMin } from "./matchDuration";
 
@@ -22,8 +22,10 @@ function shortenSide(side: LessonSide, maxDurationMin: number): LessonSide {
 /** `plan` with ever shorter matches. Both sides get one cap, so that a shared timer stays shared. */
 export function listShorterPlans(plan: LessonPlan): LessonPlan[] {
   const longestMin = Math.ceil(Math.max(...plan.sides.map(getMatchDurationMin)));
-  return listDescending(longestMin - 1, MIN_MATCH_DURATION_MIN).map((maxDurationMin) => ({
-    ...plan,
-    sides: plan.sides.map((side) => shortenSide(side, maxDurationMin))
-  }));
+  return listIntegers(MIN_MATCH_DURATION_MIN, longestMin - 1)
+    .reverse()
+    .map((maxDurationMin) => ({
+      ...plan,
+      sides: plan.sides.map((side) => shortenSide(side, maxDurationMin))
+    }));
 }

@@ -1,3 +1,4 @@
+import { sumBy } from "../common";
 import { summarizeFormula } from "../tournament/views/summarizeFormula";
 import { estimateLesson, getAvailableMin } from "./estimateLesson";
 import {
@@ -26,9 +27,9 @@ function createSuggestion(
   canShorten: boolean
 ): LessonSuggestion | undefined {
   const changedPlan = changes.reduce(applyStructureChange, plan);
-  const matchCount = changedPlan.sides.reduce(
-    (sum, { playerCount, formula }) => sum + summarizeFormula(playerCount, formula).totalMatchCount,
-    0
+  const matchCount = sumBy(
+    changedPlan.sides,
+    ({ playerCount, formula }) => summarizeFormula(playerCount, formula).totalMatchCount
   );
   // A plan that is too long even with every court always busy needs no simulation.
   const minRotationCount = Math.ceil(matchCount / changedPlan.courtCount);
@@ -62,7 +63,7 @@ function combineChanges(plan: LessonPlan, changes: readonly StructureChange[]): 
 }
 
 function sumMatchDurations(suggestion: LessonSuggestion | undefined): number {
-  return suggestion?.plan.sides.reduce((sum, side) => sum + getMatchDurationMin(side), 0) ?? 0;
+  return sumBy(suggestion?.plan.sides ?? [], getMatchDurationMin);
 }
 
 /**

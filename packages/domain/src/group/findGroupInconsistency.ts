@@ -1,12 +1,8 @@
-import { MAX_PLAYER_COUNT } from "../common";
+import { hasDuplicates, MAX_PLAYER_COUNT } from "../common";
 import { decodeTournament, listMatches } from "../tournament";
 import type { Group, TournamentEntry } from "./schema";
 
 export type GroupPart = "players" | "tournaments" | "challenges" | "cycles";
-
-export function hasDuplicates(values: readonly string[]): boolean {
-  return new Set(values).size < values.length;
-}
 
 function assertUnique(fieldName: string, ids: readonly string[]): void {
   if (hasDuplicates(ids)) throw new Error(`${fieldName} repeats an id`);

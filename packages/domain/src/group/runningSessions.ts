@@ -1,4 +1,4 @@
-import { memoizeByIdentity } from "../common";
+import { memoizeByIdentity, sortByKeys } from "../common";
 import type { Tournament } from "../tournament/types";
 import type { Group } from "./schema";
 import { listLinkedTournaments, loadTournament } from "./tournaments";
@@ -22,8 +22,7 @@ const listGroupSessions = memoizeByIdentity((group: Group): RunningSession[] => 
 
 /** Newest first. */
 export function listRunningSessions(groups: readonly Group[]): RunningSession[] {
-  const getStartTime = ({ tournaments }: RunningSession): number => Date.parse(tournaments[0].createdAt);
-  return groups
-    .flatMap(listGroupSessions)
-    .sort((first, second) => getStartTime(second) - getStartTime(first));
+  return sortByKeys(groups.flatMap(listGroupSessions), ({ tournaments }) => [
+    -Date.parse(tournaments[0].createdAt)
+  ]);
 }

@@ -36,6 +36,10 @@ export function listTournaments(group: Group): Tournament[] {
   return group.tournamentEntries.map(loadTournament);
 }
 
+export function listRunningTournaments(group: Group): Tournament[] {
+  return group.tournamentEntries.filter(({ status }) => status !== "done").map(loadTournament);
+}
+
 export function findTournament(group: Group, tournamentId: string | undefined): Tournament | undefined {
   const entry = group.tournamentEntries.find(({ id }) => id === tournamentId);
   return entry && loadTournament(entry);
@@ -56,6 +60,11 @@ export function listLinkedTournaments(group: Group, tournament: Tournament): Tou
   const linkedTournament = findTournament(group, tournament.linkedTournamentId);
   if (!linkedTournament) return [tournament];
   return tournament.split?.sideIndex === 1 ? [linkedTournament, tournament] : [tournament, linkedTournament];
+}
+
+/** `listLinkedTournaments` by id. Throws for an unknown `tournamentId`. */
+export function listSides(group: Group, tournamentId: string): Tournament[] {
+  return listLinkedTournaments(group, getTournament(group, tournamentId));
 }
 
 /** Inserts `tournament`, or replaces the tournament with its id. */

@@ -1,3 +1,4 @@
+import { sortByLevel } from "../draw/drawOrder";
 import type { Group } from "../group/schema";
 import { listRosterPlayers } from "../roster/names";
 import { DEFAULT_POINTS_TO_WIN, scoringSchema, type Scoring } from "../score";
@@ -17,9 +18,7 @@ function getRosterIdSet({ players }: Group): Set<string> {
 
 /** Highest level first, then by name. */
 export function listPlayerIdsByLevel({ players }: Group): string[] {
-  return [...listRosterPlayers(players)]
-    .sort((first, second) => second.level - first.level)
-    .map(({ id }) => id);
+  return sortByLevel(listRosterPlayers(players)).map(({ id }) => id);
 }
 
 /** The current order, best first: deleted players have left, and new players are at the bottom. */

@@ -1,8 +1,9 @@
 import { removeRefereeOnlyPlayer } from "../courts";
 import type { Group } from "../group/schema";
-import { listTournaments, loadTournament, putTournament } from "../group/tournaments";
+import { listRunningTournaments, listTournaments, putTournament } from "../group/tournaments";
 import { getPlayerStats } from "../stats/playerStats";
 import { isEntrant, withdrawPlayers, type Tournament } from "../tournament";
+import { isActiveEntrant } from "../tournament/entrants";
 import { getRosterPlayer, mapRosterPlayers } from "./players";
 import { DEFAULT_GENDER, DEFAULT_LEVEL, type Player } from "./schema";
 
@@ -10,10 +11,6 @@ export interface PlayerDeletionPreview {
   /** Tournament matches and challenges that have a result. */
   matchCount: number;
   runningTournamentNames: string[];
-}
-
-function listRunningTournaments(group: Group): Tournament[] {
-  return group.tournamentEntries.filter(({ status }) => status !== "done").map(loadTournament);
 }
 
 function anonymizePlayer({ id, groupId }: Player): Player {
@@ -36,9 +33,7 @@ function anonymizePlayer({ id, groupId }: Player): Player {
 export function withdrawDeletedPlayers(tournament: Tournament, players: readonly Player[]): Tournament {
   if (tournament.status === "done") return tournament;
   const deletedIds = players.filter(({ deleted }) => deleted).map(({ id }) => id);
-  const entrantIds = deletedIds.filter(
-    (id) => isEntrant(tournament, id) && !tournament.withdrawnPlayerIds.includes(id)
-  );
+  const entrantIds = deletedIds.filter((id) => isActiveEntrant(tournament, id));
   const edited = deletedIds.reduce(removeRefereeOnlyPlayer, tournament);
   return entrantIds.length > 0 ? withdrawPlayers(edited, entrantIds).tournament : edited;
 }

@@ -1,7 +1,7 @@
 import { memoizeByIdentity } from "../common";
 import type { Challenge } from "../ladder/schema";
 import type { Level, Player } from "../roster/schema";
-import type { MatchResult, Side } from "../score";
+import { getOppositeSide, SIDES, type MatchResult, type Side } from "../score";
 import { getWinnerSide } from "../tournament/outcomes";
 import type { Tournament } from "../tournament/types";
 
@@ -32,11 +32,6 @@ type MatchSource = Pick<PlayerMatch, "id" | "tournamentId" | "date" | "isAbsence
 type MatchSides = Record<Side, { playerId: string; level?: Level }>;
 type MatchIndex = Map<string, PlayerMatch[]>;
 
-const SIDE_PAIRS = [
-  ["A", "B"],
-  ["B", "A"]
-] as const;
-
 function compareLevels(
   level: Level | undefined,
   opponentLevel: Level | undefined
@@ -52,7 +47,8 @@ function indexMatch(
 ): void {
   const { id, tournamentId, date, isAbsence } = source;
   const points = "forfeit" in outcome ? undefined : { A: outcome.scoreA, B: outcome.scoreB };
-  for (const [side, opponentSide] of SIDE_PAIRS) {
+  for (const side of SIDES) {
+    const opponentSide = getOppositeSide(side);
     const { playerId, level } = sides[side];
     const matches = matchIndex.get(playerId) ?? [];
     matchIndex.set(playerId, matches);

@@ -1,4 +1,4 @@
-import { sortByKeys } from "../courts/sortByKeys";
+import { sortByKeys } from "../common";
 import type { Challenge } from "../ladder/schema";
 import type { Player } from "../roster/schema";
 import { isEntrant } from "../tournament/entrants";

@@ -1,4 +1,4 @@
-import { memoizeByIdentity } from "../common";
+import { memoizeByIdentity, sumBy } from "../common";
 import type { Tournament } from "../tournament/types";
 import { sumMatches, type MatchTotals } from "./matchTotals";
 import { indexTournamentMatches, type PlayerMatch } from "./playerMatches";
@@ -23,7 +23,7 @@ export function listTournamentMatches(tournament: Tournament, playerId: string):
 }
 
 export function countRefereeDuties(tournaments: readonly Tournament[], playerId: string): number {
-  return tournaments.reduce((sum, { courtPlan }) => sum + (courtPlan.dutyCounts?.[playerId] ?? 0), 0);
+  return sumBy(tournaments, ({ courtPlan }) => courtPlan.dutyCounts?.[playerId] ?? 0);
 }
 
 export function summarizePlayer(

@@ -9,6 +9,11 @@ export function isEntrant({ entrants }: Pick<Tournament, "entrants">, playerId: 
   return getEntrantIndexes(entrants).has(playerId);
 }
 
+/** True for an entrant who is not withdrawn. */
+export function isActiveEntrant(tournament: Tournament, playerId: string): boolean {
+  return isEntrant(tournament, playerId) && !tournament.withdrawnPlayerIds.includes(playerId);
+}
+
 export function getEntrantIndex({ entrants }: Pick<Tournament, "entrants">, playerId: string): number {
   const entrantIndex = getEntrantIndexes(entrants).get(playerId);
   if (entrantIndex !== undefined) return entrantIndex;

@@ -8,7 +8,7 @@ export { applyCourtPlan } from "./changes/settleChange";
 export * from "./changes/undoChange";
 export * from "./changes/withdrawals";
 export * from "./codec";
-export { findMatch, listMatches } from "./derive/listMatches";
+export * from "./derive/listMatches";
 export { isEntrant } from "./entrants";
 export * from "./errors";
 export { getWinnerSide } from "./outcomes";

@@ -1,12 +1,10 @@
-import type { MatchResult, Score, Side } from "../score";
+import { getOppositeSide, type MatchResult, type Score, type Side } from "../score";
 import type { StoredResult } from "./types";
-
-const OPPOSITE_SIDES = { A: "B", B: "A" } as const;
 
 /** Undefined for a double forfeit. */
 export function getWinnerSide(outcome: MatchResult): Side | undefined {
   if (!("forfeit" in outcome)) return outcome.scoreA > outcome.scoreB ? "A" : "B";
-  return outcome.forfeit === "both" ? undefined : OPPOSITE_SIDES[outcome.forfeit];
+  return outcome.forfeit === "both" ? undefined : getOppositeSide(outcome.forfeit);
 }
 
 export function swapScoreSides({ scoreA, scoreB }: Score): Score {

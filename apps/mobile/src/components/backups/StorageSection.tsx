@@ -1,4 +1,4 @@
-import { formatByteCount, memoizeByIdentity, type Group } from "@classcourt/domain";
+import { formatByteCount, memoizeByIdentity, sumBy, type Group } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
 import { useGroups } from "../../hooks/common/useGroups";
@@ -15,7 +15,7 @@ export function StorageSection(): ReactElement {
   const { quotaBytes } = useApp().services.store;
   const groups = useGroups();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const byteCount = groups.reduce((total, group) => total + getStoredByteCount(group), 0);
+  const byteCount = sumBy(groups, getStoredByteCount);
   const counts = countData(groups);
   return (
     <Card>

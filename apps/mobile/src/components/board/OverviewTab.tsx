@@ -1,4 +1,10 @@
-import { getPoolName, getPoolStandings, listMatches, type Pool, type Tournament } from "@classcourt/domain";
+import {
+  getPoolName,
+  getPoolStandings,
+  listPoolMatches,
+  type Pool,
+  type Tournament
+} from "@classcourt/domain";
 import type { ReactElement } from "react";
 
 import { useLayout } from "../../layout/useLayout";
@@ -25,11 +31,9 @@ function PoolCard({ tournament, pool, width }: PoolCardProps): ReactElement {
         standings={getPoolStandings(tournament, pool.id)}
         width={width}
       />
-      {listMatches(tournament)
-        .filter(({ poolId }) => poolId === pool.id)
-        .map((match) => (
-          <MatchLine key={match.id} match={match} />
-        ))}
+      {listPoolMatches(tournament, pool.id).map((match) => (
+        <MatchLine key={match.id} match={match} />
+      ))}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { getPoolStandings, listMatches, type Tournament } from "@classcourt/domain";
+import { getPoolStandings, listPoolMatches, type Tournament } from "@classcourt/domain";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -25,7 +25,7 @@ export function PoolTab({ tournament, poolId }: PoolTabProps): ReactElement {
     isSideBySide ? contentWidth - standingsWidth - spacing.lg : contentWidth,
     isSideBySide
   );
-  const matchRows = renderMatches(listMatches(tournament).filter((match) => match.poolId === poolId));
+  const matchRows = renderMatches(listPoolMatches(tournament, poolId));
   const standingsCard = (
     <Card padding="none">
       <StandingsTable

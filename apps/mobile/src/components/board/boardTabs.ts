@@ -1,8 +1,10 @@
 import {
   getPoolName,
+  hasCourts,
   listBracketViews,
   listMatches,
   listRankingRows,
+  sumBy,
   type KnockoutPhase,
   type Tournament
 } from "@classcourt/domain";
@@ -44,7 +46,7 @@ function listPoolTabs(tournament: Tournament, readyCounts: ReadyCounts, hasOverv
   const tabs = tournament.pools.map(({ id, index }) =>
     createMatchTab(id, getPoolName(tournament, index), readyCounts.get(id))
   );
-  const readyCount = tabs.reduce((sum, { count = 0 }) => sum + count, 0);
+  const readyCount = sumBy(tabs, ({ count = 0 }) => count);
   return hasOverviewTab && tabs.length > 1
     ? [createMatchTab("overview", "All pools", readyCount), ...tabs]
     : tabs;
@@ -61,14 +63,12 @@ function listFinalPhaseTabs(tournament: Tournament, readyCounts: ReadyCounts): T
  * a pool id, a knockout phase or "positions".
  */
 export function listBoardTabs(tournament: Tournament, { hasCourtsTab, hasOverviewTab }: TabOptions): Tab[] {
-  const { status, courtPlan, seedOrder } = tournament;
+  const { status, seedOrder } = tournament;
   const readyCounts = countReadyMatches(tournament);
   const poolTabs = listPoolTabs(tournament, readyCounts, hasOverviewTab);
   const finalPhaseTabs = listFinalPhaseTabs(tournament, readyCounts);
   const tabs = seedOrder ? [...finalPhaseTabs, ...poolTabs] : [...poolTabs, ...finalPhaseTabs];
-  return hasCourtsTab && status !== "done" && courtPlan.courtNumbers.length > 0
-    ? [COURTS_TAB, ...tabs]
-    : tabs;
+  return hasCourtsTab && status !== "done" && hasCourts(tournament) ? [COURTS_TAB, ...tabs] : tabs;
 }
 
 /** The Courts tab, or the first tab with a match to play. */

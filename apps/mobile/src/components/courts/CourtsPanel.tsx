@@ -1,4 +1,4 @@
-import { findTournament, listGymCourts, listLinkedTournaments } from "@classcourt/domain";
+import { findTournament, hasCourts, listGymCourts, listLinkedTournaments } from "@classcourt/domain";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -32,9 +32,7 @@ export function CourtsPanel({ tournamentId, onOpenMatch }: CourtsPanelProps): Re
   const { group, tournament, names } = context;
   const sides = listLinkedTournaments(group, tournament);
   const gymCourts = listGymCourts(sides);
-  const queueSides = sides.filter(
-    ({ status, courtPlan }) => status !== "done" && courtPlan.courtNumbers.length > 0
-  );
+  const queueSides = sides.filter((side) => side.status !== "done" && hasCourts(side));
   const movedSide = findTournament(group, movedMatch?.sideId);
   const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
   const hasSideQueue = columnCount > 2;

@@ -1,4 +1,4 @@
-import { foldText, type PlayerNames, type Tournament } from "@classcourt/domain";
+import { foldText, sortByKeys, type PlayerNames, type Tournament } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
 import { AccentProvider } from "../../theme";
@@ -20,14 +20,13 @@ interface PlayerPickerProps {
 
 /** The entrants and referee-only players of `side` whose name contains `query`, by first name. */
 function searchPlayerIds({ entrants, courtPlan }: Tournament, names: PlayerNames, query: string): string[] {
-  return [...new Set([...entrants.map(({ playerId }) => playerId), ...(courtPlan.refereeOnlyIds ?? [])])]
-    .map((playerId) => ({
-      playerId,
-      key: foldText(`${names.getFullName(playerId)}|${names.getShortName(playerId)}`)
-    }))
-    .filter(({ key }) => key.includes(foldText(query)))
-    .sort((first, second) => (first.key < second.key ? -1 : 1))
-    .map(({ playerId }) => playerId);
+  const playerIds = new Set([
+    ...entrants.map(({ playerId }) => playerId),
+    ...(courtPlan.refereeOnlyIds ?? [])
+  ]);
+  const getSearchKey = (id: string): string => foldText(`${names.getFullName(id)}|${names.getShortName(id)}`);
+  const matchingIds = [...playerIds].filter((id) => getSearchKey(id).includes(foldText(query)));
+  return sortByKeys(matchingIds, (id) => [getSearchKey(id)]);
 }
 
 export function PlayerPicker({ sides, names, deletedPlayerIds, onSelect }: PlayerPickerProps): ReactElement {

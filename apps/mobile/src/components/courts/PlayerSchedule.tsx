@@ -1,5 +1,6 @@
 import {
   getPlayerActivity,
+  hasCourts,
   listUpcomingMatches,
   type Match,
   type PlayerNames,
@@ -26,12 +27,11 @@ export function PlayerSchedule({
   onOpenMatch
 }: PlayerScheduleProps): ReactElement {
   const matches = listUpcomingMatches(tournament, playerId);
-  const hasCourts = tournament.courtPlan.courtNumbers.length > 0;
   return (
     <>
       <Card isHighlighted>
         <AppText variant="title" color="accentText" align="center">
-          {describeActivity(getPlayerActivity(tournament, playerId), hasCourts)}
+          {describeActivity(getPlayerActivity(tournament, playerId), hasCourts(tournament))}
         </AppText>
       </Card>
       {matches.length > 0 && (

@@ -1,3 +1,5 @@
+import { sumBy } from "@classcourt/domain";
+
 export interface Size {
   width: number;
   height: number;
@@ -15,7 +17,7 @@ function getCharacterWidth(character: string): number {
 }
 
 function getTextWidth(text: string): number {
-  return [...text].reduce((sum, character) => sum + getCharacterWidth(character), 0);
+  return sumBy([...text], getCharacterWidth);
 }
 
 /** Lines break after a space or a hyphen. Infinity when a word is wider than `lineWidth`. */

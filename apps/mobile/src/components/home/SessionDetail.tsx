@@ -1,8 +1,8 @@
 import {
   formatCount,
   getPlayerNames,
-  listMatches,
-  MAX_COURT_COUNT,
+  listReadyMatches,
+  sortByKeys,
   type PlayerNames,
   type RunningSession,
   type Tournament
@@ -25,12 +25,10 @@ interface SideDetailProps {
 function SideDetail({ tournament, names, matchCount }: SideDetailProps): ReactElement {
   const { id, name, entrants, status } = tournament;
   const isDone = status === "done";
-  const readyMatches = listMatches(tournament)
-    .filter((match) => match.status === "ready")
-    .sort(
-      (first, second) =>
-        (first.court ?? MAX_COURT_COUNT + first.round) - (second.court ?? MAX_COURT_COUNT + second.round)
-    );
+  const readyMatches = sortByKeys(listReadyMatches(tournament), ({ court = Infinity, round }) => [
+    court,
+    round
+  ]);
   return (
     <Section
       title={name}

@@ -1,4 +1,4 @@
-import { getPlayerNames, listRosterPlayers, type Group } from "@classcourt/domain";
+import { foldText, getPlayerNames, listRosterPlayers, sortByKeys, type Group } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
 import { Chip, Row, Sheet } from "../ui";
@@ -18,9 +18,10 @@ export function PlayerFilterSheet({
   onClose
 }: PlayerFilterSheetProps): ReactElement {
   const { getShortName } = getPlayerNames(group.players);
-  const playerOptions = listRosterPlayers(group.players)
-    .map(({ id }) => ({ id, label: getShortName(id) }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+  const playerOptions = sortByKeys(
+    listRosterPlayers(group.players).map(({ id }) => ({ id, label: getShortName(id) })),
+    ({ label }) => [foldText(label)]
+  );
   return (
     <Sheet isWide title="Show the challenges of" onClose={onClose}>
       <Row wrap role="radiogroup" aria-label="Player">

@@ -1,4 +1,4 @@
-import type { Player } from "@classcourt/domain";
+import { sumBy, type Player } from "@classcourt/domain";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { FlatList, ScrollView, View } from "react-native";
 
@@ -18,7 +18,7 @@ export function getMinTableWidth(
   { isTablet, fontScale }: Layout
 ): number {
   const nameWidth = NAME_MIN_WIDTHS[isTablet ? "tablet" : "phone"];
-  return ROW_INSET + fontScale * columns.reduce((sum, { width = nameWidth }) => sum + width, 0);
+  return ROW_INSET + fontScale * sumBy(columns, ({ width = nameWidth }) => width);
 }
 
 interface PlayerTableProps<Item, ItemColumn extends TableColumn<Item>> {

@@ -1,8 +1,9 @@
+import { sortByKeys } from "../../common";
 import type { Group } from "../../group";
 import {
   getPoolName,
   getPoolStandings,
-  listMatches,
+  listPoolMatches,
   POOL_POINTS,
   type Match,
   type Pool,
@@ -60,10 +61,10 @@ function createTotalColumns(isComplete: boolean): ColumnDefinition<PoolStanding>
 
 function createPoolTables(group: Group, tournament: Tournament, pool: Pool): TableSection[] {
   const title = getPoolName(tournament, pool.index);
-  const matches = listMatches(tournament).filter(({ poolId }) => poolId === pool.id);
-  const standings = [...getPoolStandings(tournament, pool.id)].sort(
-    (first, second) => pool.playerIds.indexOf(first.playerId) - pool.playerIds.indexOf(second.playerId)
-  );
+  const matches = listPoolMatches(tournament, pool.id);
+  const standings = sortByKeys(getPoolStandings(tournament, pool.id), ({ playerId }) => [
+    pool.playerIds.indexOf(playerId)
+  ]);
   const isComplete = tournament.status === "done" || matches.every(({ status }) => status === "done");
   const numberColumn: ColumnDefinition<unknown> = {
     label: "No.",

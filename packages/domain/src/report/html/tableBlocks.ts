@@ -1,3 +1,4 @@
+import { sumBy } from "../../common";
 import type { Cell, CellStyle, TableSection } from "../types";
 import { renderFittedText } from "./fitText";
 import { markup, type Markup } from "./markup";
@@ -16,7 +17,7 @@ interface ColumnLayout {
 }
 
 function listColumnLayouts({ columns, rows }: TableSection, tableWidth: number): ColumnLayout[] {
-  const fixedWidth = columns.reduce((sum, { width = 0 }) => sum + width, 0);
+  const fixedWidth = sumBy(columns, ({ width = 0 }) => width);
   const sharedWidth = (tableWidth - fixedWidth) / columns.filter(({ width }) => !width).length;
   return columns.map(({ style = "number", width = Math.floor(sharedWidth) }, index) => ({
     style,

@@ -1,4 +1,4 @@
-import { DomainError } from "../../common";
+import { DomainError, sumBy } from "../../common";
 import { createInputCache } from "../createInputCache";
 import { buildPlan, hasFinalPhase } from "../plan/buildPlan";
 import type { Plan } from "../plan/types";
@@ -52,7 +52,7 @@ export function deriveTournament(tournament: Tournament, base?: Derivation): Der
     );
     const generatedCount = hasFinalPhase(plan)
       ? matches.length
-      : plan.poolNodes.reduce((sum, nodes) => sum + nodes.length, 0);
+      : sumBy(plan.poolNodes, (nodes) => nodes.length);
     return { plan, states, matches, generatedMatches: matches.slice(0, generatedCount) };
   });
 }

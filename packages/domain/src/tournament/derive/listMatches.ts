@@ -1,4 +1,5 @@
 import { memoizeByIdentity } from "../../common";
+import { isReadyMatch, type ReadyMatch } from "../../courts/readyMatches";
 import { createInputCache } from "../createInputCache";
 import type { Match, Tournament } from "../types";
 import { deriveTournament } from "./deriveTournament";
@@ -34,4 +35,12 @@ export const listMatches = memoizeByIdentity((tournament: Tournament): Match[] =
 
 export function findMatch(tournament: Tournament, matchId: string | undefined): Match | undefined {
   return listMatches(tournament).find(({ id }) => id === matchId);
+}
+
+export function listPoolMatches(tournament: Tournament, poolId: string): Match[] {
+  return listMatches(tournament).filter((match) => match.poolId === poolId);
+}
+
+export function listReadyMatches(tournament: Tournament): ReadyMatch[] {
+  return listMatches(tournament).filter(isReadyMatch);
 }

@@ -1,3 +1,4 @@
+import { sortByKeys } from "../../common";
 import { countAdvancingWinners } from "../plan/repechage";
 import type { RepechageGate } from "../plan/types";
 import type { RepechageTarget } from "../types";
@@ -35,11 +36,10 @@ function listContenders({ plan, states }: ResolvedPlan, sources: RepechageGate["
 
 /** The best repechage winners, then the exempt player. */
 function listAdvancingChallengers(challengers: readonly Contender[]): Contender[] {
-  const winners = challengers
-    .filter(({ wonState }) => wonState)
-    .sort(
-      (first, second) => second.pointDifference - first.pointDifference || first.seedIndex - second.seedIndex
-    );
+  const winners = sortByKeys(
+    challengers.filter(({ wonState }) => wonState),
+    ({ pointDifference, seedIndex }) => [-pointDifference, seedIndex]
+  );
   return [
     ...winners.slice(0, countAdvancingWinners(winners.length)),
     ...challengers.filter(({ wonState }) => !wonState)
@@ -81,10 +81,10 @@ export function chooseRepechageTargets(
   const keepsExemptPlayer = challengers[0].wonState || keptTargets.at(-1)?.challengerIndex === 0;
   if (keptTargets.length === advancingChallengers.length && keepsExemptPlayer) return keptTargets;
 
-  const freeHolders = [...holders].sort(
-    (first, second) =>
-      Number(second.isDoubleForfeit) - Number(first.isDoubleForfeit) || second.seedIndex - first.seedIndex
-  );
+  const freeHolders = sortByKeys(holders, ({ isDoubleForfeit, seedIndex }) => [
+    Number(!isDoubleForfeit),
+    -seedIndex
+  ]);
   // A challenger excludes at most two holders, and there are always enough others for every challenger.
   return advancingChallengers.map((challenger) => {
     const freeIndex = freeHolders.findIndex((holder) => !isRematch(challenger, holder, holders));

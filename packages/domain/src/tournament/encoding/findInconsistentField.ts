@@ -1,3 +1,4 @@
+import { hasDuplicates } from "../../common";
 import { MIN_POOL_SIZE } from "../../draw/schema";
 import { findMatchState } from "../derive/deriveTournament";
 import { chooseRepechageTargets, listTargetPairs } from "../derive/repechageTargets";
@@ -8,7 +9,7 @@ import { listUndecidedSeeds } from "../plan/finalPhase";
 import type { Tournament } from "../types";
 
 function hasUniqueItems(items: readonly unknown[], expectedCount = items.length): boolean {
-  return items.length === expectedCount && new Set(items).size === expectedCount;
+  return items.length === expectedCount && !hasDuplicates(items);
 }
 
 function hasValidPools({ formula, entrants, pools }: Tournament): boolean {

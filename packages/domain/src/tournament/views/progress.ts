@@ -1,5 +1,5 @@
 import { deriveTournament } from "../derive/deriveTournament";
-import { listMatches } from "../derive/listMatches";
+import { listReadyMatches } from "../derive/listMatches";
 import type { Tournament } from "../types";
 
 export interface TournamentProgress {
@@ -18,7 +18,7 @@ export function getTournamentProgress(tournament: Tournament): TournamentProgres
   return {
     doneCount,
     totalCount,
-    readyCount: listMatches(tournament).filter(({ status }) => status === "ready").length,
+    readyCount: listReadyMatches(tournament).length,
     percent: tournament.status === "done" ? 100 : Math.floor((100 * doneCount) / totalCount)
   };
 }

@@ -1,4 +1,11 @@
-import { listMatches, type PlayerNames, type Score, type Tournament } from "@classcourt/domain";
+import {
+  hasCourts,
+  listReadyMatches,
+  sortByKeys,
+  type PlayerNames,
+  type Score,
+  type Tournament
+} from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
 import { PagedListCard } from "../../stats/PagedListCard";
@@ -23,11 +30,10 @@ export function CurrentScores({
   onChangeScore
 }: CurrentScoresProps): ReactElement {
   const [showsAllMatches, setShowsAllMatches] = useState(false);
-  const readyMatches = listMatches(tournament).filter(({ status }) => status === "ready");
+  const readyMatches = listReadyMatches(tournament);
   const matches = showsAllMatches
     ? readyMatches
-    : readyMatches.filter(isInPlay).sort((first, second) => (first.court ?? 0) - (second.court ?? 0));
-  const hasCourts = tournament.courtPlan.courtNumbers.length > 0;
+    : sortByKeys(readyMatches.filter(isInPlay), ({ court = 0 }) => [court]);
 
   return (
     <Column gap="sm">
@@ -53,7 +59,7 @@ export function CurrentScores({
           )}
         />
       )}
-      {!hasCourts && isEnabled && matches.length < readyMatches.length && (
+      {!hasCourts(tournament) && isEnabled && matches.length < readyMatches.length && (
         <Button icon="add" label="Add unfinished scores" onPress={() => setShowsAllMatches(true)} />
       )}
     </Column>

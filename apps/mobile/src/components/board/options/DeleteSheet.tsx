@@ -3,6 +3,7 @@ import {
   formatList,
   listLinkedTournaments,
   listTournamentCycles,
+  sumBy,
   type Group,
   type Tournament
 } from "@classcourt/domain";
@@ -18,7 +19,7 @@ import type { OptionSheetProps } from "./types";
 import { SubmitFooter } from "./SubmitFooter";
 
 function describeLoss(group: Group, tournaments: readonly Tournament[]): string {
-  const resultCount = tournaments.reduce((sum, { results }) => sum + results.length, 0);
+  const resultCount = sumBy(tournaments, ({ results }) => results.length);
   const cycles = new Set(tournaments.flatMap(({ id }) => listTournamentCycles(group, id)));
   const losses = [
     "the draw",

@@ -1,4 +1,4 @@
-import { fullFormulaSchema, MAX_POOL_SIZE, MIN_POOL_SIZE } from "@classcourt/domain";
+import { fullFormulaSchema, listIntegers, MAX_POOL_SIZE, MIN_POOL_SIZE } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
 import { AppText, Section, SegmentedControl } from "../../ui";
@@ -8,10 +8,11 @@ import { FormulaOption } from "./FormulaOption";
 import { OptionGroup } from "./OptionGroup";
 import { changeFormula, describeSides, summarizeSide, type SideEditor } from "./sideEditor";
 
-const POOL_SIZE_OPTIONS = Array.from({ length: MAX_POOL_SIZE - MIN_POOL_SIZE + 1 }, (_, index) => {
-  const value = MIN_POOL_SIZE + index;
-  return { value, label: String(value), accessibilityLabel: `Pools of ${value}` };
-});
+const POOL_SIZE_OPTIONS = listIntegers(MIN_POOL_SIZE, MAX_POOL_SIZE).map((value) => ({
+  value,
+  label: String(value),
+  accessibilityLabel: `Pools of ${value}`
+}));
 
 const SEEDING_DESCRIPTIONS = {
   snake: "Pools of equal strength",

@@ -1,5 +1,6 @@
 import {
   formatCount,
+  listIntegers,
   MAX_QUALIFIERS_PER_POOL,
   type FormulaSummary,
   type SetupSide
@@ -11,7 +12,7 @@ import { FormulaOption } from "./FormulaOption";
 import { OptionGroup } from "./OptionGroup";
 import type { SideEditor } from "./sideEditor";
 
-const QUALIFIER_COUNTS = Array.from({ length: MAX_QUALIFIERS_PER_POOL }, (_, index) => index + 1);
+const QUALIFIER_COUNTS = listIntegers(1, MAX_QUALIFIERS_PER_POOL);
 
 function describeMainBracket(
   { qualifierCount, byeCount, matchCounts }: FormulaSummary,

@@ -1,12 +1,8 @@
 import type { Group } from "../group/schema";
-import { getTournament, listLinkedTournaments, putTournament } from "../group/tournaments";
+import { listSides, putTournament } from "../group/tournaments";
 import { applyCourtPlan } from "../tournament/changes/settleChange";
 import type { Tournament } from "../tournament/types";
 import type { CourtPlan } from "./schema";
-
-export function listSides(group: Group, tournamentId: string): Tournament[] {
-  return listLinkedTournaments(group, getTournament(group, tournamentId));
-}
 
 /** Changes the court plan of `tournamentId` and of its linked side in one new `Group`. */
 export function updateCourtPlans(
