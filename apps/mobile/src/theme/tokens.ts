@@ -2,6 +2,9 @@ import { BROWSER_FONT_SCALE } from "./browserFontScale";
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 export const radius = { sm: 6, md: 10, lg: 16, pill: 999 } as const;
+/** For a view whose border is dashed in one state only: Android keeps the dashes when `borderStyle` is unset. */
+export const solidBorder = { borderWidth: 1, borderStyle: "solid" } as const;
+
 export const touchSize = { primary: 56, standard: 48 } as const;
 
 /** The limit of Android and of WCAG. iOS goes up to 3.6, at which the columns of a table are wider than a phone. */

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { bindInitial, describeCourtMatch, formatMatchOrigin } from "../../messages/courtMessages";
-import { createStyleHook, radius, spacing, touchSize } from "../../theme";
+import { createStyleHook, radius, solidBorder, spacing, touchSize } from "../../theme";
 import { AppText, IconButton, Row, Touchable } from "../ui";
 import type { MatchHandlers } from "./MatchHandlers";
 
@@ -104,7 +104,7 @@ const useStyles = createStyleHook((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     overflow: "hidden",
-    borderWidth: 1,
+    ...solidBorder,
     borderColor: colors.cardBorder,
     borderRadius: radius.lg,
     backgroundColor: colors.card

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import type { HandoverOffer } from "../../hooks/courts/useCourtHandover";
 import { describeCourtMatch } from "../../messages/courtMessages";
-import { createStyleHook, radius } from "../../theme";
+import { createStyleHook, radius, solidBorder } from "../../theme";
 import { Touchable } from "../ui";
 import { FreeContent, MatchContent } from "./CourtTileContent";
 import { DisplayText } from "./DisplayText";
@@ -84,6 +84,7 @@ const useStyles = createStyleHook((colors) => ({
   tile: {
     flexDirection: "row",
     overflow: "hidden",
+    ...solidBorder,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.accent,
     borderRadius: radius.lg,

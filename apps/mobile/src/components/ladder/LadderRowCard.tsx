@@ -4,7 +4,7 @@ import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { paths } from "../../navigation/paths";
-import { createStyleHook, radius, spacing } from "../../theme";
+import { createStyleHook, radius, solidBorder, spacing } from "../../theme";
 import { AppText, Column, Icon, IconButton, Touchable } from "../ui";
 import { RankMovement } from "./RankMovement";
 
@@ -98,7 +98,7 @@ const useStyles = createStyleHook((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     marginBottom: 6,
-    borderWidth: 1,
+    ...solidBorder,
     borderColor: colors.cardBorder,
     borderRadius: radius.lg,
     backgroundColor: colors.card
