@@ -71,7 +71,8 @@ export function AtpScaleSheet({ atpScale, onClose }: AtpScaleSheetProps): ReactE
           <TextField
             key={index}
             label={`Points for ${formatOrdinal(index + 1)}`}
-            value={text}
+            // A sheet receives `texts` one commit late, so a controlled native field would revert each keystroke.
+            defaultValue={text}
             inputMode="numeric"
             returnKeyType="done"
             selectTextOnFocus
