@@ -1,8 +1,9 @@
 import { getTimerDeadlineMs, loadTournament, type TournamentEntry } from "@classcourt/domain";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
+import { useWakeLock } from "../../hooks/common/useScreenAwake";
 import { CLOCK_POLL_INTERVAL_MS } from "../../hooks/timer/useClockValue";
 import { useApp, useAppState } from "../../providers/AppProvider";
 
@@ -29,6 +30,9 @@ export function TimerAlarm(): null {
     )
   );
   const checkedAtMsRef = useRef<number>(undefined);
+  const [isTimerRunning, setIsTimerRunning] = useState(false);
+  // A sleeping device suspends the app, which then cannot sound the alarm.
+  useWakeLock(isTimerRunning);
 
   useEffect(() => {
     function checkDeadlines(): void {
@@ -39,7 +43,9 @@ export function TimerAlarm(): null {
         alarm.playAlarm();
         AccessibilityInfo.announceForAccessibility("Time is up");
       }
-      if (deadlines.every((deadlineMs) => deadlineMs <= nowMs)) clearInterval(interval);
+      const hasPendingDeadline = deadlines.some((deadlineMs) => deadlineMs > nowMs);
+      setIsTimerRunning(hasPendingDeadline);
+      if (!hasPendingDeadline) clearInterval(interval);
     }
     const interval = setInterval(checkDeadlines, CLOCK_POLL_INTERVAL_MS);
     checkDeadlines();

@@ -6,13 +6,12 @@ import { AppState } from "react-native";
 /** A browser may deny the wake lock; the screen then sleeps as usual. */
 function ignoreDenial(): void {}
 
-/** Keeps the display on while the calling screen is focused. */
-export function useScreenAwake(): void {
+/** Keeps the display on while `isEnabled`. */
+export function useWakeLock(isEnabled: boolean): void {
   const tag = useId();
-  const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (!isFocused) return undefined;
+    if (!isEnabled) return undefined;
     activateKeepAwakeAsync(tag).catch(ignoreDenial);
     // A browser releases the lock whenever the page is hidden.
     const subscription = AppState.addEventListener("change", (status) => {
@@ -22,5 +21,10 @@ export function useScreenAwake(): void {
       subscription.remove();
       deactivateKeepAwake(tag).catch(ignoreDenial);
     };
-  }, [isFocused, tag]);
+  }, [isEnabled, tag]);
+}
+
+/** Keeps the display on while the calling screen is focused. */
+export function useScreenAwake(): void {
+  useWakeLock(useIsFocused());
 }
