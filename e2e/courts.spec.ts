@@ -19,11 +19,11 @@ test("the Courts tab covers the gym, shows a live score and announces the match 
 }) => {
   await openBoard(page, createGymGroup({ hasReferees: true }));
   await expect(getCourt(page)).toHaveCount(7);
-  await expect(getCourt(page, 5)).toContainText(/Lower level · Pool.*Referee: /);
+  await expect(getCourt(page, 5)).toContainText(/Blue · Pool.*Referee: /);
   const nextPairing = await readPairing(getButton(page, /^Next 1:/).last());
 
   await getCourt(page, 5).click();
-  await expect(getSheet(page)).toContainText("Lower level");
+  await expect(getSheet(page)).toContainText("Blue");
   await addPoints(page, "A", 2);
   await getButton(getSheet(page), "Close").click();
   await expect(getCourt(page, 5)).toHaveAccessibleName(/live 2–0/);
@@ -68,7 +68,7 @@ test("courts and referees are added during play, and a failed save keeps the cho
   const sheet = getSheet(page);
   await sheet.getByRole("textbox", { name: "Courts" }).fill("6");
   await sheet
-    .getByRole("group", { name: "Courts of Lower level" })
+    .getByRole("group", { name: "Courts of Blue" })
     .getByRole("checkbox", { name: "Court 1" })
     .click();
   await sheet.getByRole("switch", { name: "Referees" }).click();
@@ -80,8 +80,8 @@ test("courts and referees are added during play, and a failed save keeps the cho
   await getButton(sheet, "Save").click();
   await getTab(page, "Courts").click();
   await expect(getCourt(page)).toHaveCount(6);
-  await expect(getCourt(page, 1)).toContainText(/Lower level.*Referee: /);
-  await expect(getCourt(page, 2)).toContainText("Upper level");
+  await expect(getCourt(page, 1)).toContainText(/Blue.*Referee: /);
+  await expect(getCourt(page, 2)).toContainText("Green");
 
   await getButton(page, "Court settings").click();
   await getButton(sheet, "Decrease Courts").click();
@@ -93,8 +93,8 @@ test("courts and referees are added during play, and a failed save keeps the cho
 test("a finished side's courts go to the other side", async ({ page }) => {
   await openBoard(page, finishFirstSide(createGymGroup()), 1);
   await expect(page.getByRole("group", { name: /^Court \d: free/ })).toHaveCount(4);
-  await getButton(page, "Give courts 1–4 to Lower level").click();
-  await expect(getCourt(page, 1)).toContainText("Lower level");
+  await getButton(page, "Give courts 1–4 to Blue").click();
+  await expect(getCourt(page, 1)).toContainText("Blue");
   await expect(getButton(page, /^Give courts/)).toBeHidden();
 });
 

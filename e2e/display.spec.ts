@@ -60,10 +60,10 @@ test("the standings turn their pages, and a finished side's courts are handed ov
   await page.clock.install();
   await openDisplay(page, finishFirstSide(createGymGroup()));
   const standings = page.getByRole("region", { name: "Standings" });
-  await expect(standings).toContainText(/1\/\d.*Upper level · Final ranking/);
+  await expect(standings).toContainText(/1\/\d.*Green · Final ranking/);
   await page.clock.fastForward(8_000);
   await expect(standings).toContainText(/2\/\d/);
 
   await getButton(page, /^Court 2: free/).click();
-  await expect(getCourt(page, 2)).toContainText("Lower level");
+  await expect(getCourt(page, 2)).toContainText("Blue");
 });

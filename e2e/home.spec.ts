@@ -32,7 +32,7 @@ test("Home shows a linked pair as one card and leaves out finished tournaments",
   );
   await openApp(page, [group]);
   await expect(page.getByTestId("running-session")).toHaveAccessibleName(
-    "Upper level, Pools, 25%; Lower level, Pools, 25%; 5B"
+    "Green, Pools, 25%; Blue, Pools, 25%; 5B"
   );
   await openBoardFromHome(page);
   await expect(getSideButton(page, 0)).toBeChecked();

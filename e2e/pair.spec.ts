@@ -114,12 +114,12 @@ test("a wide tablet scores on both boards side by side", async ({ page }, { proj
   await openBoard(page, addTournamentPair(createClass({ playerCount: 8 })));
   if (project.name === "phone") return expect(getButton(page, "Both boards")).toBeHidden();
   await getButton(page, "Both boards").click();
-  const lowerBoard = page.getByRole("region", { name: "Lower level" });
+  const lowerBoard = page.getByRole("region", { name: "Blue" });
   await getMatches(lowerBoard, "ready").first().click();
-  await expect(getSheet(page)).toContainText("Lower level");
+  await expect(getSheet(page)).toContainText("Blue");
   await enterWin(page);
   await expect(getMatches(lowerBoard, "ready")).toHaveCount(5);
-  await expect(getMatches(page.getByRole("region", { name: "Upper level" }), "ready")).toHaveCount(6);
+  await expect(getMatches(page.getByRole("region", { name: "Green" }), "ready")).toHaveCount(6);
 });
 
 test("a finished side's ranking offers its courts and leads to the other board", async ({ page }) => {
@@ -128,7 +128,7 @@ test("a finished side's ranking offers its courts and leads to the other board",
     addTournamentPair(createClass({ playerCount: 8 }), { courtNumbers: [1, 2], resultCount: 2 })
   );
   await finishTournament(page);
-  await getButton(page, "Give court 1 to Lower level").click();
+  await getButton(page, "Give court 1 to Blue").click();
   await selectSide(page, 1);
   await getTab(page, "Pool A").click();
   await expect(getMatches(page, "ready").filter({ hasText: "Court" })).toHaveCount(2);
@@ -138,7 +138,7 @@ test("deleting one side shows the other on its own", async ({ page }) => {
   await openBoard(page, addTournamentPair(createClass({ playerCount: 8 }), { resultCount: 2 }));
   await selectOption(page, "Delete");
   await getButton(page, "Delete").click();
-  await expect(page.getByRole("heading", { level: 1 })).toHaveText("Lower level");
+  await expect(page.getByRole("heading", { level: 1 })).toHaveText("Blue");
   await expect(getSideButton(page, 0)).toBeHidden();
   await expect(getMatches(page, "done")).toHaveCount(2);
 });

@@ -128,7 +128,7 @@ test("in a pair, the sheet names the side, court and referee, and the toast call
   await openApp(page, [group], `/tournaments/${group.tournamentEntries[1].id}`);
   await page.getByRole("tab", { name: /^Pool A/ }).click();
   await getButton(page, /^Pool A: .+, Court 3/).click();
-  await expect(getSheet(page)).toContainText(/Lower levelPool ACourt 3 · Referee: .+ · 11 points/);
+  await expect(getSheet(page)).toContainText(/BluePool ACourt 3 · Referee: .+ · 11 points/);
   await expect(getButton(page, "Validate")).toHaveCSS("background-color", "rgb(56, 189, 248)");
   await enterWin(page);
   await expect(getToast(page)).toContainText(/Court 3: .+ – .+/);

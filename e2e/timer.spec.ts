@@ -65,7 +65,7 @@ test("the alarm sounds once, with the display over the board and also on Home", 
   await getButton(page, "Restart timer").click();
   await expect(page.getByRole("timer")).toHaveText("5:00");
   await page.goto(paths.home);
-  await expect(getText(page, "Upper level").first()).toBeVisible();
+  await expect(getText(page, "Green").first()).toBeVisible();
   expect(alarmEvents).toHaveLength(2);
   await setTime(page, "09:10:00");
   await expect.poll(() => alarmEvents).toHaveLength(4);

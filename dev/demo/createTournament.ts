@@ -106,7 +106,7 @@ export function addTournamentPair(
     (current, sideIndex) =>
       addTournament(current, {
         ...options,
-        name: ["Upper level", "Lower level"][sideIndex],
+        name: ["Green", "Blue"][sideIndex],
         players: sides[sideIndex],
         courtNumbers:
           sideIndex === 0 ? courtNumbers.slice(0, upperCourtCount) : courtNumbers.slice(upperCourtCount),

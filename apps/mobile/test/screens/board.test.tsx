@@ -111,6 +111,6 @@ test("the options change the attendance, name and status of one side, then delet
   await screen.findByLabelText(/^Hawks, \d+% /);
   for (const label of ["Options", "Delete", "Delete"]) await pressControl(label);
   const { tournamentEntries } = await readStoredGroup(services);
-  expect(tournamentEntries).toMatchObject([{ name: "Lower level" }]);
+  expect(tournamentEntries).toMatchObject([{ name: "Blue" }]);
   expect(screen.getPathname()).toBe(`/tournaments/${tournamentEntries[0].id}`);
 });

@@ -40,7 +40,7 @@ test("a match is moved, and the court settings are stored", async () => {
   await pressControl("Increase Courts");
   await pressControl(/^Referees/);
   await pressControl("Save");
-  await screen.findByLabelText(/^Court 4: .*Lower level.*referee/);
+  await screen.findByLabelText(/^Court 4: .*Blue.*referee/);
   const [group] = (await startApp(services)).state.getState().groups;
   expect(listTournaments(group).map(({ courtPlan }) => String(courtPlan.courtNumbers))).toEqual([
     "1,2",
