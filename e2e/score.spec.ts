@@ -104,6 +104,21 @@ test("Absent withdraws a player, who can come back from any of their forfeits", 
   expect(await readOutcomes(page)).toEqual([]);
 });
 
+test("Absent sets the player's absent flag in the group, and Undo clears it", async ({ page }) => {
+  const readAbsentNames = async () =>
+    (await readStoredGroups(page))[0].players
+      .filter(({ absent }) => absent)
+      .map(({ firstName }) => firstName);
+  await openBoard(page);
+  const [name] = await openReadyMatch(page);
+  await toggleForfeit(page, "A", "Absent");
+  await toggleForfeit(page, "B", "Forfeit");
+  await validateScore(page);
+  expect(await readAbsentNames()).toEqual([name.split(" ")[0]]);
+  await getButton(page, "Undo").click();
+  await expect.poll(readAbsentNames).toEqual([]);
+});
+
 test("a double tap on Validate saves once and reaches nothing under the sheet", async ({ page }) => {
   await openBoard(page, { formula: { kind: "quick" } }, 8);
   // The right end of the button lies over the toast's Undo on a phone.

@@ -2,6 +2,7 @@ import {
   applyScoreEntry,
   clearLiveScore,
   clearResult,
+  copyWithdrawals,
   getTournament,
   putTournament,
   returnPlayers,
@@ -33,13 +34,26 @@ export async function saveMatchResult(
       ? applyScoreEntry(before, match, entry, options)
       : clearResult(before, match.id, options);
     change = { before, after };
-    return { ...putTournament(group, after), lastResultAt: app.services.clock.getNow().toISOString() };
+    const timestamp = app.services.clock.getNow().toISOString();
+    return {
+      ...copyWithdrawals(putTournament(group, after), before, after, timestamp),
+      lastResultAt: timestamp
+    };
   });
   return change;
 }
 
 export async function undoMatchResult(app: App, change: UndoableChange): Promise<void> {
-  await updateTournament(app, change.after, (tournament) => undoChange(tournament, change).tournament);
+  await app.updateGroup(change.after.groupId, (group) => {
+    const before = getTournament(group, change.after.id);
+    const { tournament: after } = undoChange(before, change);
+    return copyWithdrawals(
+      putTournament(group, after),
+      before,
+      after,
+      app.services.clock.getNow().toISOString()
+    );
+  });
 }
 
 /** 0–0 removes the live score, so that a point added by mistake leaves no trace. */

@@ -1,2 +1,3 @@
+export * from "./copyWithdrawals";
 export * from "./latePlayers";
 export * from "./lessonAttendance";
