@@ -28,10 +28,14 @@ test("acceptance 8: a player who was 1st then 3rd shows 165 points", async ({ pa
   await getButton(page, "Add to cycle").click();
   await expect(getSheet(page).getByRole("radio", { name: "Badminton cycle" })).toBeChecked();
   await getButton(page, "Add to this cycle").click();
-  await getButton(page, "See ranking").click();
+  await getButton(page, "ATP ranking").click();
   const row = getAtpRow(page, 2, "First1 LAST1", 165);
   await expect(row).toContainText("165");
   await expect(row).toHaveAccessibleName(/Trend down 1/);
+
+  await getButton(page, "Export grades").click();
+  await expect(getSheet(page)).toContainText(/(First1 LAST1|LAST1 First1)15/);
+  await getButton(page, "Close").click();
 
   await row.click();
   await expect(getFigure(page, "ATP points 165")).toBeVisible();
@@ -85,11 +89,11 @@ test("a pair split by level joins a cycle as one session, on the chosen scale", 
   await getButton(page, "Add to cycle").click();
   const classScaleOption = page.getByRole("radio", { name: "One scale for the class" });
   await expect(classScaleOption).toBeChecked();
-  await expect(getText(getSheet(page), "55 to 40")).toBeVisible();
+  await expect(getSheet(page)).toContainText("Lower levels · 4th to 6th55 to 40");
   await page.getByRole("radio", { name: "Each tournament by itself" }).click();
   await getButton(page, "Add to this cycle").click();
-  await getButton(page, "Add to cycle").click();
-  await getButton(page, "See the ATP ranking").click();
+  await expect(getButton(page, "Add to cycle")).toBeHidden();
+  await getButton(page, "ATP ranking").click();
   await expect(getAtpRow(page, 1, "First4 LAST4", 100)).toBeVisible();
 
   await getTab(page, "Sessions").click();

@@ -39,7 +39,7 @@ test("a cycle is created, given a session, used for levels and deleted", async (
 test("a pair is added from its final ranking, then removed", async () => {
   const services = createTestServices([pairGroup]);
   await renderApp(services, paths.toRanking("upper"));
-  await pressControls("Add to cycle", /^Each tournament by itself/, "Add to this cycle", "See ranking");
+  await pressControls("Add to cycle", /^Each tournament by itself/, "Add to this cycle", "ATP ranking");
   await screen.findByLabelText(/^Rank 1, First6 LAST6, .*Points 100/);
   await pressControls("Sessions", "Remove session 1", "Remove");
   await screen.findByText("No ranking yet");

@@ -9,14 +9,12 @@ import {
   suggestCycleName,
   type PairScale
 } from "@classcourt/domain";
-import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
 import { useAction } from "../../hooks/common/useAction";
 import { useTournament, type TournamentContext } from "../../hooks/common/useTournament";
 import { useCycleForm } from "../../hooks/cycles/useCycleForm";
 import { useToday } from "../../hooks/cycles/useToday";
-import { paths } from "../../navigation/paths";
 import { useApp, useAppState } from "../../providers/AppProvider";
 import { addSessionsToCycle, createCycle } from "../../state/cycleCommands";
 import { showToast } from "../../state/feedback";
@@ -51,31 +49,26 @@ function CycleChoiceSheet({
     onClose
   );
   const cycle = findCycle(group, cycleId);
-  const isAlreadyAdded = cycle?.tournamentIds.includes(tournament.id);
   const linkedTournament = findTournament(group, tournament.linkedTournamentId);
   const choices = [{ tournamentId: tournament.id, pairScale }];
 
-  function reportSuccess(savedCycleId: string, cycleName: string): void {
+  function reportSuccess(cycleName: string): void {
     onClose();
-    const action = { label: "See ranking", onPress: () => router.push(paths.toCycle(savedCycleId)) };
-    showToast({ message: `Added to ${cycleName}`, tone: "success", action });
+    showToast({ message: `Added to ${cycleName}`, tone: "success" });
   }
 
   async function submitChoice(): Promise<void> {
-    if (!cycle) {
-      await form.handleSubmit(async (input) =>
-        reportSuccess(await createCycle(app, group.id, input, choices), input.name)
-      )();
-    } else if (isAlreadyAdded) {
-      onClose();
-      router.push(paths.toCycle(cycle.id));
-    } else {
+    if (cycle) {
       await addSessionsToCycle(app, cycle, choices);
-      reportSuccess(cycle.id, cycle.name);
+      reportSuccess(cycle.name);
+    } else {
+      await form.handleSubmit(async (input) => {
+        await createCycle(app, group.id, input, choices);
+        reportSuccess(input.name);
+      })();
     }
   }
 
-  const addLabel = cycle ? "Add to this cycle" : "Create cycle and add";
   return (
     <Sheet
       title="Add to cycle"
@@ -86,7 +79,7 @@ function CycleChoiceSheet({
           <ErrorNotice error={error} />
           <Button
             variant="primary"
-            label={isAlreadyAdded ? "See the ATP ranking" : addLabel}
+            label={cycle ? "Add to this cycle" : "Create cycle and add"}
             isPending={isPending}
             blocksDoubleTap
             onPress={() => runAction(submitChoice)}
@@ -105,11 +98,7 @@ function CycleChoiceSheet({
             <OptionCard
               key={option.id}
               title={option.name}
-              description={
-                option.tournamentIds.includes(tournament.id)
-                  ? "This tournament already counts here"
-                  : `${formatCyclePeriod(option)} · ${formatCount(countCycleSessions(group, option), "session")}`
-              }
+              description={`${formatCyclePeriod(option)} · ${formatCount(countCycleSessions(group, option), "session")}`}
               isSelected={option === cycle}
               onPress={() => setCycleId(option.id)}
             />
@@ -123,15 +112,13 @@ function CycleChoiceSheet({
         </Column>
       )}
       {!cycle && <CycleFields control={form.control} />}
-      {!isAlreadyAdded && (
-        <PairScaleChoice
-          group={group}
-          tournament={tournament}
-          value={pairScale}
-          onChange={setPairScale}
-          atpScale={cycle?.atpScale ?? settingsScale}
-        />
-      )}
+      <PairScaleChoice
+        group={group}
+        tournament={tournament}
+        value={pairScale}
+        onChange={setPairScale}
+        atpScale={cycle?.atpScale ?? settingsScale}
+      />
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from "react";
 import { useCycle, type CycleContext } from "../../hooks/cycles/useCycle";
 import { useLayout } from "../../layout/useLayout";
 import { ExportButton } from "../export";
+import { CycleSchoolSheet } from "../export/CycleSchoolSheet";
 import { UpdateLevelsSheet } from "../stats/UpdateLevelsSheet";
 import {
   Button,
@@ -36,7 +37,7 @@ function LoadedCycleScreen({ group, cycle }: CycleContext): ReactElement {
   const { isTablet, fontScale } = useLayout();
   const [tabKey, setTabKey] = useState<"ranking" | "sessions">("ranking");
   const [selectedBasis, setSelectedBasis] = useState<RankingBasis>("total");
-  const [openSheet, setOpenSheet] = useState<"edit" | "sessions" | "levels" | "help">();
+  const [openSheet, setOpenSheet] = useState<"edit" | "sessions" | "levels" | "grades" | "help">();
   const closeSheet = (): void => setOpenSheet(undefined);
   const sessions = listCycleSessions(group, cycle);
   const table = getAtpTable(group, cycle, selectedBasis);
@@ -87,11 +88,15 @@ function LoadedCycleScreen({ group, cycle }: CycleContext): ReactElement {
       }
       footer={
         isRankingShown ? (
-          <Button
-            icon="cellular-outline"
-            label="Update levels from this ranking"
-            onPress={() => setOpenSheet("levels")}
-          />
+          <Row align="stretch">
+            <Button
+              label="Update levels"
+              accessibilityLabel="Update levels from this ranking"
+              flex
+              onPress={() => setOpenSheet("levels")}
+            />
+            <Button variant="primary" label="Export grades" flex onPress={() => setOpenSheet("grades")} />
+          </Row>
         ) : (
           <Button
             variant="primary"
@@ -123,6 +128,9 @@ function LoadedCycleScreen({ group, cycle }: CycleContext): ReactElement {
       {openSheet === "sessions" && <AddSessionsSheet group={group} cycle={cycle} onClose={closeSheet} />}
       {openSheet === "levels" && (
         <UpdateLevelsSheet cycleId={cycle.id} initialBasis={basis} onClose={closeSheet} />
+      )}
+      {openSheet === "grades" && (
+        <CycleSchoolSheet group={group} cycle={cycle} initialBasis={basis} onClose={closeSheet} />
       )}
       {openSheet === "help" && <AtpHelpSheet cycle={cycle} onClose={closeSheet} />}
     </Screen>

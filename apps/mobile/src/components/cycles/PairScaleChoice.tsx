@@ -12,6 +12,7 @@ import {
 } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
+import { SIDE_TITLES } from "../../messages/sideTitles";
 import { AccentProvider } from "../../theme";
 import { AppText, Card, Column, OptionCard, Row } from "../ui";
 import { PAIR_SCALE_LABELS } from "./cycleText";
@@ -35,9 +36,10 @@ export function PairScaleChoice({
 }: PairScaleChoiceProps): ReactElement | null {
   const tournaments = listLinkedTournaments(group, tournament);
   if (!isSplitByLevel(tournaments)) return null;
+  const [upperName, lowerName] = tournaments.map(({ name }) => name);
   const descriptions: Record<PairScale, string> = {
-    class: "The lower tournament's positions continue after the upper one's",
-    separate: "Both start at 1st, so the lower winner outscores most of the upper tournament"
+    class: `The positions of ${lowerName} continue after those of ${upperName}`,
+    separate: `Both start at 1st, so the winner of ${lowerName} outscores most of ${upperName}`
   };
   return (
     <Column gap="sm">
@@ -68,7 +70,8 @@ export function PairScaleChoice({
                       {name}
                     </AppText>
                     <AppText variant="caption" color="muted">
-                      {formatOrdinal(firstPosition)} to {formatOrdinal(lastPosition)}
+                      {SIDE_TITLES.level[sideIndex]} · {formatOrdinal(firstPosition)} to{" "}
+                      {formatOrdinal(lastPosition)}
                     </AppText>
                   </Column>
                   <Column gap="none" align="end">

@@ -1,4 +1,4 @@
-import type { Tournament } from "@classcourt/domain";
+import { listTournamentCycles, type Group, type Tournament } from "@classcourt/domain";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
@@ -7,9 +7,10 @@ import { AddToCycleSheet } from "../cycles/AddToCycleSheet";
 import { ExportSheet } from "../export";
 import { Button, Row } from "../ui";
 
-export function RankingFooter({ tournament }: { tournament: Tournament }): ReactElement {
+export function RankingFooter({ group, tournament }: { group: Group; tournament: Tournament }): ReactElement {
   const [sheetName, setSheetName] = useState<"export" | "cycle">();
   const { id: tournamentId, groupId, status } = tournament;
+  const cycle = listTournamentCycles(group, tournamentId).at(-1);
   const closeSheet = (): void => setSheetName(undefined);
 
   if (status !== "done")
@@ -23,7 +24,17 @@ export function RankingFooter({ tournament }: { tournament: Tournament }): React
   return (
     <Row align="stretch">
       <Button label="Export" icon="share-outline" onPress={() => setSheetName("export")} />
-      <Button variant="primary" label="Add to cycle" flex onPress={() => setSheetName("cycle")} />
+      {cycle ? (
+        <Button
+          variant="primary"
+          label="ATP ranking"
+          icon="podium-outline"
+          flex
+          onPress={() => router.navigate(paths.toCycle(cycle.id))}
+        />
+      ) : (
+        <Button variant="primary" label="Add to cycle" flex onPress={() => setSheetName("cycle")} />
+      )}
       {sheetName === "export" && (
         <ExportSheet subject={{ kind: "tournament", groupId, tournamentId }} onClose={closeSheet} />
       )}

@@ -46,7 +46,7 @@ function Ranking({ group, tournament, names }: TournamentContext): ReactElement 
           <SideSwitch tournaments={tournaments} selectedId={tournament.id} onSelect={showTournament} />
         )
       }
-      footer={<RankingFooter tournament={tournament} />}
+      footer={<RankingFooter group={group} tournament={tournament} />}
     >
       {isTablet ? <SplitView list={<ScrollPane>{summary}</ScrollPane>} detail={list} /> : list}
     </Screen>

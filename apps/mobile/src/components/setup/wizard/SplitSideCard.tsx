@@ -2,6 +2,7 @@ import { getPlayerNames, getPoolComposition, type SetupSide, type SplitCriterion
 import type { ReactElement } from "react";
 
 import type { SetupForm } from "../../../hooks/setup/useSetupForm";
+import { SIDE_TITLES } from "../../../messages/sideTitles";
 import { spacing } from "../../../theme";
 import { AppText, Card, Column } from "../../ui";
 import { NameChip } from "../NameChip";
@@ -9,8 +10,6 @@ import { NameField } from "../NameField";
 import { NameGrid } from "../NameGrid";
 import { usePaneWidths } from "../SetupPanes";
 import { describeComposition } from "../setupTexts";
-
-const SIDE_TITLES = { level: ["Higher levels", "Lower levels"], gender: ["Girls", "Boys"] };
 
 interface SplitSideCardProps {
   form: SetupForm;
