@@ -167,3 +167,18 @@ test("a score that cannot be saved stays, also across a visit to Backups", async
   await validateScore(page);
   expect(await readOutcomes(page)).toEqual([{ scoreA: 4, scoreB: 11 }]);
 });
+
+test("a phone in landscape shows every losing score and keypad key without scrolling", async ({ page }) => {
+  await openBoard(page);
+  await openReadyMatch(page);
+  for (const viewport of [
+    { width: 740, height: 360 },
+    { width: 844, height: 390 }
+  ]) {
+    await page.setViewportSize(viewport);
+    await expect(page.getByRole("radio", { name: /loses with 10$/ }).last()).toBeInViewport({ ratio: 0.99 });
+    await getButton(page, "Show the keypad").click();
+    await expect(getButton(page, "Next score")).toBeInViewport({ ratio: 0.99 });
+    await getButton(page, "Show the losing scores").click();
+  }
+});

@@ -5,6 +5,7 @@ import { MAX_FONT_SCALE } from "../theme/tokens";
 
 const TABLET_MIN_WIDTH = 768;
 const WIDE_MIN_WIDTH = 1024;
+const TALL_MIN_HEIGHT = 480;
 const LARGE_TEXT_MIN_SCALE = 1.25;
 
 export interface Layout {
@@ -13,6 +14,8 @@ export interface Layout {
   /** List and detail sit side by side, and a sheet is a centred dialog. */
   isTablet: boolean;
   isWide: boolean;
+  /** A phone in landscape, which can also be `isTablet`. */
+  isShort: boolean;
   /** The user's text size; multiply any fixed dimension that holds text by it. */
   fontScale: number;
   /** A dense row should stack its parts. */
@@ -27,6 +30,7 @@ export function useLayout(): Layout {
     height,
     isTablet: width >= TABLET_MIN_WIDTH,
     isWide: width >= WIDE_MIN_WIDTH,
+    isShort: height < TALL_MIN_HEIGHT,
     fontScale,
     hasLargeText: fontScale >= LARGE_TEXT_MIN_SCALE
   };

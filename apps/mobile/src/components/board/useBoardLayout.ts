@@ -5,8 +5,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayout } from "../../layout/useLayout";
 
 export const SIDEBAR_WIDTH = 310;
-/** In a lower window, a switch or a timer above the tabs would leave no height for the matches. */
-const TOOLBAR_MIN_WINDOW_HEIGHT = 480;
 
 interface BoardLayout {
   /** True when the toolbar and the footer form a column beside the board. */
@@ -18,14 +16,13 @@ interface BoardLayout {
 }
 
 export function useBoardLayout(tournaments: readonly Tournament[]): BoardLayout {
-  const { width, height, isWide } = useLayout();
+  const { width, isShort, isWide } = useLayout();
   const { left, right } = useSafeAreaInsets();
   const [prefersSideBySide, setPrefersSideBySide] = useState(false);
   const isPair = tournaments.length > 1;
+  // In a short window, a switch or a timer above the tabs would leave no height for the matches.
   const hasSidebar =
-    height < TOOLBAR_MIN_WINDOW_HEIGHT &&
-    width > 2 * SIDEBAR_WIDTH &&
-    (isPair || listTimedSides(tournaments).length > 0);
+    isShort && width > 2 * SIDEBAR_WIDTH && (isPair || listTimedSides(tournaments).length > 0);
   const canShowBoth = isPair && isWide && !hasSidebar;
   const isSideBySide = canShowBoth && prefersSideBySide;
   return {

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from "react";
 
 import { useStableCallback } from "../../hooks/common/useStableCallback";
+import { useLayout, type Layout } from "../../layout/useLayout";
 import { touchSize } from "../../theme";
 import { Row } from "../ui";
 import { ScoreKey } from "./ScoreKey";
@@ -10,37 +11,36 @@ const MAX_ROW_COUNT = 7;
 const MIN_COMPACT_ROW_COUNT = 6;
 const COMPACT_KEY_HEIGHT = 44;
 
-function getColumnCount(isTablet: boolean): number {
-  return isTablet ? 6 : 3;
+function getColumnCount({ isTablet, isShort }: Layout): number {
+  return isTablet || isShort ? 6 : 3;
 }
 
-export function canShowLosingScores(pointsToWin: number, isTablet: boolean): boolean {
-  return pointsToWin <= getColumnCount(isTablet) * MAX_ROW_COUNT;
+export function canShowLosingScores(pointsToWin: number, layout: Layout): boolean {
+  return pointsToWin <= getColumnCount(layout) * MAX_ROW_COUNT;
 }
 
 interface LosingScoreGridProps {
   playerName: string;
   pointsToWin: number;
   selectedScore: number | undefined;
-  isTablet: boolean;
   onSelect(score: number): void;
 }
 
-type LosingScoreKeyProps = Omit<LosingScoreGridProps, "selectedScore"> & {
+type LosingScoreKeyProps = Pick<LosingScoreGridProps, "playerName" | "onSelect"> & {
+  columnCount: number;
+  isCompact: boolean;
   score: number;
   isSelected: boolean;
 };
 
 const LosingScoreKey = memo(function LosingScoreKey({
   playerName,
-  pointsToWin,
-  isTablet,
+  columnCount,
+  isCompact,
   onSelect,
   score,
   isSelected
 }: LosingScoreKeyProps): ReactElement {
-  const columnCount = getColumnCount(isTablet);
-  const isCompact = Math.ceil(pointsToWin / columnCount) >= MIN_COMPACT_ROW_COUNT;
   return (
     <ScoreKey
       role="radio"
@@ -58,17 +58,23 @@ const LosingScoreKey = memo(function LosingScoreKey({
 });
 
 export function LosingScoreGrid({
+  playerName,
+  pointsToWin,
   selectedScore,
-  onSelect,
-  ...keyProps
+  onSelect
 }: LosingScoreGridProps): ReactElement {
   const selectScore = useStableCallback(onSelect);
+  const layout = useLayout();
+  const columnCount = getColumnCount(layout);
+  const isCompact = layout.isShort || Math.ceil(pointsToWin / columnCount) >= MIN_COMPACT_ROW_COUNT;
   return (
-    <Row role="radiogroup" aria-label={`Losing score of ${keyProps.playerName}`} gap="none" wrap>
-      {Array.from({ length: keyProps.pointsToWin }, (_, score) => (
+    <Row role="radiogroup" aria-label={`Losing score of ${playerName}`} gap="none" wrap>
+      {Array.from({ length: pointsToWin }, (_, score) => (
         <LosingScoreKey
           key={score}
-          {...keyProps}
+          playerName={playerName}
+          columnCount={columnCount}
+          isCompact={isCompact}
           score={score}
           isSelected={score === selectedScore}
           onSelect={selectScore}

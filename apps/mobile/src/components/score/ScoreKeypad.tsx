@@ -8,6 +8,7 @@ import {
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { useLayout } from "../../layout/useLayout";
 import { spacing, touchSize } from "../../theme";
 import { Card } from "../ui";
 import { ScoreKey } from "./ScoreKey";
@@ -20,6 +21,8 @@ interface ScoreKeypadProps {
 }
 
 export function ScoreKeypad({ draft, onChange }: ScoreKeypadProps): ReactElement {
+  const keyStyle = useLayout().isShort ? styles.singleRowKey : styles.key;
+
   function renderDigitKey(digit: number): ReactElement {
     return (
       <ScoreKey
@@ -28,7 +31,7 @@ export function ScoreKeypad({ draft, onChange }: ScoreKeypadProps): ReactElement
         text={digit}
         textVariant="title"
         onPress={() => onChange(appendDraftDigit(draft, digit))}
-        style={styles.key}
+        style={keyStyle}
       />
     );
   }
@@ -40,14 +43,14 @@ export function ScoreKeypad({ draft, onChange }: ScoreKeypadProps): ReactElement
         label="Delete digit"
         icon="backspace-outline"
         onPress={() => onChange(deleteDraftDigit(draft))}
-        style={styles.key}
+        style={keyStyle}
       />
       {renderDigitKey(0)}
       <ScoreKey
         label="Next score"
         text="Next"
         onPress={() => onChange(selectDraftSide(draft, getOppositeSide(draft.activeSide)))}
-        style={styles.key}
+        style={keyStyle}
       />
     </Card>
   );
@@ -55,5 +58,6 @@ export function ScoreKeypad({ draft, onChange }: ScoreKeypadProps): ReactElement
 
 const styles = StyleSheet.create({
   keypad: { flexDirection: "row", flexWrap: "wrap", padding: spacing.xs },
-  key: { width: "33.33%", minHeight: touchSize.primary }
+  key: { width: "33.33%", minHeight: touchSize.primary },
+  singleRowKey: { flexGrow: 1 }
 });

@@ -42,7 +42,8 @@ export const ScorePanel = memo(function ScorePanel({
   onOpenKeypad
 }: ScorePanelProps): ReactElement {
   const styles = useStyles();
-  const { isTablet } = useLayout();
+  const { isTablet, isShort } = useLayout();
+  const isLarge = isTablet && !isShort;
   const score = draft.scores[side];
   const opponentScore = draft.scores[getOppositeSide(side)];
   const isForfeit = "forfeit" in getDraftEntry(draft).result;
@@ -51,10 +52,10 @@ export const ScorePanel = memo(function ScorePanel({
       role="group"
       aria-label={playerName}
       padding="none"
-      style={[styles.panel, isTablet && styles.tabletPanel, isWinner && styles.winner]}
+      style={[styles.panel, isLarge && styles.largePanel, isWinner && styles.winner]}
     >
       <Column justify="center" style={styles.name}>
-        <AppText variant={isTablet ? "title" : "button"} align="center">
+        <AppText variant={isLarge ? "title" : "button"} align="center">
           {playerName}
         </AppText>
       </Column>
@@ -72,7 +73,7 @@ export const ScorePanel = memo(function ScorePanel({
           playerName={playerName}
           pointsToWin={pointsToWin}
           selectedScore={!isForfeit && opponentScore === pointsToWin ? score : undefined}
-          isTablet={isTablet}
+
           onSelect={(losingScore) => onChange(setDraftLosingScore(draft, side, losingScore, pointsToWin))}
         />
       )}
@@ -90,7 +91,7 @@ export const ScorePanel = memo(function ScorePanel({
 
 const useStyles = createStyleHook((colors) => ({
   panel: { flex: 1, gap: spacing.xs, padding: KEY_INSET },
-  tabletPanel: { gap: spacing.sm, padding: spacing.sm },
+  largePanel: { gap: spacing.sm, padding: spacing.sm },
   winner: { borderColor: colors.accentBorder },
   // It takes the spare height, so that the keys of both panels align when one name wraps.
   name: { flexGrow: 1, paddingHorizontal: spacing.xs, paddingTop: spacing.sm }

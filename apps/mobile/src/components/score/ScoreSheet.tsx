@@ -49,11 +49,11 @@ export function ScoreSheet({
   ...draftOptions
 }: ScoreSheetProps): ReactElement {
   const { scoring } = draftOptions;
-  const { isTablet } = useLayout();
+  const layout = useLayout();
   const { draft, editDraft, stepScore, validateDraft, requestClose, runAction, isPending, error } =
     useScoreDraft(draftOptions);
   const [isKeypadRequested, setIsKeypadRequested] = useState(false);
-  const hasLosingScores = "pointsToWin" in scoring && canShowLosingScores(scoring.pointsToWin, isTablet);
+  const hasLosingScores = "pointsToWin" in scoring && canShowLosingScores(scoring.pointsToWin, layout);
   const pointsToWin = hasLosingScores && !isKeypadRequested ? scoring.pointsToWin : undefined;
   const isKeypadVisible = pointsToWin === undefined;
   const entry = getDraftEntry(draft);
@@ -67,9 +67,10 @@ export function ScoreSheet({
     editDraft(selectDraftSide(draft, side));
   }
 
+  const FooterStack = layout.isShort ? Row : Column;
   const footer = (
-    <>
-      <Column justify="center" style={styles.status}>
+    <FooterStack gap="sm">
+      <Column justify="center" flex={layout.isShort} style={styles.status}>
         <ErrorNotice error={error} />
         {error === undefined && (
           <AppText
@@ -82,7 +83,7 @@ export function ScoreSheet({
           </AppText>
         )}
       </Column>
-      <Row wrap>
+      <Row wrap flex={layout.isShort}>
         {action && (
           <Button
             flex
@@ -111,7 +112,7 @@ export function ScoreSheet({
           />
         </Row>
       </Row>
-    </>
+    </FooterStack>
   );
 
   return (

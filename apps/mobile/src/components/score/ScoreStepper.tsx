@@ -31,18 +31,23 @@ export function ScoreStepper({
   onStep
 }: ScoreStepperProps): ReactElement {
   const styles = useStyles();
-  const { isTablet, fontScale } = useLayout();
-  const isInline = isTablet || fontScale <= MAX_INLINE_FONT_SCALE;
+  const { isTablet, isShort, fontScale } = useLayout();
+  const isInline = isTablet || isShort || fontScale <= MAX_INLINE_FONT_SCALE;
   const isOutOfRange = !forfeitMark && score > MAX_SCORE;
-  const keyStyle = [styles.key, (isTablet || !isInline) && styles.flexible];
+  const keyStyle = [styles.key, (isTablet || !isInline) && styles.flexible, isShort && styles.short];
   const scoreField = (
     <Touchable
       label={`Score of ${playerName}: ${forfeitMark ? "none" : score}`}
       onPress={onActivate}
-      style={[styles.field, isInline && styles.flexible, isActive && styles.activeField]}
+      style={[
+        styles.field,
+        isInline && styles.flexible,
+        isShort && styles.short,
+        isActive && styles.activeField
+      ]}
     >
       <AppText
-        variant={isTablet ? "timer" : isOutOfRange && isInline ? "title" : "score"}
+        variant={isTablet && !isShort ? "timer" : isOutOfRange && isInline ? "title" : "score"}
         color={isOutOfRange ? "danger" : isLeading ? "accentText" : "text"}
         numberOfLines={1}
       >
@@ -77,6 +82,7 @@ export function ScoreStepper({
 const useStyles = createStyleHook((colors) => ({
   key: { minHeight: touchSize.primary, backgroundColor: colors.sheet },
   flexible: { flex: 1 },
+  short: { minHeight: touchSize.standard },
   field: {
     minHeight: touchSize.primary,
     alignItems: "center",
