@@ -2,6 +2,7 @@ import { use, useEffect, useState, type ReactElement, type ReactNode } from "rea
 import { Animated, Easing, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useHardwareBack } from "../../hooks/common/useHardwareBack";
 import { useReducedMotion } from "../../hooks/common/useReducedMotion";
 import { useLayout } from "../../layout/useLayout";
 import { createStyleHook, radius, spacing } from "../../theme";
@@ -60,6 +61,8 @@ export function SheetFrame({
   const { isTablet } = useLayout();
   const translateY = useEntryOffset();
   const bottomPadding = { paddingBottom: insets.bottom + (isTablet ? spacing.sm : 0) };
+  const isTop = use(IsTopOverlayContext);
+  useHardwareBack(isTop, onClose);
   return (
     <ModalLayer label={title} onClose={onClose}>
       <View
@@ -100,7 +103,7 @@ export function SheetFrame({
           </ScrollView>
           {footer ? <KeyboardAwareFooter style={styles.footer}>{footer}</KeyboardAwareFooter> : null}
         </Animated.View>
-        {use(IsTopOverlayContext) && <ToastView style={{ top: insets.top + spacing.sm }} />}
+        {isTop && <ToastView style={{ top: insets.top + spacing.sm }} />}
         <TapBlocker />
       </View>
     </ModalLayer>

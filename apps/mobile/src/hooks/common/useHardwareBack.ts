@@ -14,3 +14,6 @@ export function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
     return () => subscription.remove();
   }, [isEnabled]);
 }
+
+/** On a device, every way back already passes through the navigator. */
+export function useNavigatorBack(_isEnabled: boolean): void {}

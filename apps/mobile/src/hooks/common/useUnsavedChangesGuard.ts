@@ -1,8 +1,9 @@
-import { useNavigation } from "expo-router";
+import { useIsFocused, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
 
 import { requestConfirmation } from "../../state/feedback";
+import { useNavigatorBack } from "./useHardwareBack";
 
 export function confirmDiscard(): Promise<boolean> {
   return requestConfirmation({
@@ -22,6 +23,7 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
   const navigation = useNavigation();
   const isLiftedRef = useRef(false);
 
+  useNavigatorBack(useIsFocused() && hasUnsavedChanges);
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (isLiftedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
