@@ -227,3 +227,10 @@ test("equal levels are pointed out, and an absence set in the group editor reach
   await getButton(page, "Go back").click();
   await expect(getText(page, "10 of 12 present")).toBeVisible();
 });
+
+test("the split is offered without scrolling past a class of 30", async ({ page }) => {
+  await openApp(page, [createClass({ playerCount: 30 })], "/setup/full");
+  await expect(getOption(page, "By gender")).toBeInViewport();
+  await selectOptions(page, "By gender");
+  await expect(getText(page, "Girls: 15 players · Boys: 15 players")).toBeInViewport();
+});

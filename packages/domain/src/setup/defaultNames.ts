@@ -6,10 +6,9 @@ import type { SetupDraft } from "./setupDraft";
 const SIDE_PREFIXES = { level: ["Green", "Blue"], gender: ["Girls", "Boys"] };
 const MAX_PREFIX_LENGTH = MAX_TITLE_LENGTH - " 28 Feb (999)".length;
 
-export function listNamePrefixes({ activity }: Group, { kind, splitCriterion }: SetupDraft): string[] {
+export function listNamePrefixes({ activity }: Group, { splitCriterion }: SetupDraft): string[] {
   if (splitCriterion !== "none") return SIDE_PREFIXES[splitCriterion];
-  if (activity && activity.length <= MAX_PREFIX_LENGTH) return [activity];
-  return [kind === "quick" ? "Quick tournament" : "Tournament"];
+  return [activity && activity.length <= MAX_PREFIX_LENGTH ? activity : "Lesson"];
 }
 
 /** One name per side, such as "Badminton 7 Jan", numbered when the group already has it. */

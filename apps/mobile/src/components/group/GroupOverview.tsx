@@ -66,7 +66,7 @@ export function GroupOverview({ group }: { group: Group }): ReactElement {
         <Column gap="xl">
           {runningEntries.length > 0 && (
             <Column gap="none">
-              <Section title="Running" />
+              <Section title="In play" />
               {runningEntries.map((entry) => (
                 <TournamentEntryCard key={entry.id} entry={entry} />
               ))}

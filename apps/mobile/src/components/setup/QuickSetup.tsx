@@ -27,12 +27,12 @@ import { SETUP_TITLES } from "./setupTexts";
 const ROUND_ROBIN = {
   icon: "sync-outline",
   title: "Round robin",
-  description: "Everyone plays everyone"
+  description: `Up to ${MAX_ROUND_ROBIN_PLAYER_COUNT} players: everyone plays everyone`
 } as const;
 const ELIMINATION = {
   icon: "git-network-outline",
   title: "Single elimination",
-  description: "With a third-place match"
+  description: `From ${MAX_ROUND_ROBIN_PLAYER_COUNT + 1} players, with a third-place match. For pools, start a full tournament.`
 } as const;
 
 function FormatCard({ form: { setup, updateDraft } }: { form: SetupForm }): ReactElement {

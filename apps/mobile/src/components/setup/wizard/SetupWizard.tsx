@@ -13,7 +13,7 @@ import { SetupPanes } from "../SetupPanes";
 import { SETUP_TITLES } from "../setupTexts";
 import { SettingsStep } from "./SettingsStep";
 import { SetupSummary } from "./SetupSummary";
-import { SplitFields } from "./SplitFields";
+import { SideFields, SplitChoice } from "./SplitFields";
 import { StepBar } from "./StepBar";
 import { STEP_INDEXES, STEPS } from "./steps";
 import { WizardFooter } from "./WizardFooter";
@@ -47,6 +47,7 @@ export function SetupWizard(options: SetupFormOptions): ReactElement {
         {isPlayersStep ? (
           <>
             <GroupPicker groupId={group.id} onChange={form.selectGroup} />
+            {!isTablet && <SplitChoice form={form} />}
             <PlayerFields form={form} />
           </>
         ) : (
@@ -74,7 +75,8 @@ export function SetupWizard(options: SetupFormOptions): ReactElement {
       }
     >
       <SetupPanes key={String(isPlayersStep)} renderMainPane={renderStep}>
-        {isPlayersStep && <SplitFields form={form} />}
+        {isPlayersStep && isTablet && <SplitChoice form={form} />}
+        {isPlayersStep && <SideFields form={form} />}
         <EstimateCard form={form} />
         {(isTablet || isPreview) && !isPlayersStep && (
           <SetupSummary form={form} stepIndex={stepIndex} onOpenStep={requestStep} />

@@ -1,4 +1,4 @@
-import { changeSplitCriterion, type SetupDraft } from "@classcourt/domain";
+import { changeSplitCriterion, formatCount, type SetupDraft } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
 import type { SetupForm } from "../../../hooks/setup/useSetupForm";
@@ -14,14 +14,17 @@ const SPLIT_OPTIONS: { value: SetupDraft["splitCriterion"]; label: string }[] = 
   { value: "gender", label: "By gender" }
 ];
 
-export function SplitFields({ form }: { form: SetupForm }): ReactElement {
+export function SplitChoice({ form }: { form: SetupForm }): ReactElement {
   const { splitCriterion } = form.draft;
   const { sides } = form.setup;
+  const sideSizes = sides.map(
+    ({ shortName, players }) => `${shortName}: ${formatCount(players.length, "player")}`
+  );
   return (
     <Section
       title="Split into two tournaments"
       description={
-        splitCriterion === "none" ? "Each gets its own matches and ranking" : "Tap a name to move it across"
+        splitCriterion === "none" ? "Each gets its own matches and ranking" : sideSizes.join(" · ")
       }
     >
       <SegmentedControl
@@ -34,13 +37,20 @@ export function SplitFields({ form }: { form: SetupForm }): ReactElement {
       {splitCriterion === "level" && (
         <EqualLevelsNotice groupId={form.group.id} sides={sides} consequence="the split is random" />
       )}
+    </Section>
+  );
+}
+
+/** The tournament's name, or the name and the players of each side of a split. */
+export function SideFields({ form }: { form: SetupForm }): ReactElement {
+  const { splitCriterion } = form.draft;
+  const { sides } = form.setup;
+  if (splitCriterion === "none") return <NameField form={form} side={sides[0]} />;
+  return (
+    <Section title="The two tournaments" description="Tap a name to move it across">
       {sides.map((side) => (
         <AccentProvider key={side.sideIndex} accentIndex={side.sideIndex}>
-          {splitCriterion === "none" ? (
-            <NameField form={form} side={side} />
-          ) : (
-            <SplitSideCard form={form} side={side} criterion={splitCriterion} />
-          )}
+          <SplitSideCard form={form} side={side} criterion={splitCriterion} />
         </AccentProvider>
       ))}
     </Section>
