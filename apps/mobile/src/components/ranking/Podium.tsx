@@ -19,27 +19,31 @@ interface PodiumProps {
   names: PlayerNames;
 }
 
-export function Podium({ rows, names }: PodiumProps): ReactElement {
-  const styles = useStyles();
-  const { isTablet, isWide, fontScale } = useLayout();
-  const heightScale = Math.max(fontScale, isTablet ? TABLET_HEIGHT_SCALE : 1);
-  const nameVariant = isWide ? "section" : fontScale > 1 && !isTablet ? "caption" : "label";
-  const podiumRows = rows.filter(({ position }) => position <= STEPS.length);
-  const label = podiumRows
+/** "1st Léa M., 2nd Noé B., 3rd Tom O.". */
+export function describePodium({ rows, names }: PodiumProps): string {
+  return rows
+    .filter(({ position }) => position <= STEPS.length)
     .map(({ position, playerId }) => `${formatOrdinal(position)} ${names.getShortName(playerId)}`)
     .join(", ");
+}
+
+export function Podium({ rows, names }: PodiumProps): ReactElement {
+  const styles = useStyles();
+  const { isTablet, isWide, isShort, fontScale } = useLayout();
+  const heightScale = Math.max(fontScale, isTablet && !isShort ? TABLET_HEIGHT_SCALE : 1);
+  const nameVariant = isWide ? "section" : fontScale > 1 && !isTablet ? "caption" : "label";
 
   return (
     <Row
       accessible
       role="img"
-      aria-label={`Podium: ${label}`}
+      aria-label={`Podium: ${describePodium({ rows, names })}`}
       align="end"
       justify="center"
       style={styles.podium}
     >
       {STEPS.map(({ position, height }) => {
-        const stepRows = podiumRows.filter((row) => row.position === position);
+        const stepRows = rows.filter((row) => row.position === position);
         const isWinner = position === 1;
         return stepRows.length === 0 ? null : (
           <Column key={position} gap="xs" flex>

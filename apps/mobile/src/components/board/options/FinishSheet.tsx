@@ -12,9 +12,10 @@ import { confirmDiscard } from "../../../hooks/common/useUnsavedChangesGuard";
 import { getErrorMessage } from "../../../messages/getErrorMessage";
 import { useApp } from "../../../providers/AppProvider";
 import { applyLiveScores, finishTournament } from "../../../state/tournamentCommands";
+import { describePodium } from "../../ranking/Podium";
 import { PositionRow } from "../../ranking/PositionRow";
 import { PagedListCard } from "../../stats/PagedListCard";
-import { Notice, Section, Sheet } from "../../ui";
+import { AppText, Notice, Section, Sheet } from "../../ui";
 import { CurrentScores } from "./CurrentScores";
 import { SubmitFooter } from "./SubmitFooter";
 import type { OptionSheetProps } from "./types";
@@ -29,6 +30,7 @@ export function FinishSheet({ tournament, names, onClose }: OptionSheetProps): R
   const { doneCount, totalCount } = getTournamentProgress(draft);
   const unplayedCount = totalCount - doneCount - (takesLiveScores ? listDecisiveLiveScores(draft).length : 0);
   const refusal = findFinishError(draft, { takesLiveScores });
+  const rows = refusal ? [] : previewFinalRanking(draft, { takesLiveScores });
   const rule =
     draft.status === "pools"
       ? "By rank in the pool, then by points per match."
@@ -50,7 +52,13 @@ export function FinishSheet({ tournament, names, onClose }: OptionSheetProps): R
       onClose={requestClose}
       footer={
         <>
-          {refusal && <Notice tone="warning" message={getErrorMessage(refusal)} />}
+          {refusal ? (
+            <Notice tone="warning" message={getErrorMessage(refusal)} />
+          ) : (
+            <AppText variant="label" align="center">
+              {describePodium({ rows, names })}
+            </AppText>
+          )}
           <SubmitFooter
             label="Finish with this ranking"
             isDisabled={refusal !== undefined}
@@ -69,7 +77,7 @@ export function FinishSheet({ tournament, names, onClose }: OptionSheetProps): R
       {!refusal && (
         <Section title="The ranking will be" description={`${rule} You can reopen the tournament later.`}>
           <PagedListCard
-            items={previewFinalRanking(draft, { takesLiveScores })}
+            items={rows}
             itemsName="positions"
             renderItem={(row) => <PositionRow key={row.playerId} row={row} names={names} />}
           />
