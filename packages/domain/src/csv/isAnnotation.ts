@@ -6,13 +6,13 @@ const PUPIL_WORDS = "eleve|student|pupil|player|joueur|fille|garcon|girl|boy";
 const LIST_WORDS =
   "total|effectif|moyenne|average|classe?|groupe?|liste?|equipe|team|poule|pool|terrain|court|niveau|level|year|prenom|etc";
 const ACTIVITY_WORDS =
-  "eps|badminton|tennis|ping.?pong|squash|padel|pickleball|escrime|fencing|lutte|wrestling|judo|boxe|boxing|echecs|chess";
+  "eps|badminton|tennis|pingpong|squash|padel|pickleball|escrime|fencing|lutte|wrestling|judo|boxe|boxing|echecs|chess";
 /** An annotation has one keyword at least, and no word other than keywords, numbers and fillers. */
 const KEYWORD_PATTERN = new RegExp(
   `\\b(?:${LIST_WORDS}|${ACTIVITY_WORDS}|page \\d+|(?:${PUPIL_WORDS})\\(?s)\\b|^1 (?:${PUPIL_WORDS})$`
 );
 const FILLER_WORD_PATTERN = new RegExp(
-  `^(?:\\d.*|c[em]\\d|${LIST_WORDS}|${ACTIVITY_WORDS}|(?:${PUPIL_WORDS})s?|page|ping|pong|table|nom|sexe|nombre|nb|number|count|grand|generale?|des?|du|la|et|dont|sur|and|of|[a-hs]|)$`
+  `^(?:\\d.*|c[em]\\d|${LIST_WORDS}|${ACTIVITY_WORDS}|(?:${PUPIL_WORDS})s?|page|table|nom|sexe|nombre|nb|number|count|grand|generale?|des?|du|la|et|dont|sur|and|of|[a-hs]|)$`
 );
 /** The opening words of a title, a date, a footer or a greeting. */
 const OPENING_PATTERNS = [
@@ -36,7 +36,7 @@ export function isGroupLabel(text: string): boolean {
 export function isAnnotation(cells: readonly string[]): boolean {
   const values = cells.filter(Boolean);
   const text = values.join(" ").trim();
-  const key = foldText(text);
+  const key = foldText(text).replace(/ping.pong/, "pingpong");
   if (HORIZONTAL_RULE_PATTERN.test(key) || (values.length === 1 && MARKUP_PATTERN.test(key))) return true;
   if (values.length <= 2 && OPENING_PATTERNS.some((pattern) => pattern.test(key))) {
     const [firstWord, secondWord = ""] = text.split(" ");

@@ -2,7 +2,7 @@ import { DomainError, MAX_ROSTER_ROW_COUNT } from "../common";
 import { getRecordSignature } from "./cellKinds";
 import { stackColumnBlocks } from "./columns";
 import { detectDelimiter, parseDelimitedRecords } from "./delimitedRecords";
-import { findHeaderIndex, HEADER_SEARCH_COUNT } from "./headers";
+import { findHeaderIndex, HEADER_SEARCH_COUNT, matchHeader } from "./headers";
 import { isAnnotation, isGroupLabel } from "./isAnnotation";
 import { startsWithOutlier } from "./rowWarnings";
 import { joinAlternatingNames, separatePupils } from "./separatePupils";
@@ -40,6 +40,15 @@ function listPupilsAbove(above: readonly TableRecord[], below: readonly TableRec
   return pupils.flatMap(({ cells }) => cells.filter(Boolean)).length > 1 ? pupils : [];
 }
 
+/** "Child;Lou" above "Martin;Léa" may be a pupil, so it is reported with the ignored lines. */
+function isAmbiguousHeader(headers: readonly string[], nextCells: readonly string[] | undefined): boolean {
+  return (
+    headers.filter(Boolean).length > 1 &&
+    headers.filter(matchHeader).length === 1 &&
+    getRecordSignature(headers) === getRecordSignature(nextCells)
+  );
+}
+
 /** `texts` is the source of each record of a typed list. */
 function createTable(allRecords: readonly TableRecord[], texts?: readonly string[]): RosterTable {
   // Without its number, the closing "8 élèves" of a typed list would read as a header.
@@ -54,7 +63,8 @@ function createTable(allRecords: readonly TableRecord[], texts?: readonly string
   const above = candidates.filter(({ lineNumber }) => lineNumber < headerLineNumber);
   const below = candidates.slice(above.length);
   const records = [...listPupilsAbove(above, below), ...below];
-  const readLineNumbers = new Set([headerLineNumber, ...records.map(({ lineNumber }) => lineNumber)]);
+  const readLineNumbers = new Set(records.map(({ lineNumber }) => lineNumber));
+  if (!isAmbiguousHeader(headers, below[0]?.cells)) readLineNumbers.add(headerLineNumber);
   const ignoredLineNumbers = allRecords
     .map(({ lineNumber }) => lineNumber)
     .filter((lineNumber) => !readLineNumbers.has(lineNumber));
@@ -80,6 +90,7 @@ export function readTable(sourceText: string): RosterTable {
   const lines = listContentLines(text);
   // Refuses before parsing; titles and the header are not rows.
   assertRowCount(lines.length, HEADER_SEARCH_COUNT);
+  if (lines.length === 1) assertRowCount(text.split(/[,;] /).length);
 
   const isInlineList = lines.length === 1 && separatePupils(lines).length > 1;
   const delimiter = detectDelimiter(lines) ?? DIRECTIVE_PATTERN.exec(sourceText)?.[1];

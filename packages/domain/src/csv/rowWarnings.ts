@@ -12,7 +12,7 @@ function listPupilTraits({ text, lineNumber }: TextLine, nextLine: TextLine | un
   const [name, gender] = splitTypedLine(text);
   return [
     getCellKind(name) === "fullName" || gender !== "",
-    countNameWords(name) > 1,
+    name.includes(" "),
     removeListMarker(text) !== text,
     !/\d[^\s,;]/.test(removeListMarker(text)),
     !nextLine || nextLine.lineNumber <= lineNumber + 1

@@ -17,7 +17,8 @@ interface Segment {
 /** "likelyList" is "Léa, Tom, Zoé" and "pair" is "Martin, Léa": the other lines decide how both read. */
 type LineKind = "single" | "pair" | "likelyList" | "list";
 
-const MAX_LINE_LENGTH = 2 * MAX_PLAYER_NAME_LENGTH * MAX_PLAYER_COUNT;
+/** More text than any group holds. Past it, lines stay whole, which bounds the parsing time. */
+const MAX_TEXT_LENGTH = 2 * MAX_PLAYER_NAME_LENGTH * MAX_PLAYER_COUNT;
 /** A delimiter, a conjunction, a wide gap or the space before a list number, outside parentheses. */
 const SEPARATOR_PATTERN =
   /([,;|\t]| (?:et|and|vs\.?|contre|[-–—/&+]) | {2,}| (?=\d{1,3}[.)] ))(?![^()]{0,80}\))/;
@@ -28,7 +29,7 @@ const LABELED_LINE_PATTERN = /^([^:]{1,40}):(\s*[^\s\d].*)/;
 
 function listSegments(text: string): Segment[] {
   const parts = text.split(SEPARATOR_PATTERN);
-  if (parts.length === 1 || text.length > MAX_LINE_LENGTH || isAnnotation([text])) return [];
+  if (parts.length === 1 || isAnnotation([text])) return [];
   const segments: Segment[] = [];
   for (let index = 0; index < parts.length; index += 2) {
     const [nameCell] = splitTypedLine(parts[index]);
@@ -66,7 +67,8 @@ function getLineKind(segments: readonly Segment[], hasGroupLabel: boolean): Line
 }
 
 /** Splits each line that names several pupils, as in "Léa, Tom et Zoé". The parts keep its line number. */
-export function separatePupils(lines: readonly TextLine[]): TextLine[] {
+export function separatePupils(lines: readonly TextLine[]): readonly TextLine[] {
+  if (lines.reduce((length, { text }) => length + text.length, 0) > MAX_TEXT_LENGTH) return lines;
   const parsedLines = lines.map((line) => {
     const [, label, names] = LABELED_LINE_PATTERN.exec(line.text) ?? [];
     const hasGroupLabel = label !== undefined && isGroupLabel(label);

@@ -116,6 +116,7 @@ const DOUBTFUL_LINE_NUMBERS = [
   ["Aigles\n\nLéa\nTom", [1]],
   ["MARTIN Léa\nDURAND Tom\nMme DUPONT", [3]],
   ["Léa Tom Zoé Noé Eva Max", [1]],
+  ["Sara Do\nTom Durand\nZoé Petit", []],
   ["Léa 5B\nTom 5B\nZoé 5A", []],
   ["Léa\n\nTom\n\nZoé", []],
   ["Player 1\nPlayer 2\nPlayer 3", []],
@@ -149,3 +150,8 @@ for (const lastName of ["SEXTON", "GENRE", "CHILD", "LEVEL", "ECOLE", "COURT"]) 
     }
   });
 }
+
+test("a header that may be a pupil is reported", () => {
+  assert.deepEqual(parseRoster("Child;Lou\nMartin;Léa").ignoredLineNumbers, [1]);
+  assert.deepEqual(parseRoster("Child;Class\nLéa;5B").ignoredLineNumbers, []);
+});

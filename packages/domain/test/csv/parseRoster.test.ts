@@ -156,6 +156,7 @@ test("the limits are 2 MB and 5,000 rows", () => {
   assert.throws(() => parseRoster(new Uint8Array(2_000_001)), { code: "rosterTooLarge" });
   assert.throws(() => parseRoster("é".repeat(1_000_001)), { code: "rosterTooLarge" });
   assert.equal(parseRoster(`Prénom\n${"Léa\n;;\n".repeat(5_000)}`).rows.length, 5_000);
+  assert.throws(() => parseRoster("Léa, ".repeat(20_000)), { code: "rosterTooManyRows" });
   for (const rowCount of [5_001, 100_000]) {
     assert.throws(() => parseRoster("Léa\n".repeat(rowCount)), {
       code: "rosterTooManyRows",

@@ -59,7 +59,7 @@ const LINES_BY_EXPECTED_ROW = {
   "Apolline|de ROUVELZAC|X|2": ["de ROUVELZAC, Apolline"],
   "Zoé|ORTEGA y GASSET|X|2": ["ORTEGA y GASSET Zoé"],
   "Kim|Mi|X|2": ["Kim Mi"],
-  "Ping||F|3": ["Ping F 3"],
+  "Ping|COURT|F|3": ["COURT Ping F 3"],
   "A||F|3": ["A F 3"],
   "Léa|M.|X|2": ["Léa M."],
   "Léa|GARÇON|X|2": ["Léa GARÇON"],
