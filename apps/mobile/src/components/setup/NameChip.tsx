@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { createStyleHook, radius, spacing, touchSize } from "../../theme";
+import { createStyleHook, radius, solidBorder, spacing, touchSize } from "../../theme";
 import { AppText, Icon, Touchable, type IconName, type TouchableProps } from "../ui";
 
 const ICON_COLORS = { standard: "accentText", excluded: "muted", flagged: "warning" } as const;
@@ -42,7 +42,7 @@ const useStyles = createStyleHook((colors) => ({
     gap: spacing.xs,
     padding: spacing.xs,
     paddingLeft: spacing.sm,
-    borderWidth: 1,
+    ...solidBorder,
     borderRadius: radius.md
   },
   standard: { borderColor: colors.buttonBorder, backgroundColor: colors.card },

@@ -1,8 +1,7 @@
-import { useIsFocused } from "expo-router";
 import { useState } from "react";
 
 import { navigateBack } from "../../navigation/navigateBack";
-import { useHardwareBack } from "../common/useHardwareBack";
+import { useStepBack } from "../common/useStepBack";
 
 export interface StepHistory {
   stepIndex: number;
@@ -20,7 +19,7 @@ export function useStepHistory(): StepHistory {
     else navigateBack();
   }
 
-  useHardwareBack(useIsFocused() && hasPreviousStep, openPreviousStep);
+  useStepBack(hasPreviousStep, openPreviousStep);
 
   return {
     stepIndex: stepIndexes[stepIndexes.length - 1],

@@ -2,7 +2,7 @@ import { formatCount, type FinalPhaseRoute } from "@classcourt/domain";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { createStyleHook, radius, spacing } from "../../../theme";
+import { createStyleHook, radius, solidBorder, spacing } from "../../../theme";
 import { AppText, Card, Icon, Row } from "../../ui";
 
 const ORIGIN_NOUNS = {
@@ -64,7 +64,7 @@ const useStyles = createStyleHook((colors) => ({
     minHeight: 36,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
-    borderWidth: 1,
+    ...solidBorder,
     borderRadius: radius.sm
   },
   origin: { borderColor: colors.cardBorder, backgroundColor: colors.card },
