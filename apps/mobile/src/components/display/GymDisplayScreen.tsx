@@ -12,6 +12,7 @@ import { paths } from "../../navigation/paths";
 import { AccentProvider, createStyleHook, spacing, touchSize } from "../../theme";
 import { MatchScoreSheet } from "../score/MatchScoreSheet";
 import { IconButton, MissingRecordScreen, Row } from "../ui";
+import { DocumentEffects } from "../ui/DocumentEffects";
 import { useHasOverlay } from "../ui/overlays";
 import { SavingIndicator } from "../ui/SavingIndicator";
 import { ToastView } from "../ui/ToastView";
@@ -62,6 +63,7 @@ function GymDisplay(context: TournamentContext): ReactElement {
       ]}
     >
       <FullScreenMode />
+      <DocumentEffects title="Gym display" />
       <Row style={styles.header}>
         <DisplayText headingLevel={1} fontSize={HEADER_HEIGHT / 2} numberOfLines={1} flex>
           {`${group.name} · ${sides.map(({ name }) => name).join(" and ")}`}

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { navigateBack } from "../../navigation/navigateBack";
 import { spacing } from "../../theme";
 import { AppText } from "./AppText";
+import { DocumentEffects } from "./DocumentEffects";
 import { IconButton } from "./IconButton";
 import { SavingIndicator } from "./SavingIndicator";
 import { Column, Row } from "./Stacks";
@@ -38,6 +39,7 @@ export function ScreenHeader({
           </AppText>
         ) : null}
       </Column>
+      <DocumentEffects title={title} />
       <SavingIndicator />
       {actions}
     </Row>
