@@ -4,6 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useReducedMotion } from "../../hooks/common/useReducedMotion";
 import { useApp, useAppState } from "../../providers/AppProvider";
 import { useTheme } from "../../theme";
 import { TimerAlarm } from "../timer/TimerAlarm";
@@ -56,6 +57,7 @@ function LoadStatusPage(): ReactElement {
 export function AppShell(): ReactElement {
   const loadStatus = useAppState((state) => state.loadStatus);
   const theme = useTheme();
+  const isMotionReduced = useReducedMotion();
   const baseTheme = theme.mode === "dark" ? DarkTheme : DefaultTheme;
   useSystemColors(theme);
   useEffect(() => {
@@ -69,7 +71,7 @@ export function AppShell(): ReactElement {
     >
       <StatusBar style={theme.mode === "dark" ? "light" : "dark"} />
       <StackContainer>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }} />
       </StackContainer>
       <ConfirmationHost />
       <OverlayHost />
