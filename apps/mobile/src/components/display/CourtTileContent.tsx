@@ -7,40 +7,26 @@ import { createStyleHook, spacing } from "../../theme";
 import { DisplayText } from "./DisplayText";
 import { fitFontSize, type Size } from "./fitText";
 
-/** Shares of the content's height (caption), of its width (score, referee) and of one player's half (name). */
-const SHARES = { caption: 0.22, score: 0.2, referee: 0.66, name: 0.68 };
+/** Shares of the content's height (captions), of its width (score) and of one player's half (name). */
+const SHARES = { oneLineCaption: 0.2, twoLineCaption: 0.3, score: 0.2, name: 0.72 };
 
-interface CaptionProps {
-  origin: string;
-  referee: string | undefined;
-  box: Size;
-}
-
-function Caption({ origin, referee, box }: CaptionProps): ReactElement {
+function Caption({ lines, box }: { lines: string[]; box: Size }): ReactElement {
   const styles = useStyles();
-  const refereeWidth = referee ? box.width * SHARES.referee : 0;
-  const fitCaption = (text: string, width: number): number =>
-    fitFontSize(text, { width, height: box.height - spacing.xs }, box.height * 0.55);
+  const lineBox = { width: box.width, height: (box.height - spacing.sm) / lines.length };
+  const fontSize = Math.min(...lines.map((line) => fitFontSize(line, lineBox)));
   return (
-    <View style={[styles.line, styles.caption, { height: box.height }]}>
-      <DisplayText
-        variant="label"
-        color="accentText"
-        fontSize={fitCaption(origin, box.width - refereeWidth)}
-        numberOfLines={2}
-        flex
-      >
-        {origin}
-      </DisplayText>
-      {referee !== undefined && (
+    <View style={[styles.caption, { height: box.height }]}>
+      {lines.map((line, index) => (
         <DisplayText
-          align="right"
-          fontSize={fitCaption(referee, refereeWidth)}
-          style={{ width: refereeWidth }}
+          key={index}
+          variant="label"
+          color={index === 0 ? "accentText" : "text"}
+          fontSize={fontSize}
+          numberOfLines={1}
         >
-          {referee}
+          {line}
         </DisplayText>
-      )}
+      ))}
     </View>
   );
 }
@@ -57,7 +43,12 @@ export function MatchContent({ tournament, match, names, size }: MatchContentPro
   const styles = useStyles();
   const { liveScore, refereeId } = match;
   const width = size.width - 2 * spacing.md;
-  const height = (size.height * (1 - SHARES.caption)) / 2 - spacing.sm;
+  const captionLines = [
+    formatMatchOrigin(tournament, match),
+    ...(refereeId ? [`Referee: ${names.getShortName(refereeId)}`] : [])
+  ];
+  const captionHeight = size.height * (refereeId ? SHARES.twoLineCaption : SHARES.oneLineCaption);
+  const height = (size.height - captionHeight) / 2 - spacing.sm;
   const scoreBox = { width: liveScore ? width * SHARES.score : 0, height };
   const playerNames = SIDES.map((side) => bindInitial(names.getShortName(match[`player${side}Id`])));
   const nameFontSize = Math.min(
@@ -85,11 +76,7 @@ export function MatchContent({ tournament, match, names, size }: MatchContentPro
           )}
         </View>
       ))}
-      <Caption
-        origin={bindInitial(formatMatchOrigin(tournament, match))}
-        referee={refereeId && `Referee ${bindInitial(names.getShortName(refereeId))}`}
-        box={{ width, height: size.height * SHARES.caption }}
-      />
+      <Caption lines={captionLines} box={{ width, height: captionHeight }} />
     </View>
   );
 }
@@ -115,5 +102,5 @@ const useStyles = createStyleHook((colors) => ({
   line: { flexDirection: "row", alignItems: "center", paddingHorizontal: spacing.md },
   net: { borderBottomWidth: 2, borderColor: colors.cardBorder },
   score: { flexShrink: 0 },
-  caption: { backgroundColor: colors.accentTint }
+  caption: { justifyContent: "center", paddingHorizontal: spacing.md, backgroundColor: colors.accentTint }
 }));

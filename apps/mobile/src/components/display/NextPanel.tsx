@@ -26,7 +26,9 @@ function NextRow({ tournament, match, poolCourt, names, rowSize }: NextRowProps)
   const caption = formatMatchOrigin(tournament, match) + (poolCourt ? ` · Court ${poolCourt}` : "");
   return (
     <View style={[styles.row, { height: box.height + captionBox.height }]}>
-      <DisplayText fontSize={fitFontSize(pairing, box)}>{pairing}</DisplayText>
+      <DisplayText fontSize={fitFontSize(pairing, box, rowSize.height * ROW_FONT_SHARE)}>
+        {pairing}
+      </DisplayText>
       <DisplayText
         variant="label"
         color="accentText"

@@ -64,7 +64,7 @@ function ProgressCell({ tournament, size, isNamed }: CellProps): ReactElement {
   const captionBox = { width, height: size.height * CAPTION_SHARE };
   const title = isNamed ? tournament.name : "Matches played";
   const figure = `${doneCount}/${totalCount}`;
-  const caption = tournament.status === "done" ? "Finished" : finishText;
+  const captionLines = tournament.status === "done" ? ["Finished"] : finishText?.split(" · ");
   return (
     <Column gap="xs" justify="center" style={[styles.cell, styles.progress, useToneStyles().neutral]}>
       <DisplayText color="accentText" fontSize={fitFontSize(title, captionBox, captionBox.height / 2)}>
@@ -77,13 +77,13 @@ function ProgressCell({ tournament, size, isNamed }: CellProps): ReactElement {
         {figure}
       </DisplayText>
       <ProgressBar fraction={percent / 100} />
-      {caption !== undefined && (
+      {captionLines && (
         <DisplayText
           variant="label"
           color="muted"
-          fontSize={fitFontSize(caption, captionBox, captionBox.height / 2)}
+          fontSize={fitFontSize(captionLines[0], { width, height: captionBox.height * 0.6 })}
         >
-          {caption}
+          {captionLines.join("\n")}
         </DisplayText>
       )}
     </Column>
