@@ -6,10 +6,10 @@ test("settings survive a restart", async ({ page }) => {
   await openApp(page, []);
   await getButton(page, "Settings").click();
   await page.getByRole("radio", { name: "Light" }).click();
-  await page.getByRole("textbox", { name: "Default points to win" }).fill("21");
+  await page.getByRole("textbox", { name: "Points to win" }).fill("21");
   await page.reload();
   await expect(page.getByRole("radio", { name: "Light" })).toBeChecked();
-  await expect(page.getByRole("textbox", { name: "Default points to win" })).toHaveValue("21");
+  await expect(page.getByRole("textbox", { name: "Points to win" })).toHaveValue("21");
   await expect(page.getByRole("main")).toHaveCSS("background-color", "rgb(248, 250, 252)");
   await getButton(page, "Go back").click();
   await expect(page.getByRole("heading", { name: "ClassCourt" })).toBeVisible();
@@ -17,7 +17,7 @@ test("settings survive a restart", async ({ page }) => {
 
 test("a stepper refuses a typed value outside its range and keeps the previous one", async ({ page }) => {
   await openApp(page, [], "/settings");
-  const input = page.getByRole("textbox", { name: "Default points to win" });
+  const input = page.getByRole("textbox", { name: "Points to win" });
   await input.clear();
   await input.pressSequentially("100");
   await expect(getText(page, "Enter a whole number from 1 to 99")).toBeVisible();

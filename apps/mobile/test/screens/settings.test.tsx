@@ -7,7 +7,7 @@ test("a changed setting is stored", async () => {
   const services = createTestServices();
   await renderApp(services);
   fireEvent.press(await screen.findByLabelText("Settings"));
-  fireEvent.press(await screen.findByLabelText("Increase Default points to win"));
+  fireEvent.press(await screen.findByLabelText("Increase Points to win"));
   await screen.findByDisplayValue("12");
   expect((await startApp(services)).state.getState().settings.defaultPointsToWin).toBe(12);
 });

@@ -44,9 +44,9 @@ export function ExportPanel({ groupId }: { groupId: string }): ReactElement | nu
         />
       )}
       {cycleChoices.length > 0 ? (
-        <SubjectCard group={group} icon="calendar-outline" noun="cycle" choices={cycleChoices} />
+        <SubjectCard group={group} icon="podium-outline" noun="cycle" choices={cycleChoices} />
       ) : (
-        <Notice icon="calendar-outline" message="Create a cycle to export its ATP ranking and grades." />
+        <Notice icon="podium-outline" message="Create a cycle to export its ATP ranking and grades." />
       )}
     </Column>
   );

@@ -34,7 +34,7 @@ export function FormSheet({
         <>
           <ErrorNotice error={action.error} />
           <Row align="stretch">
-            <Button size="large" label={closeLabel} onPress={requestClose} />
+            <Button flex size="large" label={closeLabel} onPress={requestClose} />
             <Button
               flex
               variant="primary"

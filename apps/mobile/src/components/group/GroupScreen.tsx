@@ -39,6 +39,7 @@ export function GroupScreen({ groupId }: { groupId: string }): ReactElement | nu
       nextPath: paths.home
     });
   const panes = { players: <PlayerList group={group} />, overview: <GroupOverview group={group} /> };
+  const listFraction = isWide ? 0.67 : 0.58;
   const playerCountText = formatCount(listRosterPlayers(group.players).length, "player");
 
   return (
@@ -52,6 +53,7 @@ export function GroupScreen({ groupId }: { groupId: string }): ReactElement | nu
       toolbar={
         !isTablet && <TabBar<TabKey> label="Group" tabs={TABS} selectedKey={tabKey} onSelect={setTabKey} />
       }
+      footerFraction={isTablet ? listFraction : undefined}
       footer={
         (isTablet || tabKey === "players") && (
           <Row align="stretch">
@@ -73,7 +75,7 @@ export function GroupScreen({ groupId }: { groupId: string }): ReactElement | nu
       }
     >
       {isTablet ? (
-        <SplitView list={panes.players} detail={panes.overview} listFraction={isWide ? 0.67 : 0.58} />
+        <SplitView list={panes.players} detail={panes.overview} listFraction={listFraction} />
       ) : (
         panes[tabKey]
       )}

@@ -73,7 +73,14 @@ export function PlayerList({ group }: { group: Group }): ReactElement {
       <FlashList
         data={players}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <PlayerRow player={item} isExpanded={isWide} />}
+        renderItem={({ item, index }) => (
+          <PlayerRow
+            player={item}
+            isExpanded={isWide}
+            isFirst={index === 0}
+            isLast={index === players.length - 1}
+          />
+        )}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={styles.content}
       />

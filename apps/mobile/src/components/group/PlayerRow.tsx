@@ -8,18 +8,23 @@ import { paths } from "../../navigation/paths";
 import { useApp } from "../../providers/AppProvider";
 import { editPlayer } from "../../state/rosterCommands";
 import { spacing, touchSize } from "../../theme";
-import { AppText, Card, Icon, Touchable } from "../ui";
+import { AppText, Icon, Touchable, useCardRowStyle, type CardRowEdges } from "../ui";
 import { GENDER_NAMES } from "./playerOptions";
 import { useCellStyles, ValueCells } from "./ValueCells";
 
-interface PlayerRowProps {
+interface PlayerRowProps extends CardRowEdges {
   player: Player;
   isExpanded: boolean;
 }
 
-export const PlayerRow = memo(function PlayerRow({ player, isExpanded }: PlayerRowProps): ReactElement {
+export const PlayerRow = memo(function PlayerRow({
+  player,
+  isExpanded,
+  ...edges
+}: PlayerRowProps): ReactElement {
   const app = useApp();
   const cellStyles = useCellStyles();
+  const frameStyle = useCardRowStyle(edges);
   const fullName = formatFullName(player);
 
   function changePlayer(getChanges: (storedPlayer: Player) => Partial<PlayerEdit>): void {
@@ -27,7 +32,7 @@ export const PlayerRow = memo(function PlayerRow({ player, isExpanded }: PlayerR
   }
 
   return (
-    <Card padding="none" style={styles.row}>
+    <View style={[frameStyle, styles.row]}>
       <Touchable
         label={`Edit ${fullName}`}
         onPress={() => router.navigate(paths.toPlayerEditor(player.groupId, player.id))}
@@ -69,18 +74,18 @@ export const PlayerRow = memo(function PlayerRow({ player, isExpanded }: PlayerR
           <Icon name={player.absent ? "close" : "checkmark"} color={player.absent ? "warning" : "success"} />
         </View>
       </Touchable>
-    </Card>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", marginBottom: spacing.xs, paddingRight: spacing.xs },
+  row: { flexDirection: "row", alignItems: "center", paddingRight: spacing.xs },
   name: {
     flex: 1,
     minHeight: touchSize.primary,
     justifyContent: "center",
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
-    paddingVertical: spacing.xs
+    paddingVertical: spacing.sm
   }
 });

@@ -24,9 +24,11 @@ import { OpenChallengeStrip } from "./OpenChallengeStrip";
 import { SelectionBar } from "./SelectionBar";
 import { StartingOrderCard } from "./StartingOrderCard";
 
+const LADDER_FRACTION = 0.52;
+
 const TABS = [
-  { key: "ladder", label: "Ladder", icon: "podium-outline" },
-  { key: "history", label: "History", icon: "time-outline" }
+  { key: "ladder", label: "Ladder" },
+  { key: "history", label: "History" }
 ] as const;
 
 interface LadderScreenProps {
@@ -52,7 +54,7 @@ export function LadderScreen({ group, onGroupChange }: LadderScreenProps): React
     return (
       <Screen title="Challenges" subtitle={group.name} toolbar={groupPicker} layout="wide">
         <EmptyState
-          icon="podium-outline"
+          icon="swap-vertical"
           title="A ladder needs two players"
           message={`Add players to ${group.name}, and they appear here in level order.`}
         >
@@ -108,6 +110,7 @@ export function LadderScreen({ group, onGroupChange }: LadderScreenProps): React
           {isLadderVisible && <OpenChallengeStrip group={group} onSelect={setScoredPair} />}
         </>
       }
+      footerFraction={isTablet ? LADDER_FRACTION : undefined}
       footer={
         isLadderVisible && (
           <SelectionBar
@@ -120,7 +123,7 @@ export function LadderScreen({ group, onGroupChange }: LadderScreenProps): React
       }
     >
       {isTablet ? (
-        <SplitView list={ladder} detail={history} listFraction={0.52} />
+        <SplitView list={ladder} detail={history} listFraction={LADDER_FRACTION} />
       ) : isLadderVisible ? (
         ladder
       ) : (

@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 import type { LadderSelection } from "../../hooks/ladder/useLadderSelection";
 import { paths } from "../../navigation/paths";
 import { touchSize } from "../../theme";
-import { AppText, Button, Column, ErrorNotice, Row } from "../ui";
+import { AppText, Button, Column, ErrorNotice, Icon, Row } from "../ui";
 
 interface SelectionBarProps {
   group: Group;
@@ -47,7 +47,8 @@ export function SelectionBar(props: SelectionBarProps): ReactElement {
       {error instanceof DomainError && error.code === "playerAbsent" && (
         <Button icon="people-outline" label="Change who is absent" onPress={openAttendance} />
       )}
-      <Row style={styles.prompt}>
+      <Row gap="md" style={styles.prompt}>
+        {error === undefined && <Icon name="hand-left-outline" size={24} color="accentText" />}
         <Column aria-live="polite" gap="none" flex>
           {error === undefined ? (
             <>

@@ -1,30 +1,31 @@
 import { formatOrdinal, type PlayerNames, type RankingRow } from "@classcourt/domain";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useLayout } from "../../layout/useLayout";
-import { createStyleHook, spacing, touchSize } from "../../theme";
+import { spacing, touchSize } from "../../theme";
 import { PositionMark } from "../stats/PositionMark";
-import { AppText, Touchable } from "../ui";
+import { AppText, Touchable, useCardRowStyle, type CardRowEdges } from "../ui";
 
 const POSITION_WIDTH = 30;
 
 interface PositionRowProps {
   row: RankingRow;
   names: PlayerNames;
-  hasDivider?: boolean;
+  /** Undefined inside a `ListCard`, which draws the frame. */
+  edges?: CardRowEdges;
   onPress?(): void;
 }
 
 /** Its accessible name is "Joint 3rd, Léa MARTIN, lost a semi-final". */
-export function PositionRow({ row, names, hasDivider, onPress }: PositionRowProps): ReactElement {
-  const styles = useStyles();
+export function PositionRow({ row, names, edges, onPress }: PositionRowProps): ReactElement {
+  const frameStyle = useCardRowStyle(edges);
   const { fontScale } = useLayout();
   const { playerId, position, isShared, reason } = row;
   const name = names.getFullName(playerId);
   const ordinal = `${isShared ? "Joint " : ""}${formatOrdinal(position)}`;
   const label = `${ordinal}, ${name}, ${reason}`;
-  const rowProps = { testID: "position-row", style: [styles.row, hasDivider && styles.divider] };
+  const rowProps = { testID: "position-row", style: [styles.row, edges && frameStyle] };
   const content = (
     <>
       <View style={{ width: POSITION_WIDTH * fontScale }}>
@@ -49,14 +50,14 @@ export function PositionRow({ row, names, hasDivider, onPress }: PositionRowProp
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
+const styles = StyleSheet.create({
   row: {
     minHeight: touchSize.primary,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
-    padding: spacing.sm
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm
   },
-  divider: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   text: { flex: 1 }
-}));
+});

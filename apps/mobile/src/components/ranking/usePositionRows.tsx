@@ -7,7 +7,13 @@ import { PositionRow } from "./PositionRow";
 /** One `RowList` row per decided position. */
 export function usePositionRows(tournament: Tournament, names: PlayerNames): ReactElement[] {
   const getStatsLink = usePlayerStatsLink(tournament.groupId, tournament.id);
-  return listRankingRows(tournament).map((row) => (
-    <PositionRow key={row.playerId} row={row} names={names} hasDivider onPress={getStatsLink(row.playerId)} />
+  return listRankingRows(tournament).map((row, index, rows) => (
+    <PositionRow
+      key={row.playerId}
+      row={row}
+      names={names}
+      edges={{ isFirst: index === 0, isLast: index === rows.length - 1 }}
+      onPress={getStatsLink(row.playerId)}
+    />
   ));
 }

@@ -33,11 +33,11 @@ export function SettingsScreen(): ReactElement {
           onChange={(theme) => saveSettings({ theme })}
         />
       </Section>
-      <Section title="Matches">
+      <Section title="Matches" description="The default for a group’s first tournament">
         <Card>
           <Stepper
-            label="Default points to win"
-            description="Proposed for a group's first tournament"
+            label="Points to win"
+
             value={settings.defaultPointsToWin}
             min={1}
             max={MAX_SCORE}

@@ -13,7 +13,7 @@ import { useState, type ReactElement } from "react";
 
 import { useStableCallback } from "../../hooks/common/useStableCallback";
 import { useApp } from "../../providers/AppProvider";
-import { AppText, Button, Chip, Column, Notice, Row } from "../ui";
+import { AppText, Button, Chip, Column, Notice, Row, Section } from "../ui";
 import { ATTENDANCE_APPEARANCES, AttendanceChip } from "./AttendanceChip";
 import { NameGrid } from "./NameGrid";
 import { usePaneWidths } from "./SetupPanes";
@@ -64,17 +64,16 @@ export function AttendanceGrid({
   );
 
   return (
-    <Column>
-      <Row justify="between" wrap gap="none">
-        <AppText variant="section" headingLevel={2}>
-          {players.length - absentCount} of {players.length} present
-        </AppText>
+    <Section
+      title={`${players.length - absentCount} of ${players.length} present`}
+      action={
         <Button
           variant="ghost"
           label="Everyone present"
           onPress={() => changeStatus(attendance.absentPlayerIds, "present")}
         />
-      </Row>
+      }
+    >
       {stillAbsentIds.length > 0 && (
         <Notice
           tone="warning"
@@ -112,6 +111,6 @@ export function AttendanceGrid({
           />
         )}
       />
-    </Column>
+    </Section>
   );
 }

@@ -46,7 +46,9 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const color = LABEL_COLORS[variant];
+  // A dimmed accent fill still reads as the next action.
+  const appearance = isDisabled && variant === "primary" ? "secondary" : variant;
+  const color = LABEL_COLORS[appearance];
   const isLarge = size ? size === "large" : variant === "primary" || variant === "destructive";
   return (
     <Touchable
@@ -54,7 +56,7 @@ export function Button({
       onPress={onPress}
       isDisabled={isDisabled}
       blocksDoubleTap={blocksDoubleTap}
-      style={[styles.base, styles[variant], isLarge && styles.large, flex && styles.flex]}
+      style={[styles.base, styles[appearance], isLarge && styles.large, flex && styles.flex]}
     >
       {isPending ? (
         <ActivityIndicator aria-label="Working" color={colors[color]} />

@@ -15,6 +15,8 @@ interface ScreenProps extends ScreenHeaderProps {
   toolbar?: ReactNode;
   /** Fixed at the bottom: an `ErrorNotice` and the main action. */
   footer?: ReactNode;
+  /** The `listFraction` of a `SplitView`, for a footer that acts on its list and so sits below it. */
+  footerFraction?: number;
   /**
    * "narrow" scrolls one centred column, and "wide" scrolls the whole width. "fill" gives `children` the
    * remaining height, for a FlashList, a `SplitView` or a `ScrollPane` of its own.
@@ -31,6 +33,7 @@ function ScreenToast(): ReactElement | null {
 export function Screen({
   toolbar,
   footer,
+  footerFraction,
   layout = "narrow",
   children,
   ...headerProps
@@ -58,7 +61,14 @@ export function Screen({
         </View>
         {footer ? (
           <KeyboardAwareFooter style={styles.footer}>
-            <View style={[styles.footerContent, styles.narrow]}>{footer}</View>
+            <View
+              style={[
+                styles.footerContent,
+                footerFraction ? { width: `${footerFraction * 100}%` } : styles.narrow
+              ]}
+            >
+              {footer}
+            </View>
           </KeyboardAwareFooter>
         ) : null}
       </View>

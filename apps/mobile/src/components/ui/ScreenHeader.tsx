@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { useLayout } from "../../layout/useLayout";
 import { navigateBack } from "../../navigation/navigateBack";
 import { spacing } from "../../theme";
 import { AppText } from "./AppText";
@@ -8,6 +9,9 @@ import { DocumentEffects } from "./DocumentEffects";
 import { IconButton } from "./IconButton";
 import { SavingIndicator } from "./SavingIndicator";
 import { Column, Row } from "./Stacks";
+
+/** The characters that fit between two actions and the back button of a phone, at the default text size. */
+const MAX_LARGE_TITLE_LENGTH = 17;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -26,15 +30,17 @@ export function ScreenHeader({
   actions,
   onBack = navigateBack
 }: ScreenHeaderProps): ReactElement {
+  const { isTablet, fontScale, hasLargeText } = useLayout();
+  const isCompact = !isTablet && (hasLargeText || title.length * fontScale > MAX_LARGE_TITLE_LENGTH);
   return (
     <Row gap="none" style={styles.header}>
       {leading ?? <IconButton icon="arrow-back" label="Go back" onPress={onBack} />}
       <Column gap="none" flex>
-        <AppText variant="title" headingLevel={1} numberOfLines={1}>
+        <AppText variant={isCompact ? "section" : "title"} headingLevel={1} numberOfLines={isCompact ? 2 : 1}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText color="muted" numberOfLines={1}>
+          <AppText variant={isCompact && hasLargeText ? "caption" : "body"} color="muted" numberOfLines={1}>
             {subtitle}
           </AppText>
         ) : null}
@@ -47,5 +53,5 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 64, paddingLeft: spacing.xs, paddingRight: spacing.sm, paddingVertical: spacing.xs }
+  header: { minHeight: 66, paddingLeft: spacing.xs, paddingRight: spacing.sm, paddingVertical: spacing.sm }
 });

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
+import { spacing } from "../../theme";
 import { AppText } from "./AppText";
 import { Column, Row } from "./Stacks";
 
@@ -14,7 +16,7 @@ interface SectionProps {
 export function Section({ title, description, action, children }: SectionProps): ReactElement {
   return (
     <Column>
-      <Row>
+      <Row style={Boolean(action) && !description && styles.actionRow}>
         <Column gap="none" flex>
           <AppText variant="section" headingLevel={2}>
             {title}
@@ -27,3 +29,6 @@ export function Section({ title, description, action, children }: SectionProps):
     </Column>
   );
 }
+
+// A control is taller than the title, and must not change the spacing of the sections.
+const styles = StyleSheet.create({ actionRow: { marginVertical: -spacing.sm } });

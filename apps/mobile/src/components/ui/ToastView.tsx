@@ -7,7 +7,7 @@ import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
-import { Column, Row } from "./Stacks";
+import { Row } from "./Stacks";
 
 /** The current toast. `style` sets its `top` or `bottom`. */
 export function ToastView({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
@@ -18,21 +18,26 @@ export function ToastView({ style }: { style: StyleProp<ViewStyle> }): ReactElem
   return (
     <View role="status" style={[styles.layer, style]}>
       {toast && (
-        <Row style={[styles.toast, isError && styles.error]}>
-          <Icon name={isError ? "alert-circle" : "checkmark-circle"} color={isError ? "danger" : "success"} />
-          <Column gap="none" flex>
-            <AppText variant="label">{toast.message}</AppText>
-            {toast.detail ? (
-              <AppText variant="cardTitle" color="accentText">
-                {toast.detail}
-              </AppText>
-            ) : null}
-          </Column>
-          <Row gap="none">
-            {toast.action && <Button variant="ghost" label={toast.action.label} onPress={runToastAction} />}
-            <IconButton icon="close" label="Dismiss" color="muted" onPress={dismissToast} />
+        <View style={[styles.toast, isError && styles.error]}>
+          <Row>
+            <Icon
+              name={isError ? "alert-circle" : "checkmark-circle"}
+              color={isError ? "danger" : "success"}
+            />
+            <AppText variant="label" flex>
+              {toast.message}
+            </AppText>
+            <Row gap="none">
+              {toast.action && <Button variant="ghost" label={toast.action.label} onPress={runToastAction} />}
+              <IconButton icon="close" label="Dismiss" color="muted" onPress={dismissToast} />
+            </Row>
           </Row>
-        </Row>
+          {toast.detail ? (
+            <AppText variant="cardTitle" color="accentText" style={styles.detail}>
+              {toast.detail}
+            </AppText>
+          ) : null}
+        </View>
       )}
     </View>
   );
@@ -57,5 +62,6 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.sheet,
     boxShadow: "0 6px 20px rgba(2,6,23,0.25)"
   },
+  detail: { paddingRight: spacing.md, paddingBottom: spacing.sm },
   error: { borderColor: colors.danger }
 }));

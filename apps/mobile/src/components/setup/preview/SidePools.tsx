@@ -24,11 +24,8 @@ export function SidePools({ side, editor }: { side: SetupSide; editor: PoolEdito
   const { pools, hasCrossLevelExchange, isEdited } = previewPools(side);
   const poolSizes = pools.map((pool) => pool.length);
   const cardWidth = Math.max(MIN_CARD_WIDTH, CARD_FRAME_WIDTH + useNameWidth(side.players, editor.names));
-  const columnCount = Math.min(
-    MAX_COLUMN_COUNT,
-    pools.length,
-    Math.floor(usePaneWidths().mainWidth / cardWidth)
-  );
+  const fittingColumnCount = Math.max(1, Math.floor(usePaneWidths().mainWidth / cardWidth));
+  const rowCount = Math.ceil(pools.length / Math.min(MAX_COLUMN_COUNT, fittingColumnCount));
   const { matchCounts } = summarizeFormula(side.players.length, side.formula);
   const isEditable = pools.length > 1;
   return (
@@ -55,7 +52,7 @@ export function SidePools({ side, editor }: { side: SetupSide; editor: PoolEdito
         <Notice message="To even out girls and boys, pupils of the nearest levels had to be exchanged" />
       )}
       {isEditable && <AppText color="muted">Drag or tap a pupil to change their pool</AppText>}
-      <Grid columnCount={Math.max(1, columnCount)} gap="sm">
+      <Grid columnCount={Math.ceil(pools.length / rowCount)} gap="sm">
         {pools.map((players, poolIndex) => (
           <PoolCard key={poolIndex} side={side} poolIndex={poolIndex} players={players} editor={editor} />
         ))}

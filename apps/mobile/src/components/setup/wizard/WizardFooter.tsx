@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import type { SetupForm } from "../../../hooks/setup/useSetupForm";
-import { Button, ErrorNotice, Row } from "../../ui";
+import { Button, ErrorNotice, Grid } from "../../ui";
 import { STEP_INDEXES } from "./steps";
 
 interface WizardFooterProps {
@@ -16,11 +16,16 @@ export function WizardFooter({ form, stepIndex, onBack, onOpenStep }: WizardFoot
   return (
     <>
       <ErrorNotice error={(stepIndex < STEP_INDEXES.scoring ? sidesError : error) ?? form.saveError} />
-      <Row align="stretch">
+      <Grid columnCount={2} gap="sm">
         {stepIndex === STEP_INDEXES.players ? (
-          <Button label="Skip to preview" flex onPress={() => onOpenStep(STEP_INDEXES.preview)} />
+          <Button
+            size="large"
+            label="Skip to preview"
+            flex
+            onPress={() => onOpenStep(STEP_INDEXES.preview)}
+          />
         ) : (
-          <Button label="Back" icon="chevron-back" onPress={onBack} />
+          <Button size="large" label="Back" flex onPress={onBack} />
         )}
         {stepIndex === STEP_INDEXES.preview ? (
           <Button
@@ -40,7 +45,7 @@ export function WizardFooter({ form, stepIndex, onBack, onOpenStep }: WizardFoot
             onPress={() => onOpenStep(stepIndex + 1)}
           />
         )}
-      </Row>
+      </Grid>
     </>
   );
 }
