@@ -14,15 +14,18 @@ interface AtpTableViewProps {
   table: AtpTable;
   basis: RankingBasis;
   /** Shown above the table. */
-  controls: ReactNode;
+  controls?: ReactNode;
+  /** In one column of a `SplitView`, the table takes the columns of the next narrower layout. */
+  isInPane?: boolean;
 }
 
-export function AtpTableView({ cycle, table, basis, controls }: AtpTableViewProps): ReactElement {
+export function AtpTableView({ cycle, table, basis, controls, isInPane }: AtpTableViewProps): ReactElement {
   const layout = useLayout();
+  const tableLayout = isInPane ? { ...layout, isTablet: layout.isWide, isWide: false } : layout;
   const { sessions, rows, unrankedPlayers } = table;
   return (
     <PlayerTable
-      columns={listAtpColumns(sessions, basis, layout)}
+      columns={listAtpColumns(sessions, basis, tableLayout)}
       rows={rows}
       onPress={({ player }) =>
         router.push(paths.toPlayerStats(cycle.groupId, player.id, { cycleId: cycle.id }))

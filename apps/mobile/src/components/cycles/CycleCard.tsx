@@ -5,20 +5,23 @@ import {
   getAtpTable,
   getCycleStatus
 } from "@classcourt/domain";
-import { router } from "expo-router";
 import { useDeferredValue, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
 import type { CycleContext } from "../../hooks/cycles/useCycle";
 import { useToday } from "../../hooks/cycles/useToday";
-import { paths } from "../../navigation/paths";
-import { PODIUM_SIZE, PositionMark } from "../stats/PositionMark";
-import { AppText, Badge, Column, Divider, Icon, PressableCard, ProgressBar, Row } from "../ui";
+import { LeaderRow } from "../stats/LeaderRow";
+import { PODIUM_SIZE } from "../stats/PositionMark";
+import { AppText, Badge, Column, Divider, Icon, PressableCard, Row } from "../ui";
 import { formatCyclePeriod } from "./cycleText";
 
 const STATUS_LABELS = { upcoming: "Upcoming", current: "Current", ended: "Ended" };
 
-export function CycleCard({ group, cycle }: CycleContext): ReactElement {
+interface CycleCardProps extends CycleContext {
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function CycleCard({ group, cycle, isSelected, onPress }: CycleCardProps): ReactElement {
   const status = getCycleStatus(group, cycle, useToday());
   // The leaders need every tournament of the cycle decoded, so they follow in a background render.
   const hasLeaders = useDeferredValue(true, false);
@@ -28,8 +31,8 @@ export function CycleCard({ group, cycle }: CycleContext): ReactElement {
   return (
     <PressableCard
       label={`${cycle.name}, ${period}, ${STATUS_LABELS[status]}, ${sessionsLabel}`}
-      onPress={() => router.push(paths.toCycle(cycle.id))}
-      style={styles.card}
+      isHighlighted={isSelected}
+      onPress={onPress}
     >
       <Row>
         <Column gap="none" flex>
@@ -44,21 +47,14 @@ export function CycleCard({ group, cycle }: CycleContext): ReactElement {
       </Row>
       {leaders.length > 0 && <Divider />}
       {leaders.map(({ player, rank, totalPoints }) => (
-        <Row key={player.id} gap="md">
-          <PositionMark position={rank} />
-          <Column gap="xs" flex>
-            <Row>
-              <AppText variant="label" flex>
-                {formatFullName(player)}
-              </AppText>
-              <AppText variant="cardTitle">{totalPoints}</AppText>
-            </Row>
-            <ProgressBar fraction={totalPoints / leaders[0].totalPoints} />
-          </Column>
-        </Row>
+        <LeaderRow
+          key={player.id}
+          rank={rank}
+          name={formatFullName(player)}
+          value={totalPoints}
+          fraction={totalPoints / leaders[0].totalPoints}
+        />
       ))}
     </PressableCard>
   );
 }
-
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });

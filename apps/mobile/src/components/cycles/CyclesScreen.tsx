@@ -1,10 +1,9 @@
-import { listCycles } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
 import { useSelectedGroup } from "../../hooks/common/useGroups";
 import { useLayout } from "../../layout/useLayout";
-import { Button, EmptyState, Grid, GroupPicker, NoGroupScreen, Screen } from "../ui";
-import { CycleCard } from "./CycleCard";
+import { Button, EmptyState, GroupPicker, NoGroupScreen, Screen } from "../ui";
+import { CYCLE_LIST_FRACTION, CycleList } from "./CycleList";
 import { NewCycleSheet } from "./NewCycleSheet";
 
 export function CyclesScreen({ initialGroupId }: { initialGroupId?: string }): ReactElement {
@@ -12,27 +11,24 @@ export function CyclesScreen({ initialGroupId }: { initialGroupId?: string }): R
   const { isTablet } = useLayout();
   const [isCreating, setIsCreating] = useState(false);
   if (!group) return <NoGroupScreen title="Cycles" />;
-  const columnCount = isTablet && group.cycles.length > 1 ? 2 : 1;
+  const isEmpty = group.cycles.length === 0;
   return (
     <Screen
       title="Cycles"
       subtitle={group.name}
-      layout={columnCount > 1 ? "wide" : "narrow"}
+      layout={isEmpty ? "wide" : "fill"}
       toolbar={<GroupPicker groupId={group.id} onChange={setGroupId} />}
+      footerFraction={isTablet && !isEmpty ? CYCLE_LIST_FRACTION : undefined}
       footer={<Button variant="primary" icon="add" label="New cycle" onPress={() => setIsCreating(true)} />}
     >
-      {group.cycles.length === 0 ? (
+      {isEmpty ? (
         <EmptyState
           icon="calendar-outline"
           title="No cycle yet"
           message="A cycle adds up several tournaments into one ATP ranking. Create one, then add each lesson's final ranking to it."
         />
       ) : (
-        <Grid columnCount={columnCount} gap="lg">
-          {listCycles(group).map((cycle) => (
-            <CycleCard key={cycle.id} group={group} cycle={cycle} />
-          ))}
-        </Grid>
+        <CycleList key={group.id} group={group} />
       )}
       {isCreating && (
         <NewCycleSheet group={group} onChangeGroup={setGroupId} onClose={() => setIsCreating(false)} />
