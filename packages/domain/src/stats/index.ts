@@ -1,4 +1,5 @@
 export * from "./groupStats";
+export * from "./leaders";
 export * from "./levelProposals";
 export * from "./matchTotals";
 export { OPPONENT_LEVELS, type OpponentLevel, type PlayerMatch } from "./playerMatches";

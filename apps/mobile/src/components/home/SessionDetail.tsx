@@ -3,7 +3,7 @@ import {
   getPlayerNames,
   listReadyMatches,
   sortByKeys,
-  type PlayerNames,
+  type Group,
   type RunningSession,
   type Tournament
 } from "@classcourt/domain";
@@ -13,17 +13,19 @@ import type { ReactElement } from "react";
 import { paths } from "../../navigation/paths";
 import { AccentProvider } from "../../theme";
 import { Badge, Button, ListCard, ListRow, Section } from "../ui";
+import { LeadersCard } from "./LeadersCard";
 
-const LISTED_MATCH_COUNT = 6;
+const LISTED_MATCH_COUNT = 8;
 
 interface SideDetailProps {
+  group: Group;
   tournament: Tournament;
-  names: PlayerNames;
   matchCount: number;
 }
 
-function SideDetail({ tournament, names, matchCount }: SideDetailProps): ReactElement {
+function SideDetail({ group, tournament, matchCount }: SideDetailProps): ReactElement {
   const { id, name, entrants, status } = tournament;
+  const names = getPlayerNames(group.players);
   const isDone = status === "done";
   const readyMatches = sortByKeys(listReadyMatches(tournament), ({ court = Infinity, round }) => [
     court,
@@ -42,6 +44,7 @@ function SideDetail({ tournament, names, matchCount }: SideDetailProps): ReactEl
         />
       }
     >
+      <LeadersCard group={group} tournamentId={id} />
       {readyMatches.length > 0 && (
         <ListCard>
           {readyMatches
@@ -68,8 +71,8 @@ export function SessionDetail({
   return tournaments.map((tournament) => (
     <AccentProvider key={tournament.id} accentIndex={tournament.split?.sideIndex}>
       <SideDetail
+        group={group}
         tournament={tournament}
-        names={getPlayerNames(group.players)}
         matchCount={LISTED_MATCH_COUNT / tournaments.length}
       />
     </AccentProvider>
