@@ -69,6 +69,6 @@ export const GROUP_SCENARIOS: Record<string, Scenario> = {
     sort: [pressButton("Sort")],
     "tournament picker": [closeSheet, pressRadio("One tournament")],
     player: [visitPath(paths.toPlayerStats(groupId, playerId))],
-    "player in a tournament": [pressRadio("One tournament"), pressButton(/^Upper level/)]
+    "player in a tournament": [pressRadio("One tournament"), pressButton(/^Lesson 3/)]
   }
 };

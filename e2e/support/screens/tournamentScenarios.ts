@@ -1,5 +1,6 @@
 import { paths } from "../../../apps/mobile/src/navigation/paths";
 import { getNextTournamentId } from "../../../dev/demo/createTournament";
+import { getSideButton } from "../board";
 import { enterWin, toggleForfeit, typeScore } from "../score";
 import { fillStorageQuota } from "../storage";
 import {
@@ -57,7 +58,7 @@ export const TOURNAMENT_SCENARIOS: Record<string, Scenario> = {
     "standings help": [pressButton("How standings work")],
     "bracket preview": [closeSheet, pressTab("Main bracket")],
     options: [pressButton("Options")],
-    "late arrival": [pressButton(/^Late arrival/), pressRadio(/^Milan|^Theo|^Rose/)],
+    "late arrival": [pressButton(/^Late arrival/), pressRadio(/^Rose/)],
     attendance: [closeSheet, ...openOption("Absence and return")],
     export: [closeSheet, ...openOption("Export")],
     rename: [closeSheet, ...openOption("Rename")],
@@ -98,7 +99,7 @@ export const TOURNAMENT_SCENARIOS: Record<string, Scenario> = {
     "result toast": [closeSheet, pressButton(/^Court 2: /), enterWin],
     "second side": [
       pressButton("Dismiss"),
-      pressRadio(/^Lower level/),
+      (page) => getSideButton(page, 1).click(),
       pressTab("Pool A"),
       restrictToWidths({ min: 1024 }, pressButton("Both boards"))
     ],
