@@ -8,11 +8,10 @@ import {
 } from "@classcourt/domain";
 import { Fragment, useState, type ReactElement } from "react";
 
-import { useAction } from "../../hooks/common/useAction";
 import type { CycleContext } from "../../hooks/cycles/useCycle";
 import { useApp } from "../../providers/AppProvider";
 import { addSessionsToCycle } from "../../state/cycleCommands";
-import { Button, Column, EmptyState, ErrorNotice, OptionCard, Sheet } from "../ui";
+import { Column, EmptyState, OptionCard, Sheet, SubmitFooter } from "../ui";
 import { formatSessionSize } from "./cycleText";
 import { PairScaleChoice } from "./PairScaleChoice";
 
@@ -22,7 +21,6 @@ export function AddSessionsSheet({
   onClose
 }: CycleContext & { onClose(): void }): ReactElement {
   const app = useApp();
-  const { runAction, isPending, error } = useAction("inline");
   // A session is selected while its id has a value.
   const [pairScalesById, setPairScalesById] = useState<Record<string, PairScale | undefined>>({});
   const sessions = listAddableSessions(group, cycle).reverse();
@@ -51,19 +49,13 @@ export function AddSessionsSheet({
       onClose={onClose}
       footer={
         sessions.length > 0 && (
-          <>
-            <ErrorNotice error={error} />
-            <Button
-              variant="primary"
-              label={
-                choices.length > 0 ? `Add ${formatCount(choices.length, "session")}` : "Choose a tournament"
-              }
-              isDisabled={choices.length === 0}
-              isPending={isPending}
-              blocksDoubleTap
-              onPress={() => runAction(saveSessions)}
-            />
-          </>
+          <SubmitFooter
+            label={
+              choices.length > 0 ? `Add ${formatCount(choices.length, "session")}` : "Choose a tournament"
+            }
+            isDisabled={choices.length === 0}
+            onSubmit={saveSessions}
+          />
         )
       }
     >

@@ -1,8 +1,7 @@
 import { ATP_POINTS_STEP, formatOrdinal, MIN_ATP_POINTS } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
-import { Figure } from "../stats/Figure";
-import { AppText, Grid } from "../ui";
+import { AppText, Figure, Grid } from "../ui";
 
 export const ATP_SCALE_RULE = `Each later position earns ${ATP_POINTS_STEP} points fewer. Every player gets at least ${MIN_ATP_POINTS}.`;
 

@@ -10,8 +10,7 @@ import { useDeferredValue, type ReactElement } from "react";
 import type { CycleContext } from "../../hooks/cycles/useCycle";
 import { useToday } from "../../hooks/cycles/useToday";
 import { LeaderRow } from "../stats/LeaderRow";
-import { PODIUM_SIZE } from "../stats/PositionMark";
-import { AppText, Badge, Column, Divider, Icon, PressableCard, Row } from "../ui";
+import { AppText, Badge, Column, Divider, Icon, PODIUM_SIZE, PressableCard, Row } from "../ui";
 import { formatCyclePeriod } from "./cycleText";
 
 const STATUS_LABELS = { upcoming: "Upcoming", current: "Current", ended: "Ended" };

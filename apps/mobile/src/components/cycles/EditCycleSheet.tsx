@@ -1,18 +1,17 @@
 import type { Cycle, CycleInput } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
-import { showErrorToast, useAction } from "../../hooks/common/useAction";
+import { showErrorToast } from "../../hooks/common/useAction";
 import { useCycleForm } from "../../hooks/cycles/useCycleForm";
 import { navigateBack } from "../../navigation/navigateBack";
 import { useApp } from "../../providers/AppProvider";
 import { deleteCycle, editCycle } from "../../state/cycleCommands";
 import { requestConfirmation, showToast } from "../../state/feedback";
-import { Button, Divider, ErrorNotice, Sheet } from "../ui";
+import { Button, Divider, Sheet, SubmitFooter } from "../ui";
 import { CycleFields } from "./CycleFields";
 
 export function EditCycleSheet({ cycle, onClose }: { cycle: Cycle; onClose(): void }): ReactElement {
   const app = useApp();
-  const { runAction, isPending, error } = useAction("inline");
   const { form, requestClose } = useCycleForm(cycle, onClose);
 
   async function saveCycle(input: CycleInput): Promise<void> {
@@ -37,18 +36,7 @@ export function EditCycleSheet({ cycle, onClose }: { cycle: Cycle; onClose(): vo
     <Sheet
       title="Edit cycle"
       onClose={requestClose}
-      footer={
-        <>
-          <ErrorNotice error={error} />
-          <Button
-            variant="primary"
-            label="Save"
-            isPending={isPending}
-            blocksDoubleTap
-            onPress={() => runAction(form.handleSubmit(saveCycle))}
-          />
-        </>
-      }
+      footer={<SubmitFooter label="Save" onSubmit={form.handleSubmit(saveCycle)} />}
     >
       <CycleFields control={form.control} />
       <Divider />

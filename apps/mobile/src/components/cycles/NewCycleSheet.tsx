@@ -2,13 +2,12 @@ import { suggestCycleName, type CycleInput, type Group } from "@classcourt/domai
 import { router } from "expo-router";
 import { useEffect, type ReactElement } from "react";
 
-import { useAction } from "../../hooks/common/useAction";
 import { useCycleForm } from "../../hooks/cycles/useCycleForm";
 import { useToday } from "../../hooks/cycles/useToday";
 import { paths } from "../../navigation/paths";
 import { useApp } from "../../providers/AppProvider";
 import { createCycle } from "../../state/cycleCommands";
-import { Button, ErrorNotice, GroupPicker, Sheet } from "../ui";
+import { GroupPicker, Sheet, SubmitFooter } from "../ui";
 import { CycleFields } from "./CycleFields";
 
 interface NewCycleSheetProps {
@@ -19,7 +18,6 @@ interface NewCycleSheetProps {
 
 export function NewCycleSheet({ group, onChangeGroup, onClose }: NewCycleSheetProps): ReactElement {
   const app = useApp();
-  const { runAction, isPending, error } = useAction("inline");
   const suggestedName = suggestCycleName(group);
   const { form, requestClose } = useCycleForm({ name: suggestedName, startDate: useToday() }, onClose);
   const { getFieldState, resetField } = form;
@@ -40,18 +38,7 @@ export function NewCycleSheet({ group, onChangeGroup, onClose }: NewCycleSheetPr
       title="New cycle"
       subtitle={`For ${group.name}`}
       onClose={requestClose}
-      footer={
-        <>
-          <ErrorNotice error={error} />
-          <Button
-            variant="primary"
-            label="Create cycle"
-            isPending={isPending}
-            blocksDoubleTap
-            onPress={() => runAction(form.handleSubmit(saveCycle))}
-          />
-        </>
-      }
+      footer={<SubmitFooter label="Create cycle" onSubmit={form.handleSubmit(saveCycle)} />}
     >
       <GroupPicker groupId={group.id} onChange={onChangeGroup} />
       <CycleFields control={form.control} />

@@ -8,11 +8,9 @@ import {
 } from "@classcourt/domain";
 
 import type { Layout } from "../../layout/useLayout";
-import { PositionMark } from "../stats/PositionMark";
 import { NO_VALUE } from "../stats/statsText";
-import { AppText, type TableColumn, type TextColor } from "../ui";
+import { AppText, describeTrend, PositionMark, TrendMark, type TableColumn, type TextColor } from "../ui";
 import { formatMean } from "./cycleText";
-import { describeTrend, TrendMark } from "./TrendMark";
 
 type AtpColumn = TableColumn<AtpRow>;
 

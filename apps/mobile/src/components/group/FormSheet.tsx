@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from "react";
 
+import { requestDiscard } from "../../hooks/common/requestDiscard";
 import type { Action } from "../../hooks/common/useAction";
-import { confirmDiscard } from "../../hooks/common/useUnsavedChangesGuard";
 import { Button, ErrorNotice, Row, Sheet } from "../ui";
 
 interface FormSheetProps extends Omit<ComponentProps<typeof Sheet>, "footer"> {
@@ -22,9 +22,7 @@ export function FormSheet({
   onClose,
   ...sheetProps
 }: FormSheetProps): ReactElement {
-  async function requestClose(): Promise<void> {
-    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
-  }
+  const requestClose = (): Promise<void> => requestDiscard(hasUnsavedChanges, onClose);
 
   return (
     <Sheet

@@ -2,8 +2,7 @@ import { formatCount, getPlayerNames, listWinLeaders, type Group } from "@classc
 import type { ReactElement } from "react";
 
 import { LeaderRow } from "../stats/LeaderRow";
-import { PODIUM_SIZE } from "../stats/PositionMark";
-import { AppText, Card } from "../ui";
+import { AppText, Card, PODIUM_SIZE } from "../ui";
 
 /** Renders nothing before the first result. */
 export function LeadersCard({

@@ -9,8 +9,7 @@ import {
 import type { ReactElement } from "react";
 
 import { useLayout } from "../../layout/useLayout";
-import { Figure } from "../stats/Figure";
-import { AppText, Card, Divider, Grid, Row } from "../ui";
+import { AppText, Card, Divider, Figure, Grid, Row } from "../ui";
 
 const LISTED_PLAYER_COUNT = 36;
 

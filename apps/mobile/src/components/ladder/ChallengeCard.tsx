@@ -12,8 +12,7 @@ import { useLayout } from "../../layout/useLayout";
 import { describeRankChange } from "../../messages/ladderMessages";
 import { describeResult } from "../../messages/scoreMessages";
 import { spacing } from "../../theme";
-import { AppText, Icon, PressableCard, Row } from "../ui";
-import { RankMovement } from "./RankMovement";
+import { AppText, Icon, PressableCard, Row, TrendArrow } from "../ui";
 
 const SCORE_WIDTH = 32;
 
@@ -33,8 +32,8 @@ function PlayerLine({ name, previousRank, movement, score, isWinner }: PlayerLin
       <AppText variant="cardTitle" color={color} numberOfLines={1} flex>
         {name}
       </AppText>
-      <RankMovement
-        movement={movement}
+      <TrendArrow
+        rankChange={movement}
         text={movement === 0 ? formatOrdinal(previousRank) : `${previousRank} to ${previousRank - movement}`}
       />
       <AppText variant="section" color={color} align="right" style={{ width: SCORE_WIDTH * fontScale }}>

@@ -1,11 +1,10 @@
 import type { Scoring } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
-import { useAction } from "../../hooks/common/useAction";
 import { useApp } from "../../providers/AppProvider";
 import { saveLadderScoring } from "../../state/ladderCommands";
 import { ScoringFields } from "../setup/ScoringFields";
-import { Button, ErrorNotice, Sheet } from "../ui";
+import { Sheet, SubmitFooter } from "../ui";
 
 interface LadderScoringSheetProps {
   groupId: string;
@@ -15,11 +14,11 @@ interface LadderScoringSheetProps {
 
 export function LadderScoringSheet({ groupId, scoring, onClose }: LadderScoringSheetProps): ReactElement {
   const app = useApp();
-  const { runAction, isPending, error } = useAction("inline");
   const [draft, setDraft] = useState(scoring);
 
   async function saveScoring(): Promise<void> {
-    if (await runAction(() => saveLadderScoring(app, groupId, draft))) onClose();
+    await saveLadderScoring(app, groupId, draft);
+    onClose();
   }
 
   return (
@@ -27,18 +26,7 @@ export function LadderScoringSheet({ groupId, scoring, onClose }: LadderScoringS
       title="Scoring"
       subtitle="For this group’s challenges, from now on"
       onClose={onClose}
-      footer={
-        <>
-          <ErrorNotice error={error} />
-          <Button
-            blocksDoubleTap
-            variant="primary"
-            label="Save"
-            isPending={isPending}
-            onPress={saveScoring}
-          />
-        </>
-      }
+      footer={<SubmitFooter label="Save" onSubmit={saveScoring} />}
     >
       <ScoringFields scoring={draft} onChange={setDraft} />
     </Sheet>

@@ -4,8 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useLayout } from "../../layout/useLayout";
 import { spacing, touchSize } from "../../theme";
-import { PositionMark } from "../stats/PositionMark";
-import { AppText, Touchable, useCardRowStyle, type CardRowEdges } from "../ui";
+import { AppText, PositionMark, Touchable, useCardRowStyle, type CardRowEdges } from "../ui";
 
 const POSITION_WIDTH = 30;
 

@@ -13,10 +13,8 @@ import { StyleSheet } from "react-native";
 
 import { spacing } from "../../theme";
 import { formatMean } from "../cycles/cycleText";
-import { describeTrend, TrendMark } from "../cycles/TrendMark";
-import { AppText, Card, Column, Row } from "../ui";
+import { AppText, Card, Column, describeTrend, Figure, Row, TrendMark } from "../ui";
 import { AtpChart } from "./AtpChart";
-import { Figure } from "./Figure";
 import { GradeSummary } from "./GradeSummary";
 
 /** "18 Dec", or "18 Dec (refereed 5 matches)" for a referee-only player. */

@@ -2,8 +2,7 @@ import { formatOrdinal, MAX_GRADE } from "@classcourt/domain";
 import type { ReactElement, ReactNode } from "react";
 
 import { createStyleHook, spacing } from "../../theme";
-import { AppText, Column, Row } from "../ui";
-import { Figure } from "./Figure";
+import { AppText, Column, Figure, Row } from "../ui";
 
 interface GradeSummaryProps {
   title: string;

@@ -1,9 +1,8 @@
 import { formatCount, formatDate, sumMatches, type PlayerNames, type PlayerStats } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
-import { Button, Section } from "../ui";
+import { Button, PagedListCard, Section } from "../ui";
 import { MatchRow } from "./MatchRow";
-import { PagedListCard } from "./PagedListCard";
 import { ParticipationRow } from "./ParticipationRow";
 import { formatRecord } from "./statsText";
 

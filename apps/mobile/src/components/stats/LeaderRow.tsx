@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 
-import { AppText, Column, ProgressBar, Row } from "../ui";
-import { PositionMark } from "./PositionMark";
+import { AppText, Column, PositionMark, ProgressBar, Row } from "../ui";
 
 interface LeaderRowProps {
   rank: number;

@@ -8,15 +8,12 @@ import {
 } from "@classcourt/domain";
 import { useState, type ReactElement, type ReactNode } from "react";
 
-import { showErrorToast, useAction } from "../../hooks/common/useAction";
-import { confirmDiscard } from "../../hooks/common/useUnsavedChangesGuard";
+import { showErrorToast } from "../../hooks/common/useAction";
 import { useApp } from "../../providers/AppProvider";
 import { updateLevels } from "../../state/cycleCommands";
 import { showToast } from "../../state/feedback";
-import { AppText, Button, Card, ErrorNotice, Grid, Sheet } from "../ui";
-import { Figure } from "./Figure";
+import { AppText, Card, Figure, Grid, PagedListCard, Sheet, SubmitFooter } from "../ui";
 import { LevelProposalRow } from "./LevelProposalRow";
-import { PagedListCard } from "./PagedListCard";
 
 interface LevelPreviewSheetProps {
   group: Group;
@@ -33,7 +30,6 @@ export function LevelPreviewSheet({
   children
 }: LevelPreviewSheetProps): ReactElement {
   const app = useApp();
-  const { runAction, isPending, error } = useAction("inline");
   const [editedLevels, setEditedLevels] = useState<Record<string, Level>>({});
   const getLevel = ({ player, level }: LevelProposal): Level => editedLevels[player.id] ?? level;
   const changes = proposals.filter((proposal) => getLevel(proposal) !== proposal.player.level);
@@ -61,27 +57,18 @@ export function LevelPreviewSheet({
     });
   }
 
-  async function requestClose(): Promise<void> {
-    if (Object.keys(editedLevels).length === 0 || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       title="Update levels"
       subtitle="Levels seed the next draw"
-      onClose={requestClose}
+      hasUnsavedChanges={Object.keys(editedLevels).length > 0}
+      onClose={onClose}
       footer={
-        <>
-          <ErrorNotice error={error} />
-          <Button
-            variant="primary"
-            label={changes.length > 0 ? `Update ${formatCount(changes.length, "level")}` : "No level changes"}
-            isDisabled={changes.length === 0}
-            isPending={isPending}
-            blocksDoubleTap
-            onPress={() => runAction(saveLevels)}
-          />
-        </>
+        <SubmitFooter
+          label={changes.length > 0 ? `Update ${formatCount(changes.length, "level")}` : "No level changes"}
+          isDisabled={changes.length === 0}
+          onSubmit={saveLevels}
+        />
       }
     >
       <Card isHighlighted padding="compact">

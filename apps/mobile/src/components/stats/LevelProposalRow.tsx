@@ -3,8 +3,7 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { spacing } from "../../theme";
-import { AppText, Column, IconButton, Row } from "../ui";
-import { PositionMark } from "./PositionMark";
+import { AppText, Column, IconButton, PositionMark, Row } from "../ui";
 
 interface LevelProposalRowProps {
   proposal: LevelProposal;

@@ -7,8 +7,7 @@ import {
 } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
-import { Section } from "../ui";
-import { PagedListCard } from "./PagedListCard";
+import { PagedListCard, Section } from "../ui";
 import { RecordRow } from "./RecordRow";
 
 const INITIAL_OPPONENT_COUNT = 5;

@@ -10,9 +10,8 @@ import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { createStyleHook, spacing } from "../../theme";
-import { AppText, Column, Icon, Row, Touchable } from "../ui";
+import { AppText, Column, Icon, PODIUM_SIZE, Row, Touchable } from "../ui";
 import { MatchRow } from "./MatchRow";
-import { PODIUM_SIZE } from "./PositionMark";
 import { formatRecord } from "./statsText";
 
 interface ParticipationRowProps {

@@ -2,8 +2,7 @@ import type { Level, PlayerStats } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
 import { useLayout } from "../../layout/useLayout";
-import { AppText, Card, Column, Divider, Grid, Row } from "../ui";
-import { Figure } from "./Figure";
+import { AppText, Card, Column, Divider, Figure, Grid, Row } from "../ui";
 import { ResultMark } from "./ResultMark";
 import { formatPosition, formatSigned } from "./statsText";
 import { WinRateRing } from "./WinRateRing";

@@ -1,8 +1,7 @@
 import { formatDate, isEntrant, listTournaments, type Group } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
-import { EmptyState, ListRow, Sheet } from "../ui";
-import { PagedListCard } from "./PagedListCard";
+import { EmptyState, ListRow, PagedListCard, Sheet } from "../ui";
 
 interface TournamentScopeSheetProps {
   group: Group;

@@ -19,7 +19,6 @@ interface OptionCardProps {
   isSelected: boolean;
   onPress(): void;
   role?: keyof typeof STATE_ICONS;
-  isDisabled?: boolean;
 }
 
 export function OptionCard({

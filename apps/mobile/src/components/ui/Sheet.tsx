@@ -1,21 +1,31 @@
 import { useIsFocused } from "expo-router";
 import type { ReactElement } from "react";
 
+import { requestDiscard } from "../../hooks/common/requestDiscard";
 import { AccentProvider, useTheme } from "../../theme";
 import { OverlayPortal } from "./overlays";
 import { SheetFrame, type SheetProps } from "./SheetFrame";
+
+interface GuardedSheetProps extends SheetProps {
+  /** Makes the sheet ask for a confirmation before it calls `onClose`. */
+  hasUnsavedChanges?: boolean;
+}
 
 /**
  * A bottom sheet on a phone, a centred dialog on a tablet. It is open while it is mounted and its screen is
  * focused, so state that must survive a visit to another screen belongs to the component that renders it.
  */
-export function Sheet(props: SheetProps): ReactElement | null {
+export function Sheet({
+  hasUnsavedChanges = false,
+  onClose,
+  ...frameProps
+}: GuardedSheetProps): ReactElement | null {
   const { accentIndex } = useTheme();
   if (!useIsFocused()) return null;
   return (
     <OverlayPortal>
       <AccentProvider accentIndex={accentIndex}>
-        <SheetFrame {...props} />
+        <SheetFrame {...frameProps} onClose={() => requestDiscard(hasUnsavedChanges, onClose)} />
       </AccentProvider>
     </OverlayPortal>
   );

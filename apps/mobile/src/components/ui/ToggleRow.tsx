@@ -11,18 +11,16 @@ interface ToggleRowProps {
   description?: string;
   value: boolean;
   onChange(value: boolean): void;
-  isDisabled?: boolean;
 }
 
 /** The whole row is the switch, so that its target is as large as its label. */
-export function ToggleRow({ label, description, value, onChange, isDisabled }: ToggleRowProps): ReactElement {
+export function ToggleRow({ label, description, value, onChange }: ToggleRowProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       role="switch"
       label={description ? `${label}, ${description}` : label}
       isSelected={value}
-      isDisabled={isDisabled}
       onPress={() => onChange(!value)}
       style={styles.row}
     >

@@ -3,7 +3,6 @@ import {
   Pressable,
   StyleSheet,
   type GestureResponderEvent,
-  type PressableProps,
   type StyleProp,
   type View,
   type ViewStyle
@@ -12,12 +11,9 @@ import {
 import { getSpaceKeyProps } from "./spaceKeyProps";
 import { setBlockedTapPoint } from "./TapBlocker";
 
-export type ControlRole = "button" | "checkbox" | "radio" | "switch" | "tab";
+type ControlRole = "button" | "checkbox" | "radio" | "switch" | "tab";
 
-export interface TouchableProps extends Pick<
-  PressableProps,
-  "onLayout" | "onLongPress" | "testID" | "hitSlop"
-> {
+export interface TouchableProps {
   label: string;
   onPress(): void;
   role?: ControlRole;
@@ -26,6 +22,7 @@ export interface TouchableProps extends Pick<
   isDisabled?: boolean;
   /** For a control that its press removes: the second tap of a double tap never reaches what replaces it. */
   blocksDoubleTap?: boolean;
+  testID?: string;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
   children: ReactNode;

@@ -14,9 +14,9 @@ import {
 import { useRef, useState } from "react";
 
 import { useApp } from "../../providers/AppProvider";
+import { requestDiscard } from "../common/requestDiscard";
 import { showErrorToast, useAction, type Action } from "../common/useAction";
 import { useStableCallback } from "../common/useStableCallback";
-import { confirmDiscard } from "../common/useUnsavedChangesGuard";
 
 export interface ScoreDraftOptions {
   scoring: Scoring;
@@ -103,9 +103,10 @@ export function useScoreDraft({
     // The draft must outlive a validation that may still fail.
     if (isPending) return;
     const isSaved = savedDraft !== undefined && serializeEntry(savedDraft) === serializeEntry(draft);
-    if (!isSaved && !(await confirmDiscard())) return;
-    isClosedRef.current = true;
-    onClose();
+    await requestDiscard(!isSaved, () => {
+      isClosedRef.current = true;
+      onClose();
+    });
   }
 
   return {

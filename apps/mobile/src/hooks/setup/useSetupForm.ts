@@ -17,8 +17,9 @@ import { paths } from "../../navigation/paths";
 import { useApp } from "../../providers/AppProvider";
 import { dismissToast } from "../../state/feedback";
 import { startTournaments } from "../../state/setupCommands";
+import { requestDiscard } from "../common/requestDiscard";
 import { useAction } from "../common/useAction";
-import { confirmDiscard, useUnsavedChangesGuard } from "../common/useUnsavedChangesGuard";
+import { useUnsavedChangesGuard } from "../common/useUnsavedChangesGuard";
 
 export interface SetupFormOptions {
   group: Group;
@@ -91,7 +92,7 @@ export function useSetupForm(
       setValues(getChanges(getValues()), { shouldDirty: true });
     },
     selectGroup: async (groupId) => {
-      if (groupId !== group.id && (!isDirty || (await confirmDiscard()))) onSelectGroup(groupId);
+      if (groupId !== group.id) await requestDiscard(isDirty, () => onSelectGroup(groupId));
     }
   };
 }

@@ -1,14 +1,12 @@
 import { changeAttendance, formatList, getLessonAttendance, listLinkedTournaments } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
-import { confirmDiscard } from "../../../hooks/common/useUnsavedChangesGuard";
 import { useApp } from "../../../providers/AppProvider";
 import { showToast } from "../../../state/feedback";
 import { saveAttendance } from "../../../state/tournamentCommands";
 import { AttendanceGrid } from "../../setup/AttendanceGrid";
-import { AppText, Notice, Sheet } from "../../ui";
+import { AppText, Notice, Sheet, SubmitFooter } from "../../ui";
 import type { OptionSheetProps } from "./types";
-import { SubmitFooter } from "./SubmitFooter";
 
 export function AttendanceSheet({ group, tournament, names, onClose }: OptionSheetProps): ReactElement {
   const app = useApp();
@@ -35,16 +33,13 @@ export function AttendanceSheet({ group, tournament, names, onClose }: OptionShe
     showToast({ message: "Attendance saved" });
   }
 
-  async function requestClose(): Promise<void> {
-    if (attendance === initialAttendance || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       title="Absence and return"
       subtitle="An absent pupil forfeits their matches"
       isWide
-      onClose={requestClose}
+      hasUnsavedChanges={attendance !== initialAttendance}
+      onClose={onClose}
       footer={
         <>
           {consequences.map(({ label, playerIds }) => (

@@ -8,8 +8,7 @@ import {
 } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
-import { PagedListCard } from "../../stats/PagedListCard";
-import { Button, Column, ToggleRow } from "../../ui";
+import { Button, Column, PagedListCard, ToggleRow } from "../../ui";
 import { isInPlay } from "../matchText";
 import { CurrentScoreRow } from "./CurrentScoreRow";
 

@@ -14,9 +14,8 @@ import { paths } from "../../../navigation/paths";
 import { useApp } from "../../../providers/AppProvider";
 import { showToast } from "../../../state/feedback";
 import { deleteTournaments } from "../../../state/tournamentCommands";
-import { Button, Column, Notice, OptionCard, Sheet } from "../../ui";
+import { Button, Column, Notice, OptionCard, Sheet, SubmitFooter } from "../../ui";
 import type { OptionSheetProps } from "./types";
-import { SubmitFooter } from "./SubmitFooter";
 
 function describeLoss(group: Group, tournaments: readonly Tournament[]): string {
   const resultCount = sumBy(tournaments, ({ results }) => results.length);

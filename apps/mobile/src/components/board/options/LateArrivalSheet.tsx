@@ -16,9 +16,8 @@ import { useApp } from "../../../providers/AppProvider";
 import { showToast } from "../../../state/feedback";
 import { saveLateArrival } from "../../../state/tournamentCommands";
 import { AccentProvider } from "../../../theme";
-import { AppText, Button, Chip, Column, ErrorNotice, Notice, Row, Sheet } from "../../ui";
+import { AppText, Button, Chip, Column, ErrorNotice, Notice, Row, Sheet, SubmitFooter } from "../../ui";
 import type { OptionSheetProps } from "./types";
-import { SubmitFooter } from "./SubmitFooter";
 
 interface ChipChoiceProps {
   label: string;

@@ -5,7 +5,6 @@ import { useForm, useFormState } from "react-hook-form";
 import { z } from "zod";
 
 import { useAction } from "../../../hooks/common/useAction";
-import { confirmDiscard } from "../../../hooks/common/useUnsavedChangesGuard";
 import { useApp } from "../../../providers/AppProvider";
 import { renameTournament } from "../../../state/tournamentCommands";
 import { Button, ErrorNotice, Sheet } from "../../ui";
@@ -33,14 +32,11 @@ export function RenameSheet({ tournament, onClose }: OptionSheetProps): ReactEle
     );
   }
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       title="Rename"
-      onClose={requestClose}
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
       footer={
         <>
           <ErrorNotice error={error} />

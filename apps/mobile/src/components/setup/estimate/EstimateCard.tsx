@@ -8,7 +8,13 @@ import { formatRange } from "../setupTexts";
 import { LessonFit } from "./LessonFit";
 import { TimingFields } from "./TimingFields";
 
-function Figure({ value, label }: { value: number | string | undefined; label: string }): ReactElement {
+function EstimateFigure({
+  value,
+  label
+}: {
+  value: number | string | undefined;
+  label: string;
+}): ReactElement {
   return (
     <Column accessible role="group" aria-label={`${value ?? "Unknown"} ${label}`} gap="none" flex>
       <AppText variant="title" color={value === undefined ? "muted" : "accentText"}>
@@ -29,12 +35,15 @@ export function EstimateCard({ form }: { form: SetupForm }): ReactElement {
         Estimate
       </AppText>
       <Row align="start">
-        <Figure value={estimate?.matchCount} label={estimate?.matchCount === 1 ? "match" : "matches"} />
-        <Figure
+        <EstimateFigure
+          value={estimate?.matchCount}
+          label={estimate?.matchCount === 1 ? "match" : "matches"}
+        />
+        <EstimateFigure
           value={estimate && formatRange(estimate.minMatchesPerPlayer, estimate.maxMatchesPerPlayer)}
           label="per pupil"
         />
-        <Figure value={estimate?.durationMin} label="minutes" />
+        <EstimateFigure value={estimate?.durationMin} label="minutes" />
       </Row>
       {form.draft.courtCount === 0 ? (
         <AppText color="muted">Set the number of courts to see whether it fits the lesson.</AppText>

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { createStyleHook, radius, spacing } from "../../theme";
-import { AppText } from "../ui";
+import { AppText } from "./AppText";
 
 export const PODIUM_SIZE = 3;
 
