@@ -66,5 +66,9 @@ export async function runSteps(page: Page, steps: Step[]): Promise<void> {
   for (const step of steps) await step(page);
   await expect(page.getByRole("button").first()).toBeVisible();
   await expect(page.locator("[aria-busy=true], [role=progressbar]")).toHaveCount(0);
-  await page.evaluate(() => document.fonts.ready.then(() => new Promise(requestIdleCallback)));
+  await page.evaluate(() =>
+    document.fonts.ready.then(
+      () => new Promise((resolve) => requestIdleCallback(() => resolve(null), { timeout: 500 }))
+    )
+  );
 }

@@ -31,8 +31,8 @@ document.addEventListener("focusin", ({ target }) => {
   // The focus trap of a modal starts on its first element, which is the scrim.
   if (target.closest(HIDDEN_SELECTOR)) return restoreFocus();
   const layer = target.closest(LAYER_SELECTOR);
-  // Focusing a text box again would open the on-screen keyboard.
-  const control = target.matches("input, textarea") ? undefined : target;
+  // Returning to a screen must not open the on-screen keyboard.
+  const control = target.matches("main input, main textarea") ? undefined : target;
   if (layer)
     focusTargetsByLayer.set(layer, [control, target.parentElement?.closest<HTMLElement>("[tabindex]")]);
 });
