@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { useGroup } from "../../hooks/common/useGroups";
 import { TOURNAMENT_STATUS_LABELS } from "../../messages/statusLabels";
-import { Column, Notice } from "../ui";
+import { Column, Deferred, Notice } from "../ui";
 import { SubjectCard, type SubjectChoice } from "./SubjectCard";
 
 /** Every export of a group. The parent provides the scrolling. */
@@ -35,19 +35,21 @@ export function ExportPanel({ groupId }: { groupId: string }): ReactElement | nu
   return (
     <Column key={groupId} gap="lg">
       <SubjectCard group={group} icon="people-outline" noun="group" choices={[groupChoice]} />
-      {tournamentChoices.length > 0 ? (
-        <SubjectCard group={group} icon="trophy-outline" noun="tournament" choices={tournamentChoices} />
-      ) : (
-        <Notice
-          icon="trophy-outline"
-          message="Start a tournament to export its pool sheets, brackets, results, ranking and grades."
-        />
-      )}
-      {cycleChoices.length > 0 ? (
-        <SubjectCard group={group} icon="podium-outline" noun="cycle" choices={cycleChoices} />
-      ) : (
-        <Notice icon="podium-outline" message="Create a cycle to export its ATP ranking and grades." />
-      )}
+      <Deferred>
+        {tournamentChoices.length > 0 ? (
+          <SubjectCard group={group} icon="trophy-outline" noun="tournament" choices={tournamentChoices} />
+        ) : (
+          <Notice
+            icon="trophy-outline"
+            message="Start a tournament to export its pool sheets, brackets, results, ranking and grades."
+          />
+        )}
+        {cycleChoices.length > 0 ? (
+          <SubjectCard group={group} icon="podium-outline" noun="cycle" choices={cycleChoices} />
+        ) : (
+          <Notice icon="podium-outline" message="Create a cycle to export its ATP ranking and grades." />
+        )}
+      </Deferred>
     </Column>
   );
 }

@@ -1,10 +1,12 @@
 import { foldText, sortByKeys, type Player, type PlayerNames } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
+import { useLayout } from "../../layout/useLayout";
 import { Grid } from "../ui";
 import { useNameWidth } from "./useNameWidth";
 
 const CHIP_FRAME_WIDTH = 44;
+const VISIBLE_ROW_COUNTS = { phone: 6, tablet: 12 };
 
 interface NameGridProps {
   players: readonly Player[];
@@ -17,8 +19,9 @@ interface NameGridProps {
 export function NameGrid({ players, names, width, renderChip }: NameGridProps): ReactElement {
   const sortedPlayers = sortByKeys(players, ({ id }) => [foldText(names.getShortName(id))]);
   const chipWidth = CHIP_FRAME_WIDTH + useNameWidth(players, names);
+  const initialRowCount = VISIBLE_ROW_COUNTS[useLayout().isTablet ? "tablet" : "phone"];
   return (
-    <Grid columnCount={Math.max(1, Math.floor(width / chipWidth))} gap="sm">
+    <Grid columnCount={Math.max(1, Math.floor(width / chipWidth))} gap="sm" initialRowCount={initialRowCount}>
       {sortedPlayers.map((player) => renderChip(player, names.getShortName(player.id)))}
     </Grid>
   );

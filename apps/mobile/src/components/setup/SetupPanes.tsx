@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { useLayout } from "../../layout/useLayout";
-import { CONTENT_PADDING, ScrollPane, SplitView } from "../ui";
+import { CONTENT_PADDING, Deferred, ScrollPane, SplitView } from "../ui";
 
 const MAIN_PANE_FRACTION = 0.58;
 
@@ -13,7 +13,7 @@ interface SetupPanesProps {
 }
 
 export function SetupPanes({ renderMainPane, children }: SetupPanesProps): ReactElement {
-  if (!useLayout().isTablet) return renderMainPane(children);
+  if (!useLayout().isTablet) return renderMainPane(<Deferred>{children}</Deferred>);
   return (
     <SplitView
       listFraction={MAIN_PANE_FRACTION}

@@ -3,6 +3,7 @@ export * from "./Badge";
 export * from "./Button";
 export * from "./Card";
 export * from "./Chip";
+export * from "./Deferred";
 export * from "./EmptyState";
 export * from "./Figure";
 export * from "./Grid";

@@ -19,6 +19,8 @@ const CARD_FRAME_WIDTH = 78;
 /** Keeps each line of a card's header from wrapping. */
 const MIN_CARD_WIDTH = 160;
 const MAX_COLUMN_COUNT = 4;
+/** By side index: the second side starts below the first screenful. */
+const VISIBLE_ROW_COUNTS = [2, 0];
 
 export function SidePools({ side, editor }: { side: SetupSide; editor: PoolEditor }): ReactElement {
   const { pools, hasCrossLevelExchange, isEdited } = previewPools(side);
@@ -52,7 +54,11 @@ export function SidePools({ side, editor }: { side: SetupSide; editor: PoolEdito
         <Notice message="To even out girls and boys, pupils of the nearest levels had to be exchanged" />
       )}
       {isEditable && <AppText color="muted">Drag or tap a pupil to change their pool</AppText>}
-      <Grid columnCount={Math.ceil(pools.length / rowCount)} gap="sm">
+      <Grid
+        columnCount={Math.ceil(pools.length / rowCount)}
+        gap="sm"
+        initialRowCount={VISIBLE_ROW_COUNTS[side.sideIndex]}
+      >
         {pools.map((players, poolIndex) => (
           <PoolCard key={poolIndex} side={side} poolIndex={poolIndex} players={players} editor={editor} />
         ))}
