@@ -81,7 +81,8 @@ export function ScoreStepper({
 
 const useStyles = createStyleHook((colors) => ({
   key: { minHeight: touchSize.primary, backgroundColor: colors.sheet },
-  flexible: { flex: 1 },
+  // Yoga adds a flex share to `minWidth`, which would make the keys wider than the score.
+  flexible: { flex: 1, minWidth: 0 },
   short: { minHeight: touchSize.standard },
   field: {
     minHeight: touchSize.primary,
