@@ -4,9 +4,10 @@ import { createClass } from "../dev/demo/createClass";
 import { addTournament } from "../dev/demo/createTournament";
 import { getMatches, getStandingRows, getTab, selectOption } from "./support/board";
 import { openBoard } from "./support/boardSetup";
+import { openBoardFromHome } from "./support/home";
 import { getButton, getSheet } from "./support/locators";
 import { getAttendanceChip } from "./support/setup";
-import { readStoredGroups } from "./support/storage";
+import { openApp, readStoredGroups } from "./support/storage";
 import { expect, test } from "./support/test";
 
 const EARLIER_TIMESTAMP = "2020-01-06T09:00:00.000Z";
@@ -81,4 +82,17 @@ test("a declined attendance offer stays declined after a restart", async ({ page
   await page.reload();
   await expect(getStandingRows(page)).toHaveCount(4);
   await expect(getButton(page, "New day: take attendance")).toBeHidden();
+});
+
+test("the board offers to withdraw a pupil who was marked absent in the group", async ({ page }) => {
+  const group = addTournament(createClass({ playerCount: 4 }));
+  await openApp(page, [group], `/groups/${group.id}`);
+  await page.getByRole("checkbox", { name: "Léa Martin is present" }).click();
+  await getButton(page, "Go back").click();
+  await openBoardFromHome(page);
+  await getButton(page, "1 absent pupil still in play").click();
+  await expect(getSheet(page)).toContainText("Out of play: Léa M.");
+  await getButton(page, "Save attendance").click();
+  await expect(getMatches(page, "done")).toHaveCount(3);
+  await expect(getButton(page, /still in play/)).toBeHidden();
 });

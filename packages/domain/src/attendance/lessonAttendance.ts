@@ -1,7 +1,7 @@
 import { getCalendarDate } from "../common";
 import { listRefereeOnlyIds, setRefereeOnlyPlayers } from "../courts/refereeOnly";
 import type { Group } from "../group/schema";
-import { listSides, putTournament } from "../group/tournaments";
+import { listLinkedTournaments, listSides, putTournament } from "../group/tournaments";
 import { listEarlierAbsences, setAttendance } from "../roster/attendance";
 import { listRosterPlayers } from "../roster/names";
 import type { Player } from "../roster/schema";
@@ -31,6 +31,19 @@ function listEditableSides(group: Group, tournamentId: string): Tournament[] {
 /** True when `tournament` is running and its latest attendance is from before the local day of `timestamp`. */
 export function isAttendanceDue({ status, attendanceAt, createdAt }: Tournament, timestamp: string): boolean {
   return status !== "done" && getCalendarDate(attendanceAt ?? createdAt) < getCalendarDate(timestamp);
+}
+
+/** The players marked absent in `group` since the latest attendance, whom a running side still schedules. */
+export function listUnappliedAbsences(group: Group, tournament: Tournament): Player[] {
+  const sides = listLinkedTournaments(group, tournament).filter(({ status }) => status !== "done");
+  return listRosterPlayers(group.players).filter(({ id, absentAt = "" }) =>
+    sides.some(
+      (side) =>
+        absentAt > (side.attendanceAt ?? side.createdAt) &&
+        isEntrant(side, id) &&
+        !side.withdrawnPlayerIds.includes(id)
+    )
+  );
 }
 
 /** Records that the attendance of `tournamentId` and of its linked side is right at `timestamp`. */

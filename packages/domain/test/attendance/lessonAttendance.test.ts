@@ -10,6 +10,7 @@ import {
   getTournament,
   isAttendanceDue,
   listTournaments,
+  listUnappliedAbsences,
   putTournament,
   removeTournaments,
   setPlayerAbsence
@@ -137,4 +138,15 @@ test("a deleted player never returns", () => {
     NEXT_WEEK
   );
   assert.deepEqual(getTournament(change.group, "tournament").withdrawnPlayerIds, ["p1"]);
+});
+
+test("an absence set in the group is unapplied until attendance is changed or confirmed", () => {
+  const listIds = (group) => listUnappliedAbsences(group, getTournament(group, "side0")).map(({ id }) => id);
+  const lesson = createPairLesson(12, "level");
+  const { playerId } = getTournament(lesson, "side1").entrants[0];
+  const group = setPlayerAbsence(lesson, playerId, true, NEXT_WEEK);
+  const attendance = getLessonAttendance(group, "side0", NEXT_WEEK);
+  assert.deepEqual(listIds(group), [playerId]);
+  assert.deepEqual(listIds(changeAttendance(group, "side0", attendance, NEXT_WEEK).group), []);
+  assert.deepEqual(listIds(confirmAttendance(group, "side0", NEXT_WEEK)), []);
 });

@@ -1,34 +1,45 @@
-import { getCalendarDate, isAttendanceDue, type Tournament } from "@classcourt/domain";
+import {
+  formatCount,
+  getCalendarDate,
+  isAttendanceDue,
+  listUnappliedAbsences,
+  type Tournament
+} from "@classcourt/domain";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { useAction } from "../../hooks/common/useAction";
+import { useGroup } from "../../hooks/common/useGroups";
 import { useClockValue } from "../../hooks/timer/useClockValue";
 import { useApp } from "../../providers/AppProvider";
 import { skipAttendance } from "../../state/tournamentCommands";
 import { radius, spacing, touchSize } from "../../theme";
 import { AppText, Icon, IconButton, Row, Touchable, useToneStyles } from "../ui";
 
-const OFFER_LABEL = "New day: take attendance";
-
 interface AttendanceOfferProps {
   tournament: Tournament;
   onAccept(): void;
 }
 
-/** Renders nothing unless `tournament` was last run on an earlier day. */
+/** Renders nothing unless `tournament` was last run on an earlier day, or still schedules an absent player. */
 export function AttendanceOffer({ tournament, onAccept }: AttendanceOfferProps): ReactElement | null {
   const app = useApp();
   const { runAction } = useAction();
   const toneStyles = useToneStyles();
   // The board can stay mounted from one lesson to the next.
   const today = useClockValue((nowMs) => getCalendarDate(new Date(nowMs).toISOString()));
-  if (!isAttendanceDue(tournament, today)) return null;
+  const group = useGroup(tournament.groupId);
+  const isNewDay = isAttendanceDue(tournament, today);
+  const absentCount = group ? listUnappliedAbsences(group, tournament).length : 0;
+  if (!isNewDay && absentCount === 0) return null;
+  const label = isNewDay
+    ? "New day: take attendance"
+    : `${formatCount(absentCount, "absent pupil")} still in play`;
   return (
     <Row gap="none" style={[styles.offer, toneStyles.warning]}>
-      <Touchable label={OFFER_LABEL} onPress={onAccept} style={styles.button}>
+      <Touchable label={label} onPress={onAccept} style={styles.button}>
         <Icon name="people" color="warning" />
-        <AppText variant="cardTitle">{OFFER_LABEL}</AppText>
+        <AppText variant="cardTitle">{label}</AppText>
       </Touchable>
       <IconButton
         icon="close"
