@@ -3,6 +3,7 @@ import { listTournaments, setAttendance } from "@classcourt/domain";
 import { createClass } from "../dev/demo/createClass";
 import { getMatches, getSideButton, getTab } from "./support/board";
 import { getButton, getSheet, getText } from "./support/locators";
+import { pastePlayers } from "./support/roster";
 import {
   fillField,
   getAttendanceChip,
@@ -233,4 +234,15 @@ test("the split is offered without scrolling past a class of 30", async ({ page 
   await expect(getOption(page, "By gender")).toBeInViewport();
   await selectOptions(page, "By gender");
   await expect(getText(page, "Girls: 15 players · Boys: 15 players")).toBeInViewport();
+});
+
+test("the setup of an empty group leads to its players, and then starts", async ({ page }) => {
+  await openApp(page, [createClass({ playerCount: 0 })]);
+  await openSetup(page, "Quick");
+  await expect(getButton(page, "Add players")).toBeInViewport();
+  await expect(getButton(page, "Start")).toBeHidden();
+  await getButton(page, "Add players").click();
+  await pastePlayers(page, "Léa\nNoé");
+  await getButton(page, "Go back").click();
+  await submitSetup(page);
 });

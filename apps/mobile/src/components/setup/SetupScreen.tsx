@@ -1,8 +1,9 @@
-import type { SetupDraft } from "@classcourt/domain";
+import { listRosterPlayers, type SetupDraft } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
 import { useGroup, useSelectedGroup } from "../../hooks/common/useGroups";
 import { MissingRecordScreen, NoGroupScreen } from "../ui";
+import { EmptyGroupScreen } from "./EmptyGroupScreen";
 import { QuickSetup } from "./QuickSetup";
 import { SETUP_TITLES } from "./setupTexts";
 import { SetupWizard } from "./wizard/SetupWizard";
@@ -18,6 +19,8 @@ export function SetupScreen({ kind, groupId }: SetupScreenProps): ReactElement {
   const [group, selectGroup] = useSelectedGroup(groupId);
   if (groupId && !linkedGroup) return <MissingRecordScreen recordName="group" />;
   if (!group) return <NoGroupScreen title={SETUP_TITLES[kind]} />;
+  if (listRosterPlayers(group.players).length === 0)
+    return <EmptyGroupScreen title={SETUP_TITLES[kind]} group={group} onSelectGroup={selectGroup} />;
   const Setup = kind === "quick" ? QuickSetup : SetupWizard;
   return <Setup key={group.id} group={group} onSelectGroup={selectGroup} />;
 }
