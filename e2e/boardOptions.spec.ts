@@ -22,13 +22,14 @@ test("Finish now gives the ranking that it showed, and the tournament can be reo
   await expect(getSheet(page)).toContainText("7 matches not played");
   const previewRows = await readPositions(getSheet(page));
   expect(previewRows).toHaveLength(8);
+  await expect(getText(getSheet(page), `1st ${previewRows[0].name.split(" ")[0]}`)).toBeInViewport();
 
   await fillStorageQuota(page);
   await getButton(page, "Finish with this ranking").click();
   await expect(getSheet(page)).toContainText("Storage full – export or delete backups");
   await releaseStorageQuota(page);
   await getButton(page, "Finish with this ranking").click();
-  await expect(getText(page, "Finished early, with 7 matches not played")).toBeVisible();
+  await expect(getText(page, "Finished early, with 7 matches not played. Rank in the pool")).toBeVisible();
   expect(await readPositions(page)).toEqual(previewRows);
 
   await getButton(page, "Match board").click();

@@ -1,7 +1,6 @@
 import { getCalendarDate, MAX_TITLE_LENGTH, sortByKeys } from "../common";
 import type { Group } from "../group/schema";
 import type { Tournament } from "../tournament/types";
-import { listTournamentCycles } from "./cycles";
 import type { Cycle } from "./schema";
 
 export type CycleStatus = "upcoming" | "current" | "ended";
@@ -21,25 +20,21 @@ export function getCycleStatus(group: Group, cycle: Cycle, isoDate: string): Cyc
   return hasEnded ? "ended" : "current";
 }
 
-/** The cycle that already includes `tournament`, else the one that was current on its date, else on `today`. */
+/** The cycle that was current on the date of `tournament`, else on `today`. */
 export function suggestCycle(group: Group, tournament: Tournament, today: string): Cycle | undefined {
   const cycles = listCycles(group);
   const findCurrentCycle = (isoDate: string): Cycle | undefined =>
     cycles.find((cycle) => getCycleStatus(group, cycle, isoDate) === "current");
-  return (
-    listTournamentCycles(group, tournament.id).at(0) ??
-    findCurrentCycle(tournament.createdAt) ??
-    findCurrentCycle(today)
-  );
+  return findCurrentCycle(tournament.createdAt) ?? findCurrentCycle(today);
 }
 
-/** "Badminton cycle", then "Badminton cycle 2": the first such name that no cycle of `group` has. */
+/** The first unused name among "Badminton cycle", "Badminton cycle 2"…, or without an activity "Cycle 1"…. */
 export function suggestCycleName({ activity, cycles }: Group): string {
   const maxSuffix = ` cycle ${cycles.length + 1}`;
-  const baseName =
-    activity && (activity + maxSuffix).length <= MAX_TITLE_LENGTH ? `${activity} cycle` : "Cycle";
+  const hasActivity = activity && (activity + maxSuffix).length <= MAX_TITLE_LENGTH;
+  const baseName = hasActivity ? `${activity} cycle` : "Cycle";
   for (let cycleNumber = 1; ; cycleNumber++) {
-    const name = cycleNumber === 1 ? baseName : `${baseName} ${cycleNumber}`;
+    const name = cycleNumber === 1 && hasActivity ? baseName : `${baseName} ${cycleNumber}`;
     if (!cycles.some((cycle) => cycle.name === name)) return name;
   }
 }

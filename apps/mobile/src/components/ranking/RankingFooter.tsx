@@ -10,7 +10,7 @@ import { Button, Row } from "../ui";
 export function RankingFooter({ group, tournament }: { group: Group; tournament: Tournament }): ReactElement {
   const [sheetName, setSheetName] = useState<"export" | "cycle">();
   const { id: tournamentId, groupId, status } = tournament;
-  const cycle = listTournamentCycles(group, tournamentId).at(-1);
+  const cycle = listTournamentCycles(group, tournamentId).at(0);
   const closeSheet = (): void => setSheetName(undefined);
 
   if (status !== "done")

@@ -14,6 +14,7 @@ import { spacing } from "../../theme";
 import { CourtHandoverNotice } from "../courts/CourtHandoverNotice";
 import { UpdateLevelsSheet } from "../stats/UpdateLevelsSheet";
 import { AppText, Button, Column, ListCard, ListRow, Notice, Row } from "../ui";
+import { describeFinishRule } from "./describeFinishRule";
 import { Podium } from "./Podium";
 
 /** The podium and the secondary actions, or what is left to play. */
@@ -37,7 +38,10 @@ export function RankingSummary({ group, tournament, names }: TournamentContext):
       <CourtHandoverNotice tournamentId={id} />
       <Podium rows={rows} names={names} />
       {isFinishedEarly && (
-        <AppText color="muted" align="center">{`Finished early, with ${unplayedMatches} not played`}</AppText>
+        <AppText
+          color="muted"
+          align="center"
+        >{`Finished early, with ${unplayedMatches} not played. ${describeFinishRule(tournament)}`}</AppText>
       )}
       <Row wrap>
         <Button

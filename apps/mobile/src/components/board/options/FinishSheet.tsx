@@ -12,6 +12,7 @@ import { confirmDiscard } from "../../../hooks/common/useUnsavedChangesGuard";
 import { getErrorMessage } from "../../../messages/getErrorMessage";
 import { useApp } from "../../../providers/AppProvider";
 import { applyLiveScores, finishTournament } from "../../../state/tournamentCommands";
+import { describeFinishRule } from "../../ranking/describeFinishRule";
 import { describePodium } from "../../ranking/Podium";
 import { PositionRow } from "../../ranking/PositionRow";
 import { PagedListCard } from "../../stats/PagedListCard";
@@ -31,10 +32,6 @@ export function FinishSheet({ tournament, names, onClose }: OptionSheetProps): R
   const unplayedCount = totalCount - doneCount - (takesLiveScores ? listDecisiveLiveScores(draft).length : 0);
   const refusal = findFinishError(draft, { takesLiveScores });
   const rows = refusal ? [] : previewFinalRanking(draft, { takesLiveScores });
-  const rule =
-    draft.status === "pools"
-      ? "By rank in the pool, then by points per match."
-      : "An unplayed match goes to the better seed.";
 
   async function submitFinish(): Promise<void> {
     await finishTournament(app, tournament, typedScores, { takesLiveScores });
@@ -75,7 +72,10 @@ export function FinishSheet({ tournament, names, onClose }: OptionSheetProps): R
         onChangeScore={(matchId, score) => setTypedScores({ ...typedScores, [matchId]: score })}
       />
       {!refusal && (
-        <Section title="The ranking will be" description={`${rule} You can reopen the tournament later.`}>
+        <Section
+          title="The ranking will be"
+          description={`${describeFinishRule(draft)} You can reopen the tournament later.`}
+        >
           <PagedListCard
             items={rows}
             itemsName="positions"
