@@ -34,7 +34,7 @@ test("acceptance 8: a player who was 1st then 3rd shows 165 points", async ({ pa
   await expect(row).toHaveAccessibleName(/Trend down 1/);
 
   await getButton(page, "Export grades").click();
-  await expect(getSheet(page)).toContainText(/(First1 LAST1|LAST1 First1)15/);
+  await expect(getSheet(page)).toContainText("LAST1First115");
   await getButton(page, "Close").click();
 
   await row.click();
