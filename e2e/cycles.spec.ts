@@ -1,3 +1,5 @@
+import { addCycleSession } from "@classcourt/domain";
+
 import { paths } from "../apps/mobile/src/navigation/paths";
 import {
   addRankedPair,
@@ -7,10 +9,11 @@ import {
   CYCLE_ID
 } from "../packages/domain/test/support/cycles";
 import { createPlayers, createTestGroup } from "../packages/domain/test/support/players";
-import { getTab } from "./support/board";
+import { getTab, selectOption } from "./support/board";
 import { getAtpRow, getFigure } from "./support/cycles";
 import { getButton, getSheet, getText, getToast } from "./support/locators";
 import { enterWin } from "./support/score";
+import { selectOptions } from "./support/setup";
 import { openApp, readStoredGroups } from "./support/storage";
 import { expect, test } from "./support/test";
 
@@ -142,4 +145,25 @@ test("levels are updated from a ranking, with an edit and an undo", async ({ pag
   await getButton(page, "Update levels from this ranking").click();
   await getButton(page, "Update 2 levels").click();
   await expect.poll(readLevels).toEqual([2, 4, 3, 1]);
+});
+
+test("both ways to delete the upper side of a pair state the new points of the lower winner", async ({
+  page
+}) => {
+  const group = addRankedPair(createCycleGroup(6), "level", ["p1", "p2", "p3"], ["p4", "p5", "p6"]);
+  const warning = getText(
+    page,
+    "In Winter, Lesson lower will count from 1st: its winner goes from 55 to 100"
+  );
+  await openApp(page, [addCycleSession(group, CYCLE_ID, "upper")], paths.toBoard("upper"));
+  await selectOption(page, "Delete");
+  await expect(warning).toBeInViewport();
+  await selectOptions(page, "Both tournaments");
+  await expect(warning).toBeHidden();
+
+  await page.goto(paths.backups);
+  await getButton(page, "Delete old tournaments").click();
+  await selectOptions(page, "Lesson upper");
+  await getButton(page, "Delete 1 tournament").click();
+  await expect(warning).toBeVisible();
 });

@@ -4,5 +4,6 @@ export * from "./cycles";
 export * from "./errors";
 export * from "./period";
 export * from "./points";
+export * from "./previewSideRemoval";
 export * from "./schema";
 export * from "./sessions";

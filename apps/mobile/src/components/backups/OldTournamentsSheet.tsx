@@ -9,6 +9,7 @@ import { useState, type ReactElement } from "react";
 
 import { useAction } from "../../hooks/common/useAction";
 import { useSelectedGroup } from "../../hooks/common/useGroups";
+import { describeSideRemoval } from "../../messages/cycleMessages";
 import { useApp } from "../../providers/AppProvider";
 import { requestConfirmation, showToast } from "../../state/feedback";
 import { deleteTournaments } from "../../state/tournamentCommands";
@@ -30,13 +31,17 @@ export function OldTournamentsSheet({ onClose }: { onClose(): void }): ReactElem
 
   const finishedEntries = group.tournamentEntries.filter(({ status }) => status === "done");
   const selectedIds = finishedEntries.map(({ id }) => id).filter((id) => checkedIds.includes(id));
+  const pointsWarnings = describeSideRemoval(group, selectedIds);
   const selectionText = formatCount(selectedIds.length, "tournament");
 
   async function deleteSelection(groupId: string): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Delete ${selectionText}?`,
-      message:
-        "Their results will no longer count in statistics, cycles or grades. Share a backup first to keep a copy.",
+      message: [
+        "Their results will no longer count in statistics, cycles or grades.",
+        ...pointsWarnings,
+        "Share a backup first to keep a copy."
+      ].join(" "),
       confirmLabel: "Delete",
       isDestructive: true
     });

@@ -89,7 +89,7 @@ function CycleChoiceSheet({
     >
       {linkedTournament && linkedTournament.status !== "done" && (
         <Notice
-          message={`${linkedTournament.name} is still running. Its players get their points when it ends.`}
+          message={`${linkedTournament.name} is still in play. Its players get their points when it ends.`}
         />
       )}
       {group.cycles.length > 0 && (

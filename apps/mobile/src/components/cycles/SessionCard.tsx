@@ -57,7 +57,7 @@ export function SessionCard({ group, cycle, session, title, onEditScale }: Sessi
             description={
               finalRanking
                 ? `Won by ${names.getFullName(finalRanking[0].playerId)}`
-                : "Running: it counts once it ends"
+                : "In play: it counts once it ends"
             }
             onPress={() => router.push(finalRanking ? paths.toRanking(id) : paths.toBoard(id))}
           />

@@ -35,7 +35,7 @@ export function TournamentStandingCard({
           <ListRow
             icon="time-outline"
             title={title}
-            description="Still running. The finish and the grade appear when it ends."
+            description="Still in play. The finish and the grade appear when it ends."
           />
         )}
         {position !== undefined && isClassWide && (

@@ -10,6 +10,7 @@ import {
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
+import { describeSideRemoval } from "../../../messages/cycleMessages";
 import { paths } from "../../../navigation/paths";
 import { useApp } from "../../../providers/AppProvider";
 import { showToast } from "../../../state/feedback";
@@ -25,7 +26,11 @@ function describeLoss(group: Group, tournaments: readonly Tournament[]): string 
     ...(resultCount > 0 ? [formatCount(resultCount, "result"), "the statistics from them"] : []),
     ...[...cycles].map(({ name }) => `the points earned in ${name}`)
   ];
-  return `You will lose ${formatList(losses)}. This cannot be undone.`;
+  const pointsWarnings = describeSideRemoval(
+    group,
+    tournaments.map(({ id }) => id)
+  );
+  return [`You will lose ${formatList(losses)}.`, ...pointsWarnings, "This cannot be undone."].join(" ");
 }
 
 export function DeleteSheet({ group, tournament, onClose }: OptionSheetProps): ReactElement {
