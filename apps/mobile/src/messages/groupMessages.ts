@@ -1,7 +1,7 @@
 import {
+  countRosterPlayers,
   formatCount,
   formatList,
-  listRosterPlayers,
   type Group,
   type GroupErrorValues
 } from "@classcourt/domain";
@@ -15,7 +15,7 @@ export const groupMessages: ErrorMessages<GroupErrorValues> = {
 
 export function describeGroupDeletion(group: Group): string {
   const countsByNoun = {
-    player: listRosterPlayers(group.players).length,
+    player: countRosterPlayers(group),
     tournament: group.tournamentEntries.length,
     challenge: group.challenges.length,
     cycle: group.cycles.length

@@ -1,7 +1,7 @@
 import {
   DELETED_PLAYER_NAME,
-  formatCount,
   formatList,
+  formatMatchCount,
   MAX_PLAYER_COUNT,
   type PlayerDeletionPreview,
   type RosterErrorValues
@@ -21,9 +21,7 @@ export function describePlayerDeletion({
 }: PlayerDeletionPreview): string {
   const sentences = ["Their name will be erased from this group for good."];
   if (matchCount > 0) {
-    sentences.push(
-      `Their ${formatCount(matchCount, "match", "matches")} will stay, under “${DELETED_PLAYER_NAME}”.`
-    );
+    sentences.push(`Their ${formatMatchCount(matchCount)} will stay, under “${DELETED_PLAYER_NAME}”.`);
   }
   if (runningTournamentNames.length > 0) {
     sentences.push(`They will forfeit their remaining matches in ${formatList(runningTournamentNames)}.`);

@@ -1,3 +1,5 @@
+import type { PdfDocument } from "@classcourt/domain/report";
+
 import type { Store } from "../storage/Store";
 
 export interface Clock {
@@ -45,12 +47,6 @@ export interface Files {
   shareTextFile(file: TextFile): Promise<boolean>;
   /** Deletes the cached copies of picked and shared files. */
   clearCache(): Promise<void>;
-}
-
-export interface PdfDocument {
-  fileName: string;
-  html: string;
-  orientation: "portrait" | "landscape";
 }
 
 export interface Printer {

@@ -1,12 +1,11 @@
 import {
+  applyLiveScores,
   applyScoreEntry,
-  clearLiveScore,
   clearResult,
   copyWithdrawals,
   getTournament,
   putTournament,
   returnPlayers,
-  setLiveScore,
   setPlayerAbsence,
   undoChange,
   type CorrectionOptions,
@@ -56,7 +55,6 @@ export async function undoMatchResult(app: App, change: UndoableChange): Promise
   });
 }
 
-/** 0–0 removes the live score, so that a point added by mistake leaves no trace. */
 export async function saveLiveScore(
   app: App,
   reference: TournamentReference,
@@ -66,10 +64,7 @@ export async function saveLiveScore(
   await updateTournament(
     app,
     reference,
-    (tournament) =>
-      score.scoreA + score.scoreB === 0
-        ? clearLiveScore(tournament, matchId)
-        : setLiveScore(tournament, matchId, score),
+    (tournament) => applyLiveScores(tournament, { [matchId]: score }),
     `liveScore/${reference.id}/${matchId}`
   );
 }

@@ -1,5 +1,6 @@
 import {
   admitLatePlayer,
+  applyLiveScores,
   changeAttendance,
   confirmAttendance,
   finalizeTournament,
@@ -7,7 +8,6 @@ import {
   putTournament,
   removeTournaments,
   reopenTournament,
-  setLiveScore,
   titleSchema,
   withdrawDeletedPlayers,
   type Attendance,
@@ -57,13 +57,6 @@ export async function deleteTournaments(
   await app.updateGroup(groupId, (group) => removeTournaments(group, tournamentIds));
 }
 
-export function applyLiveScores(tournament: Tournament, liveScores: Tournament["liveScores"]): Tournament {
-  return Object.entries(liveScores).reduce(
-    (current, [matchId, score]) => setLiveScore(current, matchId, score),
-    tournament
-  );
-}
-
 /** "Finish now". `liveScores` replace the stored ones of their matches first. */
 export async function finishTournament(
   app: App,
@@ -104,3 +97,5 @@ export async function saveAttendance(
 export async function skipAttendance(app: App, { id, groupId }: TournamentReference): Promise<void> {
   await app.updateGroup(groupId, (group) => confirmAttendance(group, id, getTimestamp(app)));
 }
+
+export { applyLiveScores };

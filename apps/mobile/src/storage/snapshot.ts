@@ -1,4 +1,11 @@
-import { findGroupInconsistency, groupSchema, hasDuplicates, type Group } from "@classcourt/domain";
+import {
+  countRosterPlayers,
+  findGroupInconsistency,
+  groupSchema,
+  hasDuplicates,
+  sumBy,
+  type Group
+} from "@classcourt/domain";
 import { z } from "zod";
 
 import { FORMAT_VERSION } from "./records";
@@ -30,8 +37,8 @@ const snapshotSchema = z.object({
 export function countData(groups: readonly Group[]): DataCounts {
   return {
     groupCount: groups.length,
-    playerCount: groups.flatMap(({ players }) => players).filter(({ deleted }) => !deleted).length,
-    tournamentCount: groups.flatMap(({ tournamentEntries }) => tournamentEntries).length
+    playerCount: sumBy(groups, countRosterPlayers),
+    tournamentCount: sumBy(groups, ({ tournamentEntries }) => tournamentEntries.length)
   };
 }
 

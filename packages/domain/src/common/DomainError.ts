@@ -32,3 +32,7 @@ export class DomainError<Code extends DomainErrorCode = DomainErrorCode> extends
     this.values = values;
   }
 }
+
+export function throwIfError(error: DomainError | undefined): void {
+  if (error) throw error;
+}

@@ -22,6 +22,16 @@ export function formatDate(isoDate: string): string {
   return `${date.getDate()} ${MONTH_NAMES[date.getMonth()]} ${date.getFullYear()}`;
 }
 
+/** "7 Jan". */
+export function formatDayAndMonth(isoDate: string): string {
+  return formatDate(isoDate).replace(/ \d+$/, "");
+}
+
+/** "Jan 2027". */
+export function formatMonthAndYear(isoDate: string): string {
+  return formatDate(isoDate).replace(/^\d+ /, "");
+}
+
 /** The local time of an ISO timestamp, as "14:05". */
 export function formatTime(isoTimestamp: string): string {
   const date = parseIsoDate(isoTimestamp);

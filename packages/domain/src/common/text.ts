@@ -11,6 +11,19 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
+export function formatMatchCount(matchCount: number): string {
+  return formatCount(matchCount, "match", "matches");
+}
+
+/** "+3", "0", "−3". */
+export function formatSigned(value: number): string {
+  return value > 0 ? `+${value}` : String(value).replace("-", "−");
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** ["A", "B", "C"] → "A, B and C". */
 export function formatList(items: readonly string[]): string {
   return items.length < 2 ? items.join("") : `${items.slice(0, -1).join(", ")} and ${items.at(-1)}`;

@@ -1,3 +1,4 @@
+import { isJsonEqual } from "../common";
 import type { Match, Tournament } from "../tournament/types";
 import { assignReferees } from "./assignReferees";
 import { getPoolCourts } from "./courtPerPool";
@@ -55,5 +56,5 @@ export function assignCourts(tournament: Tournament, matches: readonly Match[]):
   nextPlan.deferredMatchIds &&= nextPlan.deferredMatchIds.filter(
     (matchId) => isReadyMatch(matchesById.get(matchId)) && !bookings.some(({ match }) => match.id === matchId)
   );
-  return JSON.stringify(nextPlan) === JSON.stringify(plan) ? plan : nextPlan;
+  return isJsonEqual(nextPlan, plan) ? plan : nextPlan;
 }

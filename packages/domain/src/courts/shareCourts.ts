@@ -40,7 +40,7 @@ export function shareCourts(
   return [courtNumbers.slice(0, firstCount), courtNumbers.slice(firstCount)];
 }
 
-/** Deals `refereeOnlyIds` to the sides in turn: a referee of both sides could be called to two courts. */
+/** Distributes `refereeOnlyIds` round-robin: a referee of both sides could be called to two courts. */
 export function shareReferees(refereeOnlyIds: readonly string[], sideCount: number): string[][] {
   return Array.from({ length: sideCount }, (_, sideIndex) =>
     refereeOnlyIds.filter((_, index) => index % sideCount === sideIndex)

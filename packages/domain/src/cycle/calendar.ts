@@ -1,5 +1,3 @@
-import { formatDate } from "../common";
-
 export const DAYS_PER_WEEK = 7;
 
 // A calendar date is YYYY-MM-DD. The arithmetic runs in UTC, which has no daylight saving time.
@@ -35,14 +33,4 @@ export function listMonthWeeks(calendarDate: string): (string | undefined)[][] {
     weeks.push(dates.map((date) => (date >= monthStart && date < nextMonthStart ? date : undefined)));
   }
   return weeks;
-}
-
-/** "7 Jan". */
-export function formatDayAndMonth(isoDate: string): string {
-  return formatDate(isoDate).replace(/ \d+$/, "");
-}
-
-/** "Jan 2027". */
-export function formatMonthAndYear(isoDate: string): string {
-  return formatDate(isoDate).replace(/^\d+ /, "");
 }

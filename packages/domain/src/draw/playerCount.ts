@@ -1,4 +1,5 @@
-import { DomainError, MAX_PLAYER_COUNT } from "../common";
+import { DomainError } from "../common";
+import { findPlayerLimitError } from "../roster/players";
 import { MIN_POOL_SIZE, type Formula } from "./schema";
 
 const MINIMUM_PLAYER_COUNTS: Record<Formula["kind"], number> = { quick: 2, full: MIN_POOL_SIZE };
@@ -16,12 +17,5 @@ export function findPlayerCountError(
       `playerCount ${playerCount} is below the minimum ${minimumCount} of a ${formulaKind} tournament`
     );
   }
-  if (playerCount > MAX_PLAYER_COUNT) {
-    return new DomainError(
-      "tooManyPlayers",
-      { playerCount },
-      `playerCount ${playerCount} exceeds the limit ${MAX_PLAYER_COUNT}`
-    );
-  }
-  return undefined;
+  return findPlayerLimitError(playerCount);
 }

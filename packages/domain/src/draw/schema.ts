@@ -3,6 +3,7 @@ import { z } from "zod";
 export const MIN_POOL_SIZE = 3;
 export const MAX_POOL_SIZE = 6;
 export const MAX_QUALIFIERS_PER_POOL = 3;
+export const SPLIT_CRITERIA = ["level", "gender"] as const;
 
 export const fullFormulaSchema = z.object({
   kind: z.literal("full"),
@@ -22,4 +23,7 @@ export const formulaSchema = z.discriminatedUnion("kind", [
 
 export type FullFormula = z.infer<typeof fullFormulaSchema>;
 export type Formula = z.infer<typeof formulaSchema>;
-export type SplitCriterion = "level" | "gender";
+export type SplitCriterion = (typeof SPLIT_CRITERIA)[number];
+
+export const SIDE_INDEXES = [0, 1] as const;
+export type SideIndex = (typeof SIDE_INDEXES)[number];

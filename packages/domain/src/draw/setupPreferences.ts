@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { MAX_COURT_COUNT, MAX_TIME_LIMIT_MIN } from "../common";
 import { scoringSchema } from "../score";
-import { fullFormulaSchema } from "./schema";
+import { fullFormulaSchema, SPLIT_CRITERIA } from "./schema";
 
 export const MAX_LESSON_MIN = 480;
 
@@ -17,7 +17,7 @@ export const setupPreferencesSchema = z
   .object({
     quickSettings: matchSettingsSchema,
     fullSettings: z.array(matchSettingsSchema.extend({ formula: fullFormulaSchema })),
-    splitCriterion: z.enum(["none", "level", "gender"]),
+    splitCriterion: z.enum(["none", ...SPLIT_CRITERIA]),
     courtCount: z.int().min(0).max(MAX_COURT_COUNT),
     isCourtPerPool: z.boolean(),
     hasReferees: z.boolean(),

@@ -1,4 +1,4 @@
-import { DomainError } from "../common";
+import { DomainError, throwIfError } from "../common";
 import type { Player } from "../roster/schema";
 import { getDrawOrder, sortByLevel } from "./drawOrder";
 import { MIN_POOL_SIZE, type SplitCriterion } from "./schema";
@@ -59,7 +59,6 @@ export function splitPlayers(
   randomSeed = 0
 ): SplitSides {
   const sides = partitionDrawOrder(getDrawOrder(players, randomSeed), criterion);
-  const error = findSplitError(sides, criterion);
-  if (error) throw error;
+  throwIfError(findSplitError(sides, criterion));
   return sides;
 }

@@ -1,8 +1,7 @@
-import { MAX_SCORE } from "../common";
+import { createInputCache, MAX_SCORE } from "../common";
 import { getPoolCourts } from "../courts/courtPerPool";
 import { listBookings, listWaitingMatches } from "../courts/queue";
 import { recordResults } from "../tournament/changes/results";
-import { createInputCache } from "../tournament/createInputCache";
 import type { Match, Tournament } from "../tournament/types";
 
 /** Valid under every scoring. */

@@ -1,4 +1,4 @@
-import { DomainError } from "../common";
+import { DomainError, throwIfError } from "../common";
 import { findScoreError, type Score } from "../score";
 import type { ChallengePlayers } from "./schema";
 
@@ -37,11 +37,11 @@ export function applyChallenge(
   rankedPlayerIds: readonly string[],
   result: ChallengePlayers & Score
 ): string[] {
-  const error =
+  throwIfError(
     findRangeError(
       getLadderRank(rankedPlayerIds, result.challengerId),
       getLadderRank(rankedPlayerIds, result.defenderId)
-    ) ?? findScoreError(result);
-  if (error) throw error;
+    ) ?? findScoreError(result)
+  );
   return swapIfChallengerWon(rankedPlayerIds, result);
 }

@@ -1,4 +1,4 @@
-import { DomainError, memoizeByIdentity } from "../common";
+import { DomainError, memoizeByIdentity, throwIfError } from "../common";
 import type { Group } from "../group/schema";
 import { getPlayerNames } from "../roster/names";
 import { findRosterPlayer } from "../roster/players";
@@ -11,8 +11,7 @@ import type { Challenge, ChallengePair } from "./schema";
 
 /** Records a result with its swap. It closes the open challenge that has the same id, if there is one. */
 export function recordChallenge(group: Group, input: ChallengePair & Score & { date: string }): Group {
-  const error = findChallengeError(group, input) ?? findScoreError(input, getLadder(group).scoring);
-  if (error) throw error;
+  throwIfError(findChallengeError(group, input) ?? findScoreError(input, getLadder(group).scoring));
   const { id, challengerId, defenderId, scoreA, scoreB, date } = input;
   const rankedPlayerIds = listRankedPlayerIds(group);
   const challenge: Challenge = {
@@ -72,8 +71,7 @@ export function getChallengeById<Item extends ChallengePair>(
 
 function getEditableChallenge(group: Group, challengeId: string): Challenge {
   const challenge = getChallengeById(group.challenges, challengeId);
-  const error = findChallengeLockError(group, challenge);
-  if (error) throw error;
+  throwIfError(findChallengeLockError(group, challenge));
   return challenge;
 }
 
@@ -81,8 +79,7 @@ function getEditableChallenge(group: Group, challengeId: string): Challenge {
 export function correctChallenge(group: Group, challengeId: string, { scoreA, scoreB }: Score): Group {
   const challenge = getEditableChallenge(group, challengeId);
   const correctedChallenge = { ...challenge, scoreA, scoreB };
-  const error = findScoreError(correctedChallenge, getLadder(group).scoring);
-  if (error) throw error;
+  throwIfError(findScoreError(correctedChallenge, getLadder(group).scoring));
   const previousOrder = swapIfChallengerWon(listRankedPlayerIds(group), challenge);
   return {
     ...updateLadder(group, { rankedPlayerIds: applyChallenge(previousOrder, correctedChallenge) }),

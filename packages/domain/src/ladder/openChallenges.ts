@@ -1,6 +1,6 @@
-import { DomainError, MAX_COURT_COUNT } from "../common";
+import { DomainError, MAX_COURT_COUNT, throwIfError } from "../common";
 import type { Group } from "../group/schema";
-import { findScoreError } from "../score";
+import { findScoreRangeError } from "../score";
 import { findChallengeError } from "./eligibility";
 import { listOpenChallenges, listRankedPlayerIds, updateLadder } from "./ladderState";
 import type { ChallengePair, OpenChallenge } from "./schema";
@@ -27,10 +27,7 @@ function getFreeCourt(openChallenges: readonly OpenChallenge[], preferredCourt: 
  */
 export function putOpenChallenge(group: Group, input: ChallengePair & Partial<OpenChallenge>): Group {
   const { id, challengerId, defenderId, liveScore } = input;
-  const challengeError = findChallengeError(group, input);
-  if (challengeError) throw challengeError;
-  const scoreError = liveScore && findScoreError(liveScore);
-  if (scoreError?.code === "scoreOutOfRange") throw scoreError;
+  throwIfError(findChallengeError(group, input) ?? (liveScore && findScoreRangeError(liveScore)));
 
   const otherChallenges = listOtherOpenChallenges(group, id);
   const currentCourt = listOpenChallenges(group).find((other) => other.id === id)?.court;

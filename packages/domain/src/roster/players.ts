@@ -1,4 +1,4 @@
-import { DomainError, MAX_PLAYER_COUNT } from "../common";
+import { DomainError, MAX_PLAYER_COUNT, throwIfError } from "../common";
 import type { Group } from "../group/schema";
 import { levelSchema, playerInputSchema, type Level, type Player, type PlayerInput } from "./schema";
 
@@ -25,16 +25,23 @@ export function mapRosterPlayers(group: Group, reduce: (player: Player) => Playe
   return players.every((player, index) => player === group.players[index]) ? group : { ...group, players };
 }
 
+/** Deleted players are excluded. */
+export function countRosterPlayers({ players }: Group): number {
+  return players.filter(({ deleted }) => !deleted).length;
+}
+
+export function findPlayerLimitError(playerCount: number): DomainError | undefined {
+  if (playerCount <= MAX_PLAYER_COUNT) return undefined;
+  return new DomainError(
+    "tooManyPlayers",
+    { playerCount },
+    `playerCount ${playerCount} exceeds the limit ${MAX_PLAYER_COUNT}`
+  );
+}
+
 /** Adds all of `newPlayers` or throws. Deleted players do not count towards `MAX_PLAYER_COUNT`. */
 export function addPlayers(group: Group, newPlayers: readonly NewPlayer[]): Group {
-  const playerCount = group.players.filter(({ deleted }) => !deleted).length + newPlayers.length;
-  if (playerCount > MAX_PLAYER_COUNT) {
-    throw new DomainError(
-      "tooManyPlayers",
-      { playerCount },
-      `playerCount ${playerCount} exceeds the limit ${MAX_PLAYER_COUNT}`
-    );
-  }
+  throwIfError(findPlayerLimitError(countRosterPlayers(group) + newPlayers.length));
   const addedPlayers = newPlayers.map((newPlayer) => ({
     ...parsePlayerInput(newPlayer),
     id: newPlayer.id,

@@ -10,7 +10,7 @@ export const LEVELS = [1, 2, 3, 4] as const;
 export const DEFAULT_GENDER = "X";
 export const DEFAULT_LEVEL = 2;
 
-export const genderSchema = z.enum(GENDERS);
+const genderSchema = z.enum(GENDERS);
 export const levelSchema = z.literal(LEVELS);
 
 const storedNameSchema = z.string().max(MAX_PLAYER_NAME_LENGTH);

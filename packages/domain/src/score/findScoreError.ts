@@ -1,8 +1,8 @@
 import { DomainError, MAX_SCORE } from "../common";
 import type { Score, Scoring } from "./schema";
 
-/** Returns the rule that `score` breaks as a final score, or undefined when it is valid. */
-export function findScoreError({ scoreA, scoreB }: Score, scoring?: Scoring): DomainError | undefined {
+/** The only rule that also applies to a live score. */
+export function findScoreRangeError({ scoreA, scoreB }: Score): DomainError | undefined {
   for (const score of [scoreA, scoreB]) {
     if (!Number.isInteger(score) || score < 0 || score > MAX_SCORE) {
       return new DomainError(
@@ -12,6 +12,13 @@ export function findScoreError({ scoreA, scoreB }: Score, scoring?: Scoring): Do
       );
     }
   }
+  return undefined;
+}
+
+/** Returns the rule that the score breaks as a final score, or undefined when it is valid. */
+export function findScoreError({ scoreA, scoreB }: Score, scoring?: Scoring): DomainError | undefined {
+  const rangeError = findScoreRangeError({ scoreA, scoreB });
+  if (rangeError) return rangeError;
   const score = Math.max(scoreA, scoreB);
   if (scoreA === scoreB)
     return new DomainError("scoreDrawn", { score }, `scoreA and scoreB are both ${score}`);

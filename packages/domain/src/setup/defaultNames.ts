@@ -1,4 +1,4 @@
-import { formatDate, MAX_TITLE_LENGTH } from "../common";
+import { formatDayAndMonth, MAX_TITLE_LENGTH } from "../common";
 import type { Group } from "../group/schema";
 import type { SetupDraft } from "./setupDraft";
 
@@ -13,7 +13,7 @@ export function listNamePrefixes({ activity }: Group, { splitCriterion }: SetupD
 
 /** One name per side, such as "Badminton 7 Jan", numbered when the group already has it. */
 export function listDefaultNames(group: Group, draft: SetupDraft, timestamp: string): string[] {
-  const dayAndMonth = formatDate(timestamp).replace(/ \d+$/, "");
+  const dayAndMonth = formatDayAndMonth(timestamp);
   const usedNames = group.tournamentEntries
     .filter(({ id }) => !draft.sides.some(({ tournamentId }) => tournamentId === id))
     .map(({ name }) => name);

@@ -1,3 +1,4 @@
+import { isJsonEqual } from "../common";
 import type { LessonPlan } from "../estimate";
 import type { Scoring } from "../score/schema";
 import type { Attendance } from "./attendanceDraft";
@@ -48,9 +49,7 @@ export function changeScoring(
   scoring: Scoring
 ): SetupDraft {
   return updateSides(draft, sideIndexes, (side) =>
-    hasEqualSettings([side, { ...side, scoring }], ["scoring"])
-      ? {}
-      : { scoring, matchDurationMin: undefined }
+    isJsonEqual(side.scoring, scoring) ? {} : { scoring, matchDurationMin: undefined }
   );
 }
 

@@ -1,6 +1,7 @@
 import { DomainError, optionalTitleSchema } from "../common";
 import { getDrawOrder } from "../draw/drawOrder";
 import { findPlayerCountError } from "../draw/playerCount";
+import { SIDE_INDEXES, type SideIndex } from "../draw/schema";
 import { findSplitError, partitionDrawOrder, type SplitSides } from "../draw/splitPlayers";
 import type { LessonPlan } from "../estimate";
 import type { Group } from "../group/schema";
@@ -8,7 +9,7 @@ import { listRosterPlayers } from "../roster/names";
 import type { Player } from "../roster/schema";
 import { getAttendanceStatus, type AttendanceStatus } from "./attendanceDraft";
 import { listDefaultNames, listNamePrefixes } from "./defaultNames";
-import { SIDE_INDEXES, type SetupDraft, type SideDraft, type SideIndex } from "./setupDraft";
+import type { SetupDraft, SideDraft } from "./setupDraft";
 
 /** One tournament of a setup. `name` is never empty. */
 export interface SetupSide extends SideDraft {

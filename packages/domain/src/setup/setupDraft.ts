@@ -1,14 +1,16 @@
-import type { Formula, FullFormula, SplitCriterion } from "../draw/schema";
+import {
+  SIDE_INDEXES,
+  type Formula,
+  type FullFormula,
+  type SideIndex,
+  type SplitCriterion
+} from "../draw/schema";
 import type { SetupPreferences } from "../draw/setupPreferences";
 import { DEFAULT_WARM_UP_MIN } from "../estimate";
 import type { Group } from "../group/schema";
 import { listRosterPlayers } from "../roster/names";
 import type { Scoring } from "../score/schema";
 import type { Attendance } from "./attendanceDraft";
-
-export const SIDE_INDEXES = [0, 1] as const;
-
-export type SideIndex = (typeof SIDE_INDEXES)[number];
 
 export interface SideDraft {
   /** Fixed for the draft's lifetime, so that generating twice replaces the tournament. */

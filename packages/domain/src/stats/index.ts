@@ -7,3 +7,4 @@ export * from "./playerStats";
 export { countRefereeDuties, type PlayerSummary } from "./playerSummary";
 export * from "./scope";
 export * from "./standings";
+export * from "./statsText";

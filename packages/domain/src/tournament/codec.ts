@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { DomainError, MAX_PLAYER_COUNT } from "../common";
 import { matchTimerSchema } from "../courts/schema";
-import { formulaSchema } from "../draw/schema";
+import { formulaSchema, SIDE_INDEXES, SPLIT_CRITERIA } from "../draw/schema";
 import { levelSchema } from "../roster/schema";
 import { scoreSchema, scoringSchema } from "../score/schema";
 import { findInconsistentField } from "./encoding/findInconsistentField";
@@ -29,7 +29,7 @@ const bodySchema = z.object({
   formula: formulaSchema,
   scoring: scoringSchema,
   randomSeed: z.number(),
-  split: z.object({ criterion: z.enum(["level", "gender"]), sideIndex: z.literal([0, 1]) }).optional(),
+  split: z.object({ criterion: z.enum(SPLIT_CRITERIA), sideIndex: z.literal(SIDE_INDEXES) }).optional(),
   entrants: z
     .array(z.tuple([z.string(), levelSchema]))
     .min(2)

@@ -1,5 +1,5 @@
 import type { CourtOptions, CourtPlan, MatchTimer } from "../courts/schema";
-import type { Formula, SplitCriterion } from "../draw/schema";
+import type { Formula, SideIndex, SplitCriterion } from "../draw/schema";
 import type { Level, Player } from "../roster/schema";
 import type { Forfeit, MatchResult, Score, Scoring, Side } from "../score";
 
@@ -69,7 +69,7 @@ export interface FinalRanking {
 /** One side of a split class. In a split by level, side 0 is the upper side. */
 export interface TournamentSplit {
   criterion: SplitCriterion;
-  sideIndex: 0 | 1;
+  sideIndex: SideIndex;
 }
 
 /** Immutable inputs of a tournament. Matches and standings are derived from them. */

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import {
+  applyLiveScores,
   clearLiveScore,
   finalizeTournament,
   listMatches,
@@ -79,6 +80,18 @@ test("Finish now can take each live score that has a leader", () => {
     code: "noPlayedMatch"
   });
   assert.throws(() => setLiveScore(drawn, led.id, { scoreA: -1, scoreB: 0 }), { code: "scoreOutOfRange" });
+});
+
+test("applyLiveScores clears the live score of a match at 0–0", () => {
+  const drawn = drawNamedPools([[..."ABCD"]]);
+  const [first, second, third] = listMatches(drawn);
+  const live = applyLiveScores(drawn, { [first.id]: { scoreA: 1, scoreB: 0 } });
+  const { liveScores } = applyLiveScores(live, {
+    [first.id]: { scoreA: 0, scoreB: 0 },
+    [second.id]: { scoreA: 0, scoreB: 0 },
+    [third.id]: { scoreA: 0, scoreB: 3 }
+  });
+  assert.deepEqual(liveScores, { [third.id]: { scoreA: 0, scoreB: 3 } });
 });
 
 test("a tournament finished early takes corrections but no new result, until it is reopened", () => {

@@ -1,4 +1,4 @@
-import { formatCount, getTournamentProgress, listLinkedTournaments } from "@classcourt/domain";
+import { formatMatchCount, getTournamentProgress, listLinkedTournaments } from "@classcourt/domain";
 import { router, useIsFocused } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
@@ -57,7 +57,7 @@ function Board({ group, tournament, names }: TournamentContext): ReactElement {
   return (
     <Screen
       title={tournament.name}
-      subtitle={`${group.name} · ${doneCount} of ${formatCount(totalCount, "match", "matches")}`}
+      subtitle={`${group.name} · ${doneCount} of ${formatMatchCount(totalCount)}`}
       layout="fill"
       actions={
         <BoardActions

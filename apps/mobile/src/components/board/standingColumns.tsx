@@ -1,4 +1,4 @@
-import type { PlayerNames, PoolStanding, Tiebreak } from "@classcourt/domain";
+import { formatSigned, type PlayerNames, type PoolStanding, type Tiebreak } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
 import { bindInitial } from "../../messages/courtMessages";
@@ -20,11 +20,6 @@ function getNote({ isWithdrawn, matchCount, tiebreak }: PoolStanding): string {
   ]
     .filter(Boolean)
     .join(" · ");
-}
-
-function formatDifference({ pointsFor, pointsAgainst }: PoolStanding): string {
-  const difference = pointsFor - pointsAgainst;
-  return difference > 0 ? `+${difference}` : String(difference).replace("-", "−");
 }
 
 function RankCell({ rank, isQualified }: Pick<PoolStanding, "rank" | "isQualified">): ReactElement {
@@ -71,7 +66,12 @@ export function listStandingColumns(names: PlayerNames, isCompact: boolean): Tab
       )
     },
     ...(isCompact ? [] : countColumns),
-    { label: "+/−", fullLabel: "Point difference", width: 36, getText: formatDifference },
+    {
+      label: "+/−",
+      fullLabel: "Point difference",
+      width: 36,
+      getText: ({ pointsFor, pointsAgainst }) => formatSigned(pointsFor - pointsAgainst)
+    },
     {
       label: "Pts",
       fullLabel: "Points",

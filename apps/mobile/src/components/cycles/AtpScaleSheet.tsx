@@ -7,10 +7,8 @@ import {
 } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
-import { useAction } from "../../hooks/common/useAction";
-import { confirmDiscard } from "../../hooks/common/useUnsavedChangesGuard";
 import { useApp } from "../../providers/AppProvider";
-import { AppText, Button, ErrorNotice, Grid, Notice, Row, Sheet, TextField } from "../ui";
+import { AppText, Button, Grid, Notice, Row, Sheet, SubmitFooter, TextField } from "../ui";
 import { ATP_SCALE_RULE } from "./AtpScaleGrid";
 
 interface AtpScaleSheetProps {
@@ -20,7 +18,6 @@ interface AtpScaleSheetProps {
 
 export function AtpScaleSheet({ atpScale, onClose }: AtpScaleSheetProps): ReactElement {
   const app = useApp();
-  const { runAction, isPending, error } = useAction("inline");
   const [texts, setTexts] = useState(() => atpScale.map(String));
   // A scale is often invalid between two edits, so errors appear only after the first attempt to save.
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -34,10 +31,6 @@ export function AtpScaleSheet({ atpScale, onClose }: AtpScaleSheetProps): ReactE
     onClose();
   }
 
-  async function requestClose(): Promise<void> {
-    if (texts.join() === atpScale.join() || (await confirmDiscard())) onClose();
-  }
-
   function addPosition(): void {
     setTexts([...texts, String(draft.success ? getAtpPoints(texts.length + 1, draft.data) : MIN_ATP_POINTS)]);
   }
@@ -46,7 +39,8 @@ export function AtpScaleSheet({ atpScale, onClose }: AtpScaleSheetProps): ReactE
     <Sheet
       title="ATP scale"
       subtitle="Existing cycles keep their scale until you apply this one"
-      onClose={requestClose}
+      hasUnsavedChanges={texts.join() !== atpScale.join()}
+      onClose={onClose}
       footer={
         <>
           {issues.length > 0 && (
@@ -55,14 +49,7 @@ export function AtpScaleSheet({ atpScale, onClose }: AtpScaleSheetProps): ReactE
               message={`Check the points for ${formatOrdinal(Number(issues[0].path[0]) + 1)}`}
             />
           )}
-          <ErrorNotice error={error} />
-          <Button
-            variant="primary"
-            label="Save scale"
-            isPending={isPending}
-            blocksDoubleTap
-            onPress={() => runAction(saveScale)}
-          />
+          <SubmitFooter label="Save scale" onSubmit={saveScale} />
         </>
       }
     >

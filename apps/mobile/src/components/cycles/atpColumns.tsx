@@ -2,13 +2,13 @@ import {
   formatDayAndMonth,
   formatFullName,
   formatOrdinal,
+  NO_VALUE,
   type AtpRow,
   type RankingBasis,
   type Session
 } from "@classcourt/domain";
 
 import type { Layout } from "../../layout/useLayout";
-import { NO_VALUE } from "../stats/statsText";
 import { AppText, describeTrend, PositionMark, TrendMark, type TableColumn, type TextColor } from "../ui";
 import { formatMean } from "./cycleText";
 

@@ -1,4 +1,4 @@
-import { formatCount, formatDate, listCycles, listRosterPlayers } from "@classcourt/domain";
+import { countRosterPlayers, formatCount, formatDate, listCycles } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
 import { useGroup } from "../../hooks/common/useGroups";
@@ -14,7 +14,7 @@ export function ExportPanel({ groupId }: { groupId: string }): ReactElement | nu
   const groupChoice: SubjectChoice = {
     id: groupId,
     name: group.name,
-    description: formatCount(listRosterPlayers(group.players).length, "player"),
+    description: formatCount(countRosterPlayers(group), "player"),
     subject: { kind: "group", groupId }
   };
   const tournamentChoices = group.tournamentEntries

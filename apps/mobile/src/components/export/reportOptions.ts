@@ -1,9 +1,10 @@
 import {
+  countRosterPlayers,
   formatCount,
+  formatMatchCount,
   hasRanking,
   listBracketViews,
   listCycleSessions,
-  listRosterPlayers,
   resolveScope,
   type Cycle,
   type Group,
@@ -38,7 +39,7 @@ export interface ReportOption {
 export const UNFINISHED_TOURNAMENT_REASON = "Finish the tournament first";
 
 function findEmptyGroupReason(group: Group): string | undefined {
-  return listRosterPlayers(group.players).length > 0 ? undefined : "Add players first";
+  return countRosterPlayers(group) > 0 ? undefined : "Add players first";
 }
 
 export function findEmptyCycleReason(group: Group, cycle: Cycle): string | undefined {
@@ -109,7 +110,7 @@ export function listTournamentOptions(group: Group, tournament: Tournament): Rep
     },
     {
       title: "Match results",
-      description: formatCount(results.length, "match", "matches"),
+      description: formatMatchCount(results.length),
       disabledReason: results.length > 0 ? undefined : "Score a match first",
       buildReport: () => buildMatchResultsReport(group, tournament)
     },

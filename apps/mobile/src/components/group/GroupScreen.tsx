@@ -1,4 +1,4 @@
-import { formatCount, listRosterPlayers } from "@classcourt/domain";
+import { countRosterPlayers, formatCount } from "@classcourt/domain";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
@@ -40,7 +40,7 @@ export function GroupScreen({ groupId }: { groupId: string }): ReactElement | nu
     });
   const panes = { players: <PlayerList group={group} />, overview: <GroupOverview group={group} /> };
   const listFraction = isWide ? 0.67 : 0.58;
-  const playerCountText = formatCount(listRosterPlayers(group.players).length, "player");
+  const playerCountText = formatCount(countRosterPlayers(group), "player");
 
   return (
     <Screen

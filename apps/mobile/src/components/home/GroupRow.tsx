@@ -1,4 +1,4 @@
-import { formatCount, type Group } from "@classcourt/domain";
+import { countRosterPlayers, formatCount, type Group } from "@classcourt/domain";
 import { memo, type ReactElement } from "react";
 
 import { paths } from "../../navigation/paths";
@@ -15,13 +15,13 @@ export const GroupRow = memo(function GroupRow({
   isSelected,
   onActivate
 }: GroupRowProps): ReactElement {
-  const { id, name, activity, players, tournamentEntries } = group;
+  const { id, name, activity, tournamentEntries } = group;
   const history =
     tournamentEntries.length > 0 ? formatCount(tournamentEntries.length, "tournament") : "No tournament yet";
   return (
     <ListRow
       icon="people-outline"
-      title={`${name} · ${players.filter(({ deleted }) => !deleted).length}`}
+      title={`${name} · ${countRosterPlayers(group)}`}
       description={activity ? `${activity} · ${history}` : history}
       isHighlighted={isSelected}
       onPress={() => onActivate(id, paths.toGroup(id))}

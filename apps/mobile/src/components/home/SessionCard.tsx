@@ -1,4 +1,10 @@
-import { formatDate, getTournamentProgress, type RunningSession, type Tournament } from "@classcourt/domain";
+import {
+  formatDate,
+  formatMatchCount,
+  getTournamentProgress,
+  type RunningSession,
+  type Tournament
+} from "@classcourt/domain";
 import type { ReactElement } from "react";
 
 import { TOURNAMENT_STATUS_LABELS } from "../../messages/statusLabels";
@@ -14,7 +20,7 @@ function SideProgress({ tournament }: { tournament: Tournament }): ReactElement 
           <Column gap="none" flex>
             <AppText variant="button">{tournament.name}</AppText>
             <AppText color="muted">
-              {TOURNAMENT_STATUS_LABELS[tournament.status]} · {doneCount} of {totalCount} matches
+              {TOURNAMENT_STATUS_LABELS[tournament.status]} · {doneCount} of {formatMatchCount(totalCount)}
             </AppText>
           </Column>
           <AppText variant="title" color="accentText">

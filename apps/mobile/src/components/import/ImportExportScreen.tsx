@@ -1,4 +1,4 @@
-import { listRosterPlayers } from "@classcourt/domain";
+import { countRosterPlayers } from "@classcourt/domain";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
@@ -27,7 +27,7 @@ export function ImportExportScreen({ groupId }: { groupId?: string }): ReactElem
   const { file, action, pickFile, closeFile } = useRosterFile();
   const group = useGroup(groupId);
   // A list is usually a new class, and merging it into a group that has players is hard to undo.
-  const importGroupId = group && listRosterPlayers(group.players).length === 0 ? groupId : undefined;
+  const importGroupId = group && countRosterPlayers(group) === 0 ? groupId : undefined;
 
   if (file) {
     return (

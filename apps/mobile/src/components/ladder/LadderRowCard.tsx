@@ -5,8 +5,7 @@ import { View } from "react-native";
 
 import { paths } from "../../navigation/paths";
 import { createStyleHook, radius, solidBorder, spacing } from "../../theme";
-import { AppText, Column, Icon, IconButton, Touchable } from "../ui";
-import { RankMovement } from "./RankMovement";
+import { AppText, Column, describeTrend, Icon, IconButton, Touchable, TrendArrow } from "../ui";
 
 /** The fields of the row are separate props, so that a save renders only the rows that it changed. */
 interface LadderRowCardProps extends LadderRow {
@@ -31,7 +30,7 @@ function getRowLabel(
     formatFullName(player),
     formatCount(winCount, "win"),
     formatCount(lossCount, "loss", "losses"),
-    movement !== 0 && `${movement > 0 ? "up" : "down"} ${Math.abs(movement)}`,
+    movement !== 0 && describeTrend(movement),
     statusText
   ]
     .filter(Boolean)
@@ -77,9 +76,7 @@ export const LadderRowCard = memo(function LadderRowCard({
             {`${statusText ? `${statusText} · ` : ""}${winCount} W · ${lossCount} L`}
           </AppText>
         </Column>
-        {movement !== 0 && (
-          <RankMovement movement={movement} text={Math.abs(movement)} color={selectedColor} />
-        )}
+        {movement !== 0 && <TrendArrow rankChange={movement} color={selectedColor} />}
         {isOpponent && <Icon name="flash" color="accentText" />}
       </Touchable>
       <IconButton

@@ -1,4 +1,4 @@
-import { formatOrdinal, type PlayerNames, type RankingRow } from "@classcourt/domain";
+import { capitalizeText, formatOrdinal, type PlayerNames, type RankingRow } from "@classcourt/domain";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -32,9 +32,7 @@ export function PositionRow({ row, names, edges, onPress }: PositionRowProps): R
       </View>
       <View style={styles.text}>
         <AppText variant="cardTitle">{name}</AppText>
-        <AppText color="muted">
-          {isShared ? `${ordinal} · ${reason}` : reason.charAt(0).toUpperCase() + reason.slice(1)}
-        </AppText>
+        <AppText color="muted">{isShared ? `${ordinal} · ${reason}` : capitalizeText(reason)}</AppText>
       </View>
     </>
   );

@@ -34,7 +34,7 @@ export function describeComposition({ genderCounts: { F, M, X }, meanLevel }: Po
 }
 
 /** (6, "placement") → "6 placement matches". */
-export function formatMatchCount(matchCount: number, phaseName: string): string {
+export function describePhaseMatches(matchCount: number, phaseName: string): string {
   if (matchCount === 0) return "No extra match";
   return formatCount(matchCount, `${phaseName} match`, `${phaseName} matches`);
 }

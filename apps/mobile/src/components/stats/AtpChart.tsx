@@ -1,4 +1,11 @@
-import { formatDate, formatDayAndMonth, formatOrdinal, type AtpRow, type Session } from "@classcourt/domain";
+import {
+  formatDate,
+  formatDayAndMonth,
+  formatOrdinal,
+  NO_VALUE,
+  type AtpRow,
+  type Session
+} from "@classcourt/domain";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
@@ -6,7 +13,6 @@ import Svg, { Rect } from "react-native-svg";
 import { useLayout } from "../../layout/useLayout";
 import { radius, spacing, useTheme } from "../../theme";
 import { AppText } from "../ui";
-import { NO_VALUE } from "./statsText";
 
 const PLOT_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 4;

@@ -3,6 +3,7 @@ import {
   formatCount,
   formatDayAndMonth,
   formatList,
+  formatMatchCount,
   formatOrdinal,
   MAX_GRADE,
   type CycleStanding,
@@ -20,10 +21,7 @@ import { GradeSummary } from "./GradeSummary";
 /** "18 Dec", or "18 Dec (refereed 5 matches)" for a referee-only player. */
 function describeMissedSession({ date, tournaments }: Session, playerId: string): string {
   const dutyCount = countRefereeDuties(tournaments, playerId);
-  return (
-    formatDayAndMonth(date) +
-    (dutyCount > 0 ? ` (refereed ${formatCount(dutyCount, "match", "matches")})` : "")
-  );
+  return formatDayAndMonth(date) + (dutyCount > 0 ? ` (refereed ${formatMatchCount(dutyCount)})` : "");
 }
 
 function describeTie({ totalRow: { rank, bestPosition }, tiedRows }: CycleStanding): string {

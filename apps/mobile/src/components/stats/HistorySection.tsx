@@ -1,10 +1,16 @@
-import { formatCount, formatDate, sumMatches, type PlayerNames, type PlayerStats } from "@classcourt/domain";
+import {
+  formatCount,
+  formatDate,
+  formatRecord,
+  sumMatches,
+  type PlayerNames,
+  type PlayerStats
+} from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
 import { Button, PagedListCard, Section } from "../ui";
 import { MatchRow } from "./MatchRow";
 import { ParticipationRow } from "./ParticipationRow";
-import { formatRecord } from "./statsText";
 
 const INITIAL_TOURNAMENT_COUNT = 10;
 const INITIAL_CHALLENGE_COUNT = 5;

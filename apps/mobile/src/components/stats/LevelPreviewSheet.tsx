@@ -1,7 +1,7 @@
 import {
+  countRosterPlayers,
   formatCount,
   LEVELS,
-  listRosterPlayers,
   type Group,
   type Level,
   type LevelProposal
@@ -33,7 +33,7 @@ export function LevelPreviewSheet({
   const [editedLevels, setEditedLevels] = useState<Record<string, Level>>({});
   const getLevel = ({ player, level }: LevelProposal): Level => editedLevels[player.id] ?? level;
   const changes = proposals.filter((proposal) => getLevel(proposal) !== proposal.player.level);
-  const unrankedCount = listRosterPlayers(group.players).length - proposals.length;
+  const unrankedCount = countRosterPlayers(group) - proposals.length;
 
   function editLevel(playerId: string, level: Level): void {
     setEditedLevels((levels) => ({ ...levels, [playerId]: level }));

@@ -2,6 +2,7 @@ import {
   findMatch,
   formatDate,
   formatOrdinal,
+  formatRecord,
   sumMatches,
   type Participation,
   type PlayerNames
@@ -12,7 +13,6 @@ import { View } from "react-native";
 import { createStyleHook, spacing } from "../../theme";
 import { AppText, Column, Icon, PODIUM_SIZE, Row, Touchable } from "../ui";
 import { MatchRow } from "./MatchRow";
-import { formatRecord } from "./statsText";
 
 interface ParticipationRowProps {
   participation: Participation;

@@ -1,6 +1,6 @@
 import {
   findCycleStanding,
-  formatCount,
+  formatMatchCount,
   getPlayerNames,
   getScopedPlayerStats,
   listCycles,
@@ -43,9 +43,7 @@ export function PlayerStatsView({
   if (stats.matchCount === 0 && stats.bestPosition === undefined) {
     const { refereeDutyCount } = stats;
     const duties =
-      refereeDutyCount > 0
-        ? `${player.firstName} refereed ${formatCount(refereeDutyCount, "match", "matches")}. `
-        : "";
+      refereeDutyCount > 0 ? `${player.firstName} refereed ${formatMatchCount(refereeDutyCount)}. ` : "";
     return (
       <EmptyState
         icon="stats-chart-outline"

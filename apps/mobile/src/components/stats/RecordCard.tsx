@@ -1,10 +1,9 @@
-import type { Level, PlayerStats } from "@classcourt/domain";
+import { formatPosition, formatSigned, type Level, type PlayerStats } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
 import { useLayout } from "../../layout/useLayout";
 import { AppText, Card, Column, Divider, Figure, Grid, Row } from "../ui";
 import { ResultMark } from "./ResultMark";
-import { formatPosition, formatSigned } from "./statsText";
 import { WinRateRing } from "./WinRateRing";
 
 const RECENT_MATCH_COUNT = 5;

@@ -1,10 +1,9 @@
-import type { MatchTotals } from "@classcourt/domain";
+import { formatRecord, formatWinRate, type MatchTotals } from "@classcourt/domain";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../theme";
 import { AppText, Column, ProgressBar, Row, Touchable } from "../ui";
-import { formatRecord, formatWinRate } from "./statsText";
 
 interface RecordRowProps {
   title: string;

@@ -1,3 +1,4 @@
+import { formatWinRate } from "@classcourt/domain";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
@@ -5,7 +6,6 @@ import Svg, { Circle } from "react-native-svg";
 import { useLayout } from "../../layout/useLayout";
 import { useTheme } from "../../theme";
 import { AppText } from "../ui";
-import { formatWinRate } from "./statsText";
 
 const SIZE = 100;
 const CENTER = SIZE / 2;

@@ -1,9 +1,15 @@
-import { formatFullName, type GroupStatsRow } from "@classcourt/domain";
+import {
+  formatFullName,
+  formatPosition,
+  formatSigned,
+  formatWinRate,
+  NO_VALUE,
+  type GroupStatsRow
+} from "@classcourt/domain";
 
 import type { Layout } from "../../layout/useLayout";
 import type { TableColumn } from "../ui";
 import { getMinTableWidth } from "./PlayerTable";
-import { formatPosition, formatSigned, formatWinRate, NO_VALUE } from "./statsText";
 
 export interface StatsColumn extends TableColumn<GroupStatsRow> {
   fullLabel: string;

@@ -4,12 +4,13 @@ import { useDeferredValue } from "react";
 import { useClockValue } from "../timer/useClockValue";
 
 /** Beyond this, the tournament runs into another lesson and a time of day would mislead. */
-const MAX_LESSON_MIN = 240;
+const MAX_PROJECTED_DURATION_MIN = 240;
 
 function describeFinish(tournament: Tournament, nowMs: number): string | undefined {
   const remainingMin = getRemainingDurationMin(tournament, nowMs);
   if (remainingMin === undefined) return undefined;
-  if (remainingMin > MAX_LESSON_MIN) return `About ${Math.round(remainingMin / 60)} hours of play left`;
+  if (remainingMin > MAX_PROJECTED_DURATION_MIN)
+    return `About ${Math.round(remainingMin / 60)} hours of play left`;
   const finishAt = new Date(nowMs + remainingMin * MS_PER_MINUTE).toISOString();
   return `Ends about ${formatTime(finishAt)} · ${Math.ceil(remainingMin)} min left`;
 }

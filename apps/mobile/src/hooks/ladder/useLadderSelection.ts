@@ -3,6 +3,7 @@ import {
   findChallengeError,
   listLadderRows,
   listOpponentIds,
+  throwIfError,
   type ChallengePair,
   type Group,
   type LadderRow
@@ -36,15 +37,13 @@ export function useLadderSelection(
 
   function selectChallenger({ player, openChallenge }: LadderRow): void {
     if (openChallenge) return onPairSelected(openChallenge);
-    const refusal = findAvailabilityError(group, player.id);
-    if (refusal) throw refusal;
+    throwIfError(findAvailabilityError(group, player.id));
     setSelectedId(player.id);
   }
 
   function selectOpponent(challengerId: string, defenderId: string): void {
     const pair = { id: app.services.ids.createId(), challengerId, defenderId };
-    const refusal = findChallengeError(group, pair);
-    if (refusal) throw refusal;
+    throwIfError(findChallengeError(group, pair));
     setSelectedId(undefined);
     onPairSelected(pair);
   }

@@ -1,8 +1,10 @@
 import {
   createScoreDraft,
   findScoreError,
+  findScoreRangeError,
   getDraftEntry,
   getDraftScore,
+  isJsonEqual,
   stepDraftScore,
   type MatchResult,
   type Score,
@@ -39,10 +41,6 @@ export interface ScoreDraftControls extends Pick<Action, "runAction" | "isPendin
   requestClose(): void;
 }
 
-function serializeEntry(draft: ScoreDraft): string {
-  return JSON.stringify(getDraftEntry(draft));
-}
-
 export function useScoreDraft({
   scoring,
   initialResult,
@@ -69,8 +67,8 @@ export function useScoreDraft({
     setDraft(nextDraft);
     clearError();
     const { result } = getDraftEntry(nextDraft);
-    const scoreError = "forfeit" in result ? undefined : findScoreError(result);
-    if (scoreError?.code === "scoreOutOfRange") reportDraftError(scoreError);
+    const scoreError = "forfeit" in result ? undefined : findScoreRangeError(result);
+    if (scoreError) reportDraftError(scoreError);
     else setDraftError(undefined);
   }
 
@@ -102,7 +100,7 @@ export function useScoreDraft({
   async function requestClose(): Promise<void> {
     // The draft must outlive a validation that may still fail.
     if (isPending) return;
-    const isSaved = savedDraft !== undefined && serializeEntry(savedDraft) === serializeEntry(draft);
+    const isSaved = savedDraft !== undefined && isJsonEqual(getDraftEntry(savedDraft), getDraftEntry(draft));
     await requestDiscard(!isSaved, () => {
       isClosedRef.current = true;
       onClose();

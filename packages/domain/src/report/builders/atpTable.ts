@@ -1,12 +1,5 @@
-import { formatCount, formatDate } from "../../common";
-import {
-  formatDayAndMonth,
-  getAtpTable,
-  type AtpRow,
-  type Cycle,
-  type RankingBasis,
-  type Session
-} from "../../cycle";
+import { formatCount, formatDate, formatDayAndMonth } from "../../common";
+import { getAtpTable, type AtpRow, type Cycle, type RankingBasis, type Session } from "../../cycle";
 import type { Group } from "../../group";
 import { createTable, type ColumnDefinition } from "../table";
 import type { Report } from "../types";

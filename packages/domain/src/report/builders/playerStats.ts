@@ -2,11 +2,17 @@ import { formatDate, formatOrdinal } from "../../common";
 import { getAtpTable, listCycles, type Cycle } from "../../cycle";
 import type { Group } from "../../group";
 import { formatFullName, getPlayerNames, type Player } from "../../roster";
-import { getScopedPlayerStats, resolveScope, type PlayerStats, type StatsScope } from "../../stats";
+import {
+  formatPosition,
+  formatWinRate,
+  getScopedPlayerStats,
+  resolveScope,
+  type PlayerStats,
+  type StatsScope
+} from "../../stats";
 import { createTable } from "../table";
 import type { FiguresSection, Report, TableSection } from "../types";
 
-const NO_VALUE = "–";
 const DATE_COLUMN = {
   label: "Date",
   style: "note",
@@ -19,10 +25,10 @@ function createFigures(player: Player, stats: PlayerStats): FiguresSection {
     Matches: stats.matchCount,
     Wins: stats.winCount,
     Losses: stats.lossCount,
-    "Win rate": stats.winRate === undefined ? NO_VALUE : `${Math.round(100 * stats.winRate)}%`,
+    "Win rate": formatWinRate(stats.winRate),
     "Points for": stats.pointsFor,
     "Points against": stats.pointsAgainst,
-    "Best finish": stats.bestPosition ? formatOrdinal(stats.bestPosition) : NO_VALUE,
+    "Best finish": formatPosition(stats.bestPosition),
     Level: player.level
   };
   return {

@@ -1,4 +1,4 @@
-import { sumBy } from "../../common";
+import { formatSigned, sumBy } from "../../common";
 import type { Cell, CellStyle, TableSection } from "../types";
 import { renderFittedText } from "./fitText";
 import { markup, type Markup } from "./markup";
@@ -35,7 +35,7 @@ function renderCellContent(cell: Cell, { style, width, maxValue }: ColumnLayout,
   }
   if (style === "bar")
     return markup`<i style="width:${Math.round((MAX_BAR_PERCENT * cell) / maxValue)}%"></i>${cell}`;
-  return markup`${style === "signedNumber" && cell > 0 ? "+" : ""}${String(cell).replace("-", "−")}`;
+  return markup`${style === "signedNumber" || cell < 0 ? formatSigned(cell) : cell}`;
 }
 
 function renderCell({ style, width }: ColumnLayout, content: Markup): Markup {

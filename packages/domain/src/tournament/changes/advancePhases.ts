@@ -1,8 +1,8 @@
+import { isJsonEqual } from "../../common";
 import { deriveTournament, type Derivation } from "../derive/deriveTournament";
 import { chooseRepechageTargets, type TargetPair } from "../derive/repechageTargets";
 import { createResult, type ResolvedPlan } from "../derive/resolvePlan";
 import { listWithdrawnFlags } from "../entrants";
-import { isJsonEqual } from "../isJsonEqual";
 import { createAbsenceOutcome } from "../outcomes";
 import { listDemotedEntrantIndexes, rankSeeds } from "../ranking/rankSeeds";
 import type { Tournament } from "../types";

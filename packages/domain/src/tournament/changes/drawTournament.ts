@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { DomainError } from "../../common";
+import { DomainError, hasDuplicates, isJsonEqual, throwIfError } from "../../common";
 import { courtPlanSchema } from "../../courts/schema";
 import { getDrawOrder } from "../../draw/drawOrder";
 import { drawPools } from "../../draw/drawPools";
@@ -8,10 +8,8 @@ import { findPlayerCountError } from "../../draw/playerCount";
 import { formulaSchema, MIN_POOL_SIZE } from "../../draw/schema";
 import { playerSchema, type Player } from "../../roster/schema";
 import { scoringSchema } from "../../score/schema";
-import { isJsonEqual } from "../isJsonEqual";
 import { createPool, MAX_ROUND_ROBIN_PLAYER_COUNT } from "../pools";
 import type { DrawTournamentInput, Tournament } from "../types";
-import { throwIfError } from "./guards";
 import { parseInput } from "./parseInput";
 import { settleChange } from "./settleChange";
 
@@ -24,12 +22,12 @@ const inputSchema = z.object({
   scoring: scoringSchema,
   randomSeed: z.number(),
   courtNumbers: courtPlanSchema.shape.courtNumbers
-    .refine((courts) => new Set(courts).size === courts.length, "a court is listed twice")
+    .refine((courts) => !hasDuplicates(courts), "a court is listed twice")
     .default([])
 });
 
 function findDuplicateError(playerIds: readonly string[]): DomainError | undefined {
-  if (new Set(playerIds).size === playerIds.length) return undefined;
+  if (!hasDuplicates(playerIds)) return undefined;
   const [playerId] = playerIds.filter((id, index) => playerIds.indexOf(id) !== index);
   return new DomainError("entrantDuplicated", { playerId }, `players lists playerId ${playerId} twice`);
 }

@@ -1,11 +1,10 @@
-import { DomainError } from "../../common";
+import { DomainError, throwIfError } from "../../common";
 import type { Score } from "../../score";
 import { getMatchState } from "../derive/deriveTournament";
 import { createResult, type Pairing } from "../derive/resolvePlan";
 import { isPlayed } from "../outcomes";
 import { listRankingRows, type RankingRow } from "../ranking/rankingRows";
 import type { Tournament, TournamentChange } from "../types";
-import { throwIfError } from "./guards";
 import { settleChange } from "./settleChange";
 
 export interface FinishOptions {

@@ -3,10 +3,6 @@ import type { MatchState } from "../derive/resolvePlan";
 import { listAbsentEntrantIndexes } from "../outcomes";
 import type { Tournament } from "../types";
 
-export function throwIfError(error: DomainError | undefined): void {
-  if (error) throw error;
-}
-
 /** After "Finish now", only corrections are possible until the tournament is reopened. */
 export function findFinishedError({ id, isFinishedEarly }: Tournament): DomainError | undefined {
   if (!isFinishedEarly) return undefined;

@@ -1,4 +1,4 @@
-import { DomainError } from "../../common";
+import { DomainError, throwIfError } from "../../common";
 import { findPlayerCountError } from "../../draw/playerCount";
 import { playerSchema, type Player } from "../../roster/schema";
 import { findPlayedKnockoutState } from "../derive/dependencies";
@@ -6,7 +6,7 @@ import { deriveTournament } from "../derive/deriveTournament";
 import { isEntrant } from "../entrants";
 import { getPool } from "../pools";
 import type { Pool, Tournament, TournamentChange } from "../types";
-import { findFinishedError, throwIfError } from "./guards";
+import { findFinishedError } from "./guards";
 import { parseInput } from "./parseInput";
 import { settleChange } from "./settleChange";
 

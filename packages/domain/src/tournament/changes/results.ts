@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { DomainError } from "../../common";
+import { DomainError, throwIfError } from "../../common";
 import { findScoreError } from "../../score/findScoreError";
 import type { MatchResult, Score } from "../../score/schema";
 import { deriveTournament, getMatchState } from "../derive/deriveTournament";
@@ -8,7 +8,7 @@ import { listTargetPairs, type TargetPair } from "../derive/repechageTargets";
 import { createResult, type MatchState } from "../derive/resolvePlan";
 import { getWinnerSide, isPlayed } from "../outcomes";
 import type { StoredResult, Tournament, TournamentChange } from "../types";
-import { createNotReadyError, findAbsenceError, findFinishedError, throwIfError } from "./guards";
+import { createNotReadyError, findAbsenceError, findFinishedError } from "./guards";
 import { parseInput } from "./parseInput";
 import { settleChange } from "./settleChange";
 

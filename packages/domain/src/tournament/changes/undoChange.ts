@@ -1,8 +1,7 @@
-import { DomainError } from "../../common";
+import { DomainError, isJsonEqual } from "../../common";
 import { deriveTournament, findMatchState } from "../derive/deriveTournament";
 import { listTargetPairs } from "../derive/repechageTargets";
 import { getPairKey } from "../derive/resolvePlan";
-import { isJsonEqual } from "../isJsonEqual";
 import { isPlayed, swapOutcomeSides } from "../outcomes";
 import type { StoredResult, Tournament, TournamentChange } from "../types";
 import { findSameMatch, followAssignments, followLiveScores } from "./followMatches";

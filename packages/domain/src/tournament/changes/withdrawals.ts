@@ -1,9 +1,10 @@
+import { throwIfError } from "../../common";
 import { getPlayedDependencies } from "../derive/dependencies";
 import { deriveTournament } from "../derive/deriveTournament";
 import { getEntrantIndex } from "../entrants";
 import { listAbsentEntrantIndexes } from "../outcomes";
 import type { Tournament, TournamentChange } from "../types";
-import { findFinishedError, throwIfError } from "./guards";
+import { findFinishedError } from "./guards";
 import { settleChange } from "./settleChange";
 
 /** Each match of these players that is ready, now or later, gets an absence forfeit. Earlier results stand. */

@@ -1,5 +1,4 @@
-import { DomainError, sumBy } from "../../common";
-import { createInputCache } from "../createInputCache";
+import { createInputCache, DomainError, sumBy } from "../../common";
 import { buildPlan, hasFinalPhase } from "../plan/buildPlan";
 import type { Plan } from "../plan/types";
 import type { Match, Tournament } from "../types";

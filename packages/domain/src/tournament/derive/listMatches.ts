@@ -1,6 +1,5 @@
-import { memoizeByIdentity } from "../../common";
+import { createInputCache, memoizeByIdentity } from "../../common";
 import { isReadyMatch, type ReadyMatch } from "../../courts/readyMatches";
-import { createInputCache } from "../createInputCache";
 import type { Match, Tournament } from "../types";
 import { deriveTournament } from "./deriveTournament";
 

@@ -1,9 +1,8 @@
-import { hasDuplicates } from "../../common";
+import { hasDuplicates, isJsonEqual } from "../../common";
 import { MIN_POOL_SIZE } from "../../draw/schema";
 import { findMatchState } from "../derive/deriveTournament";
 import { chooseRepechageTargets, listTargetPairs } from "../derive/repechageTargets";
 import { resolvePlan, type ResolvedPlan } from "../derive/resolvePlan";
-import { isJsonEqual } from "../isJsonEqual";
 import { buildPlan, hasFinalPhase } from "../plan/buildPlan";
 import { listUndecidedSeeds } from "../plan/finalPhase";
 import type { Tournament } from "../types";

@@ -1,4 +1,4 @@
-import { createInputCache } from "../createInputCache";
+import { createInputCache } from "../../common";
 import { deriveTournament } from "../derive/deriveTournament";
 import { getPool } from "../pools";
 import type { Tournament } from "../types";

@@ -1,5 +1,5 @@
+import { createInputCache } from "../../common";
 import type { MatchResult, Side } from "../../score";
-import { createInputCache } from "../createInputCache";
 import type { ResolvedPlan } from "../derive/resolvePlan";
 import { getEntrantIndex } from "../entrants";
 import { getWinnerSide } from "../outcomes";

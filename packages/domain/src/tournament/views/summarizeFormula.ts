@@ -1,3 +1,4 @@
+import { throwIfError } from "../../common";
 import { findPlayerCountError } from "../../draw/playerCount";
 import { getPoolSizes } from "../../draw/poolSizes";
 import type { Formula } from "../../draw/schema";
@@ -74,8 +75,7 @@ function listPoolSizes(playerCount: number, formula: Formula): number[] {
 
 /** What `formula` gives for `playerCount` players without forfeits. Throws when they cannot be drawn. */
 export function summarizeFormula(playerCount: number, formula: Formula): FormulaSummary {
-  const error = findPlayerCountError(playerCount, formula.kind);
-  if (error) throw error;
+  throwIfError(findPlayerCountError(playerCount, formula.kind));
   const poolSizes = listPoolSizes(playerCount, formula);
   // A player of a quick bracket enters it like the only member of a pool.
   const seedPoolSizes = poolSizes.length > 0 ? poolSizes : Array<number>(playerCount).fill(1);

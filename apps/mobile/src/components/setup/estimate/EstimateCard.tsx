@@ -1,4 +1,4 @@
-import { applyLessonPlan } from "@classcourt/domain";
+import { applyLessonPlan, NO_VALUE } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
 import { useLessonEstimate } from "../../../hooks/setup/useLessonEstimate";
@@ -18,7 +18,7 @@ function EstimateFigure({
   return (
     <Column accessible role="group" aria-label={`${value ?? "Unknown"} ${label}`} gap="none" flex>
       <AppText variant="title" color={value === undefined ? "muted" : "accentText"}>
-        {value ?? "–"}
+        {value ?? NO_VALUE}
       </AppText>
       <AppText variant="caption" color="muted">
         {label}

@@ -6,8 +6,8 @@ import {
 } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
-import { getSuggestionLabel } from "../../../messages/courtMessages";
 import { ListCard, ListRow, Notice } from "../../ui";
+import { getSuggestionLabel } from "./suggestionText";
 
 /** An urgent render repeats the deferred plan, and must not repeat its search. */
 const listSuggestions = memoizeByIdentity(suggestLessonChanges);

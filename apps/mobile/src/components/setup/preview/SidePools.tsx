@@ -9,7 +9,7 @@ import type { ReactElement } from "react";
 
 import { AppText, Button, Grid, Notice, Section } from "../../ui";
 import { usePaneWidths } from "../SetupPanes";
-import { describePoolSizes, formatMatchCount } from "../setupTexts";
+import { describePhaseMatches, describePoolSizes } from "../setupTexts";
 import { useNameWidth } from "../useNameWidth";
 import { PoolCard } from "./PoolCard";
 import type { PoolEditor } from "./usePoolEditor";
@@ -33,7 +33,7 @@ export function SidePools({ side, editor }: { side: SetupSide; editor: PoolEdito
   return (
     <Section
       title={side.name}
-      description={`${formatCount(side.players.length, "player")} · ${formatMatchCount(matchCounts.pool, "pool")}`}
+      description={`${formatCount(side.players.length, "player")} · ${describePhaseMatches(matchCounts.pool, "pool")}`}
       action={
         isEditable && (
           <Button

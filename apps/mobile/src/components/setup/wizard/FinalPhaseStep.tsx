@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { AccentProvider } from "../../../theme";
 import { Column, Section } from "../../ui";
-import { formatMatchCount, PLACEMENT_LABELS } from "../setupTexts";
+import { describePhaseMatches, PLACEMENT_LABELS } from "../setupTexts";
 import { FormulaOption } from "./FormulaOption";
 import { OptionGroup } from "./OptionGroup";
 import { RouteDiagram } from "./RouteDiagram";
@@ -17,7 +17,7 @@ function describePhase(
   const reason = summary.noEffectReasons[phase];
   return reason
     ? `No effect. ${reason}`
-    : `${formatMatchCount(summary.matchCounts[phase], phase)} · ${consequence}`;
+    : `${describePhaseMatches(summary.matchCounts[phase], phase)} · ${consequence}`;
 }
 
 function describePlacement(summary: FormulaSummary): string {

@@ -7,7 +7,7 @@ import {
 } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
-import { formatMatchCount } from "../setupTexts";
+import { describePhaseMatches } from "../setupTexts";
 import { FormulaOption } from "./FormulaOption";
 import { OptionGroup } from "./OptionGroup";
 import type { SideEditor } from "./sideEditor";
@@ -23,7 +23,7 @@ function describeMainBracket(
     qualifierCount === players.length
       ? "Everyone qualifies"
       : `${qualifierCount} of ${players.length} qualify`,
-    formatMatchCount(matchCounts.main, "bracket"),
+    describePhaseMatches(matchCounts.main, "bracket"),
     ...(byeCount > 0 ? [formatCount(byeCount, "bye")] : [])
   ].join(" · ");
 }

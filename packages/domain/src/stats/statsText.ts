@@ -1,4 +1,5 @@
-import { formatOrdinal, type MatchTotals } from "@classcourt/domain";
+import { formatOrdinal } from "../common";
+import type { MatchTotals } from "./matchTotals";
 
 /** Stands for a figure that does not exist, which is never shown as 0. */
 export const NO_VALUE = "–";
@@ -9,10 +10,6 @@ export function formatWinRate(winRate: number | undefined): string {
 
 export function formatPosition(position: number | undefined): string {
   return position === undefined ? NO_VALUE : formatOrdinal(position);
-}
-
-export function formatSigned(value: number): string {
-  return value > 0 ? `+${value}` : String(value).replace("-", "−");
 }
 
 export function formatRecord({ winCount, lossCount }: MatchTotals): string {
