@@ -23,7 +23,7 @@ export function CyclesScreen({ initialGroupId }: { initialGroupId?: string }): R
     >
       {isEmpty ? (
         <EmptyState
-          icon="calendar-outline"
+          icon="podium-outline"
           title="No cycle yet"
           message="A cycle adds up several tournaments into one ATP ranking. Create one, then add each lesson's final ranking to it."
         />

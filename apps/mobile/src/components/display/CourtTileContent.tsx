@@ -9,10 +9,11 @@ import { fitFontSize, type Size } from "./fitText";
 
 /** Shares of the content's height (captions), of its width (score) and of one player's half (name). */
 const SHARES = { oneLineCaption: 0.2, twoLineCaption: 0.3, score: 0.2, name: 0.72 };
+const CAPTION_PADDING_LINES = 0.3;
 
 function Caption({ lines, box }: { lines: string[]; box: Size }): ReactElement {
   const styles = useStyles();
-  const lineBox = { width: box.width, height: (box.height - spacing.sm) / lines.length };
+  const lineBox = { width: box.width, height: box.height / (lines.length + CAPTION_PADDING_LINES) };
   const fontSize = Math.min(...lines.map((line) => fitFontSize(line, lineBox)));
   return (
     <View style={[styles.caption, { height: box.height }]}>

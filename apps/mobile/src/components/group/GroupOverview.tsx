@@ -2,12 +2,21 @@ import { formatDate, type Group, type TournamentEntry } from "@classcourt/domain
 import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { TOURNAMENT_STATUS_LABELS } from "../../messages/statusLabels";
 import { paths } from "../../navigation/paths";
 import { spacing } from "../../theme";
-import { Card, Column, CONTENT_PADDING, ListCard, ListRow, Section, type IconName } from "../ui";
+import {
+  Column,
+  CONTENT_PADDING,
+  ListCard,
+  ListRow,
+  Section,
+  useCardRowStyle,
+  type CardRowEdges,
+  type IconName
+} from "../ui";
 
 interface GroupLink {
   icon: IconName;
@@ -36,17 +45,24 @@ function LinkCard({ groupId, links }: { groupId: string; links: readonly GroupLi
   );
 }
 
-function TournamentEntryCard({ entry }: { entry: TournamentEntry }): ReactElement {
+function TournamentRow({ entry }: { entry: TournamentEntry }): ReactElement {
   const isFinished = entry.status === "done";
   return (
-    <Card padding="none" isHighlighted={!isFinished} style={styles.entry}>
-      <ListRow
-        icon={isFinished ? "trophy-outline" : "play-circle-outline"}
-        title={entry.name}
-        description={`${formatDate(entry.createdAt)} · ${TOURNAMENT_STATUS_LABELS[entry.status]}`}
-        onPress={() => router.navigate(isFinished ? paths.toRanking(entry.id) : paths.toBoard(entry.id))}
-      />
-    </Card>
+    <ListRow
+      isHighlighted={!isFinished}
+      icon={isFinished ? "trophy-outline" : "play-circle-outline"}
+      title={entry.name}
+      description={`${formatDate(entry.createdAt)} · ${TOURNAMENT_STATUS_LABELS[entry.status]}`}
+      onPress={() => router.navigate(isFinished ? paths.toRanking(entry.id) : paths.toBoard(entry.id))}
+    />
+  );
+}
+
+function FramedTournamentRow({ entry, ...edges }: CardRowEdges & { entry: TournamentEntry }): ReactElement {
+  return (
+    <View style={[useCardRowStyle(edges), edges.isFirst && styles.firstRow]}>
+      <TournamentRow entry={entry} />
+    </View>
   );
 }
 
@@ -59,18 +75,25 @@ export function GroupOverview({ group }: { group: Group }): ReactElement {
     <FlashList
       data={finishedEntries}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <TournamentEntryCard entry={item} />}
+      renderItem={({ item, index }) => (
+        <FramedTournamentRow
+          entry={item}
+          isFirst={index === 0}
+          isLast={index === finishedEntries.length - 1}
+        />
+      )}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={CONTENT_PADDING}
       ListHeaderComponent={
         <Column gap="xl">
           {runningEntries.length > 0 && (
-            <Column gap="none">
-              <Section title="In play" />
-              {runningEntries.map((entry) => (
-                <TournamentEntryCard key={entry.id} entry={entry} />
-              ))}
-            </Column>
+            <Section title="In play">
+              <ListCard>
+                {runningEntries.map((entry) => (
+                  <TournamentRow key={entry.id} entry={entry} />
+                ))}
+              </ListCard>
+            </Section>
           )}
           <Section title="Play">
             <LinkCard groupId={group.id} links={PLAY_LINKS} />
@@ -90,4 +113,4 @@ export function GroupOverview({ group }: { group: Group }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ entry: { marginTop: spacing.sm } });
+const styles = StyleSheet.create({ firstRow: { marginTop: spacing.md } });

@@ -15,7 +15,7 @@ import { AccentProvider } from "../../theme";
 import { Badge, Button, ListCard, ListRow, Section } from "../ui";
 import { LeadersCard } from "./LeadersCard";
 
-const LISTED_MATCH_COUNT = 8;
+const LISTED_MATCH_COUNT = 6;
 
 interface SideDetailProps {
   group: Group;

@@ -29,7 +29,7 @@ function PlayerLine({ name, previousRank, movement, score, isWinner }: PlayerLin
   const color = isWinner ? "text" : "muted";
   return (
     <Row>
-      <AppText variant="cardTitle" color={color} numberOfLines={1} flex>
+      <AppText variant="cardTitle" color={color} flex>
         {name}
       </AppText>
       <TrendArrow

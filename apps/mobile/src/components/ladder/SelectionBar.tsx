@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 import type { LadderSelection } from "../../hooks/ladder/useLadderSelection";
 import { paths } from "../../navigation/paths";
 import { touchSize } from "../../theme";
-import { AppText, Button, Column, ErrorNotice, Icon, Row } from "../ui";
+import { AppText, Button, Column, ErrorNotice, Icon, IconButton, Row } from "../ui";
 
 interface SelectionBarProps {
   group: Group;
@@ -60,7 +60,7 @@ export function SelectionBar(props: SelectionBarProps): ReactElement {
           )}
         </Column>
         {selectedRow ? (
-          <Button label="Cancel" onPress={clearSelection} />
+          <IconButton isOutlined icon="close" label="Cancel" onPress={clearSelection} />
         ) : (
           isReordering && <Button variant="primary" size="standard" label="Done" onPress={onReorderDone} />
         )}

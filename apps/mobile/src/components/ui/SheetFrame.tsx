@@ -125,9 +125,14 @@ const useStyles = createStyleHook((colors) => ({
   },
   dialog: { maxWidth: 520, borderWidth: 1, borderRadius: radius.lg },
   wide: { maxWidth: 760 },
-  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.sm },
+  header: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs
+  },
   scroll: { flexGrow: 0 },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
