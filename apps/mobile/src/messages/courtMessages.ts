@@ -14,6 +14,7 @@ import {
 } from "@classcourt/domain";
 
 import type { ErrorMessages } from "./ErrorMessages";
+import { formatSideNames, getSideNames } from "./scoreMessages";
 
 /** More calls than this would not be read in a toast; the Courts tab shows them all. */
 const MAX_ANNOUNCED_CALL_COUNT = 3;
@@ -28,14 +29,22 @@ export const courtMessages: ErrorMessages<CourtErrorValues> = {
   noReplacementMatch: ({ court }) => `No other match can start on court ${court}`
 };
 
+export const COURT_OPTION_TEXTS = {
+  hasReferees: { label: "Referees", description: "A pupil who is not playing referees each match" },
+  isCourtPerPool: {
+    label: "One court per pool",
+    description: "Each pool keeps its court until the final phase"
+  }
+};
+
 /** Binds the end of "Léa M." or "Pool A" to the word before it, so that it is never alone on a line. */
 export function bindInitial(text: string): string {
   return text.replace(/ (\S+\.|\S)$/, "\u00a0$1");
 }
 
 /** "Léa M. – Noé B.". */
-export function formatPairing({ playerAId, playerBId }: ReadyMatch, names: PlayerNames): string {
-  return `${names.getShortName(playerAId)} – ${names.getShortName(playerBId)}`;
+export function formatPairing(match: Match, names: PlayerNames): string {
+  return formatSideNames(getSideNames(match, names));
 }
 
 /** One line per call: "Court 3: Léa M. – Noé B.". Undefined when `calls` is empty. */

@@ -20,10 +20,10 @@ export function describeGroupDeletion(group: Group): string {
     challenge: group.challenges.length,
     cycle: group.cycles.length
   };
-  const losses = Object.entries(countsByNoun).flatMap(([noun, count]) =>
+  const deletedItems = Object.entries(countsByNoun).flatMap(([noun, count]) =>
     count > 0 ? [formatCount(count, noun)] : []
   );
-  return losses.length > 0
-    ? `Its ${formatList(losses)} will be lost. Only a backup can bring them back.`
+  return deletedItems.length > 0
+    ? `Its ${formatList(deletedItems)} will be lost. Only a backup can bring them back.`
     : "The group is empty, so nothing else will be lost.";
 }

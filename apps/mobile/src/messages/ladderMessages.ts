@@ -4,7 +4,9 @@ import {
   MAX_CHALLENGE_DISTANCE,
   MAX_COURT_COUNT,
   type Challenge,
-  type LadderErrorValues
+  type ChallengePlayers,
+  type LadderErrorValues,
+  type PlayerNames
 } from "@classcourt/domain";
 
 import type { ErrorMessages } from "./ErrorMessages";
@@ -23,6 +25,14 @@ export const ladderMessages: ErrorMessages<LadderErrorValues> = {
   challengePlayerDeleted: () => "This result is final: one of its players was deleted",
   ladderStarted: () => "After the first challenge, only results change the order"
 };
+
+/** Side A is the challenger. */
+export function getChallengeSideNames(
+  { challengerId, defenderId }: ChallengePlayers,
+  names: PlayerNames
+): SideNames {
+  return { A: names.getShortName(challengerId), B: names.getShortName(defenderId) };
+}
 
 export function describeRankChange(challenge: Challenge, sideNames: SideNames): string {
   const rankText = formatOrdinal(challenge.defenderRank);

@@ -34,6 +34,11 @@ export function getSideNames(match: Match, names: PlayerNames): SideNames {
   return { A: getSideName("A"), B: getSideName("B") };
 }
 
+/** "Léa M. – Noé B.". */
+export function formatSideNames(sideNames: SideNames): string {
+  return `${sideNames.A} – ${sideNames.B}`;
+}
+
 export function describeScoring(scoring: Scoring): string {
   return "pointsToWin" in scoring ? formatCount(scoring.pointsToWin, "point") : `${scoring.timeLimitMin} min`;
 }

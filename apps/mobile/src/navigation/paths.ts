@@ -1,3 +1,5 @@
+import type { Tournament } from "@classcourt/domain";
+
 function appendQuery(path: string, parameters: Record<string, string | undefined>): string {
   const pairs = Object.entries(parameters).flatMap(([name, value]) =>
     value === undefined ? [] : [`${name}=${encodeURIComponent(value)}`]
@@ -23,6 +25,9 @@ export const paths = {
   toFullSetup: (groupId?: string): string => appendQuery("/setup/full", { groupId }),
   toBoard: (tournamentId: string): string => `/tournaments/${tournamentId}`,
   toRanking: (tournamentId: string): string => `/tournaments/${tournamentId}/ranking`,
+  /** The ranking of a finished tournament, or the board of a running one. */
+  toTournament: ({ id, status }: Pick<Tournament, "id" | "status">): string =>
+    status === "done" ? paths.toRanking(id) : paths.toBoard(id),
   toGymDisplay: (tournamentId: string): string => `/tournaments/${tournamentId}/display`,
   toChallenges: (groupId?: string): string => appendQuery("/challenges", { groupId }),
   toCycles: (groupId?: string): string => appendQuery("/cycles", { groupId }),

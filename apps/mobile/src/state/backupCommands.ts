@@ -3,6 +3,7 @@ import { formatTime, getCalendarDate, sortByKeys } from "@classcourt/domain";
 import type { BackupFile } from "../services/Services";
 import { countData, encodeSnapshot, type DataCounts, type Snapshot } from "../storage/snapshot";
 import type { App } from "./createApp";
+import { getTimestamp } from "./getTimestamp";
 
 /** "automatic" is the backup that precedes a restore. */
 type BackupKind = "manual" | "automatic";
@@ -29,8 +30,8 @@ function parseBackupFile(file: BackupFile): Backup | undefined {
   };
 }
 
-function takeSnapshot({ state, services }: App): Snapshot {
-  return { ...state.getState(), createdAt: services.clock.getNow().toISOString() };
+function takeSnapshot(app: App): Snapshot {
+  return { ...app.state.getState(), createdAt: getTimestamp(app) };
 }
 
 /** Newest first. */
@@ -64,7 +65,7 @@ async function shareSnapshot(app: App, createdAt: string, text: string): Promise
   if (!(await app.services.files.shareTextFile({ fileName, mimeType: "application/json", text }))) return;
   const previousSnapshotAt = app.state.getState().settings.lastShare?.snapshotAt ?? createdAt;
   const lastShare = {
-    sharedAt: app.services.clock.getNow().toISOString(),
+    sharedAt: getTimestamp(app),
     snapshotAt: previousSnapshotAt > createdAt ? previousSnapshotAt : createdAt
   };
   // The share has succeeded, and must not be reported as failed because a full Store refuses its date.

@@ -4,7 +4,7 @@ export interface Toast {
   message: string;
   /** A second line, such as the next match on the freed court. */
   detail?: string;
-  tone?: "success" | "danger";
+  tone?: "danger";
   action?: { label: string; onPress(): void };
 }
 

@@ -8,6 +8,7 @@ import {
 } from "@classcourt/domain";
 
 import type { App } from "./createApp";
+import { getTimestamp } from "./getTimestamp";
 import { assignPlayerIds } from "./rosterCommands";
 
 /** Creates the group and its players in one write. */
@@ -18,7 +19,7 @@ export async function saveNewGroup(
 ): Promise<Group> {
   const { ids, clock } = app.services;
   const group = addPlayers(
-    createGroup(ids.createId(), clock.getNow().toISOString(), input),
+    createGroup(ids.createId(), getTimestamp(app), input),
     assignPlayerIds(app, players)
   );
   await app.addGroup(group);

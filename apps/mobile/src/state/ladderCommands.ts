@@ -18,6 +18,7 @@ import {
 } from "@classcourt/domain";
 
 import type { App } from "./createApp";
+import { getTimestamp } from "./getTimestamp";
 
 /** A ladder's first change stores the default points to win, so a later change in Settings leaves it alone. */
 function updateGroupLadder(
@@ -66,7 +67,7 @@ export async function saveChallengeResult(
   groupId: string,
   result: ChallengePair & Score
 ): Promise<Challenge> {
-  const date = app.services.clock.getNow().toISOString();
+  const date = getTimestamp(app);
   const savedGroup = await updateGroupLadder(app, groupId, (group) =>
     group.challenges.some(({ id }) => id === result.id)
       ? { ...correctChallenge(group, result.id, result), lastResultAt: date }

@@ -16,6 +16,7 @@ import {
 } from "@classcourt/domain";
 
 import type { App } from "./createApp";
+import { getTimestamp } from "./getTimestamp";
 import { updateTournament, type TournamentReference } from "./tournamentCommands";
 
 /** Enters or corrects the result of `match`, or clears it when `entry` is undefined. */
@@ -33,7 +34,7 @@ export async function saveMatchResult(
       ? applyScoreEntry(before, match, entry, options)
       : clearResult(before, match.id, options);
     change = { before, after };
-    const timestamp = app.services.clock.getNow().toISOString();
+    const timestamp = getTimestamp(app);
     return {
       ...copyWithdrawals(putTournament(group, after), before, after, timestamp),
       lastResultAt: timestamp
@@ -46,12 +47,7 @@ export async function undoMatchResult(app: App, change: UndoableChange): Promise
   await app.updateGroup(change.after.groupId, (group) => {
     const before = getTournament(group, change.after.id);
     const { tournament: after } = undoChange(before, change);
-    return copyWithdrawals(
-      putTournament(group, after),
-      before,
-      after,
-      app.services.clock.getNow().toISOString()
-    );
+    return copyWithdrawals(putTournament(group, after), before, after, getTimestamp(app));
   });
 }
 
@@ -77,7 +73,7 @@ export async function returnAbsentPlayer(
 ): Promise<void> {
   await app.updateGroup(groupId, (group) =>
     putTournament(
-      setPlayerAbsence(group, playerId, false, app.services.clock.getNow().toISOString()),
+      setPlayerAbsence(group, playerId, false, getTimestamp(app)),
       returnPlayers(getTournament(group, id), [playerId]).tournament
     )
   );

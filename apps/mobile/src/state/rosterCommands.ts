@@ -12,6 +12,7 @@ import {
 } from "@classcourt/domain";
 
 import type { App } from "./createApp";
+import { getTimestamp } from "./getTimestamp";
 
 type PlayerReference = Pick<Player, "id" | "groupId">;
 
@@ -32,12 +33,7 @@ export function editPlayer(
   return app.updateGroup(groupId, (group) => {
     const player = getRosterPlayer(group, id);
     const { absent = player.absent, ...changes } = getChanges(player);
-    return setPlayerAbsence(
-      updatePlayer(group, id, changes),
-      id,
-      absent,
-      app.services.clock.getNow().toISOString()
-    );
+    return setPlayerAbsence(updatePlayer(group, id, changes), id, absent, getTimestamp(app));
   });
 }
 

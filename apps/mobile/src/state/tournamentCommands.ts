@@ -18,6 +18,7 @@ import {
 } from "@classcourt/domain";
 
 import type { App } from "./createApp";
+import { getTimestamp } from "./getTimestamp";
 
 /** A `Tournament` or a `TournamentEntry` serves as its own reference. */
 export type TournamentReference = Pick<Tournament, "id" | "groupId">;
@@ -77,10 +78,6 @@ export async function resumeTournament(app: App, reference: TournamentReference)
   );
 }
 
-function getTimestamp(app: App): string {
-  return app.services.clock.getNow().toISOString();
-}
-
 export async function saveLateArrival(app: App, groupId: string, arrival: LateArrival): Promise<void> {
   await app.updateGroup(groupId, (group) => admitLatePlayer(group, arrival, getTimestamp(app)));
 }
@@ -97,5 +94,3 @@ export async function saveAttendance(
 export async function skipAttendance(app: App, { id, groupId }: TournamentReference): Promise<void> {
   await app.updateGroup(groupId, (group) => confirmAttendance(group, id, getTimestamp(app)));
 }
-
-export { applyLiveScores };

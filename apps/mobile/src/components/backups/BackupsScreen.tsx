@@ -1,6 +1,7 @@
 import { formatDateTime } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
+import { useBackups } from "../../hooks/backups/useBackups";
 import { useAction } from "../../hooks/common/useAction";
 import { useLayout } from "../../layout/useLayout";
 import { getErrorMessage } from "../../messages/getErrorMessage";
@@ -24,7 +25,6 @@ import {
 import { BackupCard } from "./BackupCard";
 import { RestoreSheet } from "./RestoreSheet";
 import { StorageSection } from "./StorageSection";
-import { useBackups } from "./useBackups";
 
 export function BackupsScreen(): ReactElement {
   const app = useApp();

@@ -9,8 +9,8 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { useAction } from "../../hooks/common/useAction";
+import { useClockValue } from "../../hooks/common/useClockValue";
 import { useGroup } from "../../hooks/common/useGroups";
-import { useClockValue } from "../../hooks/timer/useClockValue";
 import { useApp } from "../../providers/AppProvider";
 import { skipAttendance } from "../../state/tournamentCommands";
 import { radius, spacing, touchSize } from "../../theme";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { useLayout } from "../../layout/useLayout";
 import { Button, IconButton, Row } from "../ui";
-import type { BoardSheetName } from "./options/types";
+import type { BoardSheetName } from "./options/BoardSheetName";
 
 interface BoardActionsProps {
   isRunning: boolean;

@@ -3,6 +3,7 @@ import { router, useIsFocused } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
+import { SIDEBAR_WIDTH, useBoardLayout } from "../../hooks/board/useBoardLayout";
 import { useFinishChange } from "../../hooks/board/useFinishChange";
 import { useScreenAwake } from "../../hooks/common/useScreenAwake";
 import { useTournament, type TournamentContext } from "../../hooks/common/useTournament";
@@ -16,8 +17,7 @@ import { BoardPane } from "./BoardPane";
 import { BoardToolbar } from "./BoardToolbar";
 import { hasNextStep, NextStepFooter } from "./NextStepFooter";
 import { BoardSheet } from "./options/BoardSheet";
-import type { BoardSheetName } from "./options/types";
-import { SIDEBAR_WIDTH, useBoardLayout } from "./useBoardLayout";
+import type { BoardSheetName } from "./options/BoardSheetName";
 import { useBoardSides } from "./useBoardSides";
 
 function Board({ group, tournament, names }: TournamentContext): ReactElement {

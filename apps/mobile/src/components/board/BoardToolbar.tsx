@@ -28,7 +28,7 @@ export function BoardToolbar({ tournament, tournaments, onTakeAttendance }: Boar
         <Column gap="xs">
           <SideSwitch tournaments={tournaments} selectedId={id} onSelect={selectSide} />
           <Row justify={tournament === tournaments[1] ? "end" : undefined}>
-            <ProjectedFinish tournamentId={id} />
+            <ProjectedFinish key={id} tournament={tournament} />
           </Row>
         </Column>
       ) : (
@@ -36,12 +36,12 @@ export function BoardToolbar({ tournament, tournaments, onTakeAttendance }: Boar
           <Column flex>
             <ProgressBar fraction={getTournamentProgress(tournament).percent / 100} />
           </Column>
-          <ProjectedFinish tournamentId={id} />
+          <ProjectedFinish key={id} tournament={tournament} />
         </Row>
       )}
       <AttendanceOffer tournament={tournament} onAccept={onTakeAttendance} />
       {status === "done" && <CourtHandoverNotice tournamentId={id} />}
-      <MatchTimerBar tournamentId={id} />
+      <MatchTimerBar tournament={tournament} />
     </>
   );
 }

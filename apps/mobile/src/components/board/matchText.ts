@@ -1,5 +1,7 @@
 import { SIDES, type Match, type PlayerNames, type Side } from "@classcourt/domain";
 
+import { getSideNames } from "../../messages/scoreMessages";
+
 export interface SideText {
   /** The player, or the placeholder of an undecided side. */
   name: string;
@@ -14,7 +16,7 @@ export function getSideText(match: Match, side: Side, names: PlayerNames): SideT
   const playerId = match[`player${side}Id`];
   const hasForfeited = match.forfeit === side || match.forfeit === "both";
   return {
-    name: playerId ? names.getShortName(playerId) : (match[`placeholder${side}`] ?? ""),
+    name: getSideNames(match, names)[side],
     isDecided: playerId !== undefined,
     isWinner: playerId !== undefined && playerId === match.winnerId && !hasForfeited,
     score: (match.liveScore ?? match)[`score${side}`],

@@ -39,7 +39,7 @@ export function Subtree({ cell, depth, cardWidth, connectorWidth }: SubtreeProps
               />
             ))}
           </View>
-          <View style={[feeders.length > 0 && styles.inlet, { width: connectorWidth }]} />
+          <View style={[feeders.length > 0 && styles.incomingConnector, { width: connectorWidth }]} />
         </>
       )}
       <View style={styles.cell}>
@@ -53,7 +53,7 @@ export function Subtree({ cell, depth, cardWidth, connectorWidth }: SubtreeProps
 const useStyles = createStyleHook((colors) => ({
   subtree: { alignSelf: "flex-start", flexDirection: "row", alignItems: "center" },
   cell: { paddingVertical: spacing.xs },
-  inlet: { height: 1, marginTop: 1, backgroundColor: colors.controlBorder },
+  incomingConnector: { height: 1, marginTop: 1, backgroundColor: colors.controlBorder },
   connector: { position: "absolute", right: 0, borderColor: colors.controlBorder },
   only: { top: "50%", borderTopWidth: 1 },
   first: { top: "50%", bottom: 0, borderTopWidth: 1, borderRightWidth: 1, borderTopRightRadius: radius.sm },

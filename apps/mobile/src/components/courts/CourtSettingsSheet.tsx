@@ -9,20 +9,21 @@ import {
 } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
-import { useTournament, type TournamentContext } from "../../hooks/common/useTournament";
+import type { TournamentSheetProps } from "../../hooks/common/useTournament";
 import { useCourtCommand } from "../../hooks/courts/useCourtCommand";
-import { formatCourts } from "../../messages/courtMessages";
+import { COURT_OPTION_TEXTS, formatCourts } from "../../messages/courtMessages";
 import { saveCourtSettings } from "../../state/courtCommands";
 import { AccentProvider } from "../../theme";
 import { Button, ErrorNotice, Notice, Sheet, Stepper, ToggleRow } from "../ui";
 import { CourtPicker } from "./CourtPicker";
 
-function SettingsSheet({
+/** Changes the courts of a running tournament, or of both sides of a pair. */
+export function CourtSettingsSheet({
   group,
   tournament,
   names,
   onClose
-}: TournamentContext & { onClose(): void }): ReactElement {
+}: TournamentSheetProps): ReactElement {
   const sides = listLinkedTournaments(group, tournament);
   const [settings, setSettings] = useState(() => getCourtSettings(sides));
   // Each count resizes `settings` afresh: typing "12" passes through 1, which must not reassign courts.
@@ -83,15 +84,13 @@ function SettingsSheet({
           ))}
           {offersCourtPerPool && (
             <ToggleRow
-              label="One court per pool"
-              description="Each pool keeps its court until the final phase"
+              {...COURT_OPTION_TEXTS.isCourtPerPool}
               value={settings.isCourtPerPool}
               onChange={(isCourtPerPool) => setSettings({ ...settings, isCourtPerPool })}
             />
           )}
           <ToggleRow
-            label="Referees"
-            description="A pupil who is not playing referees each match"
+            {...COURT_OPTION_TEXTS.hasReferees}
             value={settings.hasReferees}
             onChange={(hasReferees) => setSettings({ ...settings, hasReferees })}
           />
@@ -99,15 +98,4 @@ function SettingsSheet({
       )}
     </Sheet>
   );
-}
-
-interface CourtSettingsSheetProps {
-  tournamentId: string;
-  onClose(): void;
-}
-
-/** Changes the courts of a running tournament, or of both sides of a pair. */
-export function CourtSettingsSheet({ tournamentId, onClose }: CourtSettingsSheetProps): ReactElement | null {
-  const context = useTournament(tournamentId);
-  return context ? <SettingsSheet {...context} onClose={onClose} /> : null;
 }

@@ -89,9 +89,7 @@ export function CourtsPanel({ tournamentId, onOpenMatch }: CourtsPanelProps): Re
           </Column>
         </Column>
       )}
-      {isSettingsOpen && (
-        <CourtSettingsSheet tournamentId={tournamentId} onClose={() => setIsSettingsOpen(false)} />
-      )}
+      {isSettingsOpen && <CourtSettingsSheet {...context} onClose={() => setIsSettingsOpen(false)} />}
       {movedMatch && movedSide && (
         <MoveMatchSheet
           tournament={movedSide}

@@ -7,29 +7,24 @@ import {
 } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
-import { useTournament } from "../../hooks/common/useTournament";
+import type { TournamentSheetProps } from "../../hooks/common/useTournament";
 import { AccentProvider } from "../../theme";
 import { Button, Row, Sheet } from "../ui";
 import type { MatchHandlers } from "./MatchHandlers";
 import { PlayerPicker, type PlayerSelection } from "./PlayerPicker";
 import { PlayerSchedule } from "./PlayerSchedule";
 
-interface FindPlayerSheetProps extends Pick<MatchHandlers, "onOpenMatch"> {
-  tournamentId: string;
-  onClose(): void;
-}
+type FindPlayerSheetProps = TournamentSheetProps & Pick<MatchHandlers, "onOpenMatch">;
 
 /** Finds a player of either side of a pair. It calls `onClose` before `onOpenMatch`. */
 export function FindPlayerSheet({
-  tournamentId,
+  group,
+  tournament,
+  names,
   onOpenMatch,
   onClose
-}: FindPlayerSheetProps): ReactElement | null {
-  const context = useTournament(tournamentId);
+}: FindPlayerSheetProps): ReactElement {
   const [selection, setSelection] = useState<PlayerSelection>();
-  if (!context) return null;
-
-  const { group, tournament, names } = context;
   const side = findTournament(group, selection?.sideId);
   if (!selection || !side) {
     return (

@@ -11,14 +11,13 @@ import {
 } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
-import { useAction } from "../../hooks/common/useAction";
+import { useToday } from "../../hooks/common/useToday";
 import { useTournament, type TournamentContext } from "../../hooks/common/useTournament";
 import { useCycleForm } from "../../hooks/cycles/useCycleForm";
-import { useToday } from "../../hooks/cycles/useToday";
 import { useApp, useAppState } from "../../providers/AppProvider";
 import { addSessionsToCycle, createCycle } from "../../state/cycleCommands";
 import { showToast } from "../../state/feedback";
-import { Button, Column, ErrorNotice, Notice, OptionCard, Sheet } from "../ui";
+import { Column, Notice, OptionCard, Sheet, SubmitFooter } from "../ui";
 import { CycleFields } from "./CycleFields";
 import { formatCyclePeriod } from "./cycleText";
 import { PairScaleChoice } from "./PairScaleChoice";
@@ -41,20 +40,19 @@ function CycleChoiceSheet({
   const app = useApp();
   const today = useToday();
   const settingsScale = useAppState((state) => state.settings.atpScale);
-  const { runAction, isPending, error } = useAction("inline");
   const [cycleId, setCycleId] = useState(() => suggestCycle(group, tournament, today)?.id);
   const [pairScale, setPairScale] = useState<PairScale>("class");
-  const { form, requestClose } = useCycleForm(
-    { name: suggestCycleName(group), startDate: getCalendarDate(tournament.createdAt) },
-    onClose
-  );
+  const { form, isDirty } = useCycleForm({
+    name: suggestCycleName(group),
+    startDate: getCalendarDate(tournament.createdAt)
+  });
   const cycle = findCycle(group, cycleId);
   const linkedTournament = findTournament(group, tournament.linkedTournamentId);
   const choices = [{ tournamentId: tournament.id, pairScale }];
 
   function reportSuccess(cycleName: string): void {
     onClose();
-    showToast({ message: `Added to ${cycleName}`, tone: "success" });
+    showToast({ message: `Added to ${cycleName}` });
   }
 
   async function submitChoice(): Promise<void> {
@@ -73,18 +71,10 @@ function CycleChoiceSheet({
     <Sheet
       title="Add to cycle"
       subtitle={linkedTournament ? "Both tournaments count as one session" : tournament.name}
-      onClose={requestClose}
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
       footer={
-        <>
-          <ErrorNotice error={error} />
-          <Button
-            variant="primary"
-            label={cycle ? "Add to this cycle" : "Create cycle and add"}
-            isPending={isPending}
-            blocksDoubleTap
-            onPress={() => runAction(submitChoice)}
-          />
-        </>
+        <SubmitFooter label={cycle ? "Add to this cycle" : "Create cycle and add"} onSubmit={submitChoice} />
       }
     >
       {linkedTournament && linkedTournament.status !== "done" && (

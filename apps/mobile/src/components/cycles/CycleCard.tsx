@@ -7,8 +7,8 @@ import {
 } from "@classcourt/domain";
 import { useDeferredValue, type ReactElement } from "react";
 
+import { useToday } from "../../hooks/common/useToday";
 import type { CycleContext } from "../../hooks/cycles/useCycle";
-import { useToday } from "../../hooks/cycles/useToday";
 import { LeaderRow } from "../stats/LeaderRow";
 import { AppText, Badge, Column, Divider, Icon, PODIUM_SIZE, PressableCard, Row } from "../ui";
 import { formatCyclePeriod } from "./cycleText";

@@ -12,7 +12,7 @@ import { CycleFields } from "./CycleFields";
 
 export function EditCycleSheet({ cycle, onClose }: { cycle: Cycle; onClose(): void }): ReactElement {
   const app = useApp();
-  const { form, requestClose } = useCycleForm(cycle, onClose);
+  const { form, isDirty } = useCycleForm(cycle);
 
   async function saveCycle(input: CycleInput): Promise<void> {
     await editCycle(app, cycle, input);
@@ -35,7 +35,8 @@ export function EditCycleSheet({ cycle, onClose }: { cycle: Cycle; onClose(): vo
   return (
     <Sheet
       title="Edit cycle"
-      onClose={requestClose}
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
       footer={<SubmitFooter label="Save" onSubmit={form.handleSubmit(saveCycle)} />}
     >
       <CycleFields control={form.control} />

@@ -2,7 +2,7 @@ import { formatDate, formatMonthAndYear, getMonthStart, listMonthWeeks } from "@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { useToday } from "../../hooks/cycles/useToday";
+import { useToday } from "../../hooks/common/useToday";
 import { createStyleHook, radius, touchSize } from "../../theme";
 import { AppText, Card, IconButton, Row, Touchable } from "../ui";
 

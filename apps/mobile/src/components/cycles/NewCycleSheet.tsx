@@ -2,8 +2,8 @@ import { suggestCycleName, type CycleInput, type Group } from "@classcourt/domai
 import { router } from "expo-router";
 import { useEffect, type ReactElement } from "react";
 
+import { useToday } from "../../hooks/common/useToday";
 import { useCycleForm } from "../../hooks/cycles/useCycleForm";
-import { useToday } from "../../hooks/cycles/useToday";
 import { paths } from "../../navigation/paths";
 import { useApp } from "../../providers/AppProvider";
 import { createCycle } from "../../state/cycleCommands";
@@ -19,7 +19,7 @@ interface NewCycleSheetProps {
 export function NewCycleSheet({ group, onChangeGroup, onClose }: NewCycleSheetProps): ReactElement {
   const app = useApp();
   const suggestedName = suggestCycleName(group);
-  const { form, requestClose } = useCycleForm({ name: suggestedName, startDate: useToday() }, onClose);
+  const { form, isDirty } = useCycleForm({ name: suggestedName, startDate: useToday() });
   const { getFieldState, resetField } = form;
 
   // The name follows the selected group until the teacher edits it.
@@ -37,7 +37,8 @@ export function NewCycleSheet({ group, onChangeGroup, onClose }: NewCycleSheetPr
     <Sheet
       title="New cycle"
       subtitle={`For ${group.name}`}
-      onClose={requestClose}
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
       footer={<SubmitFooter label="Create cycle" onSubmit={form.handleSubmit(saveCycle)} />}
     >
       <GroupPicker groupId={group.id} onChange={onChangeGroup} />

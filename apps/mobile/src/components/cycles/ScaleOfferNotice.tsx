@@ -24,7 +24,6 @@ export function ScaleOfferNotice({ cycle }: { cycle: Cycle }): ReactElement | nu
     await changeCycleScale(app, cycle, settingsScale);
     showToast({
       message: "Scale applied",
-      tone: "success",
       action: {
         label: "Undo",
         onPress: () => changeCycleScale(app, cycle, cycle.atpScale).catch(showErrorToast)

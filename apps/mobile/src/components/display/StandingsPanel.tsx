@@ -60,9 +60,9 @@ interface StandingsPanelProps {
   rowHeight: number;
 }
 
-/** The standings that fit, and the rest on pages that turn by themselves. */
+/** The standings that fit, and the rest on pages that advance on a timer. */
 export function StandingsPanel({ sides, names, size, rowHeight }: StandingsPanelProps): ReactElement {
-  const [turnCount, setTurnCount] = useState(0);
+  const [advanceCount, setAdvanceCount] = useState(0);
   const [isPaused, setIsPaused] = useState(false);
   const { width, height } = getPanelContentSize(size);
   const lineCount = Math.ceil(height / rowHeight);
@@ -70,14 +70,14 @@ export function StandingsPanel({ sides, names, size, rowHeight }: StandingsPanel
   const rowSize = { width: (width + spacing.xxl) / columnsPerPage - spacing.xxl, height: height / lineCount };
   const columns = listStandingsColumns(sides, lineCount);
   const pageCount = Math.max(1, Math.ceil(columns.length / columnsPerPage));
-  const pageIndex = turnCount % pageCount;
-  const isTurning = pageCount > 1 && !isPaused;
+  const pageIndex = advanceCount % pageCount;
+  const isAutoAdvancing = pageCount > 1 && !isPaused;
 
   useEffect(() => {
-    if (!isTurning) return undefined;
-    const timeout = setTimeout(() => setTurnCount(turnCount + 1), PAGE_DURATION_MS);
+    if (!isAutoAdvancing) return undefined;
+    const timeout = setTimeout(() => setAdvanceCount(advanceCount + 1), PAGE_DURATION_MS);
     return () => clearTimeout(timeout);
-  }, [isTurning, turnCount]);
+  }, [isAutoAdvancing, advanceCount]);
 
   const pageControls = pageCount > 1 && (
     <>
@@ -96,7 +96,7 @@ export function StandingsPanel({ sides, names, size, rowHeight }: StandingsPanel
         icon="chevron-forward"
         color="muted"
         label="Next page"
-        onPress={() => setTurnCount(turnCount + 1)}
+        onPress={() => setAdvanceCount(advanceCount + 1)}
       />
     </>
   );

@@ -2,7 +2,7 @@ import { countRosterPlayers, formatCount, formatDate, listCycles } from "@classc
 import type { ReactElement } from "react";
 
 import { useGroup } from "../../hooks/common/useGroups";
-import { TOURNAMENT_STATUS_LABELS } from "../../messages/statusLabels";
+import { describeTournamentEntry } from "../../messages/statusLabels";
 import { Column, Deferred, Notice } from "../ui";
 import { SubjectCard, type SubjectChoice } from "./SubjectCard";
 
@@ -21,7 +21,7 @@ export function ExportPanel({ groupId }: { groupId: string }): ReactElement | nu
     .map(({ id, name, createdAt, status }): SubjectChoice => ({
       id,
       name,
-      description: `${formatDate(createdAt)} · ${TOURNAMENT_STATUS_LABELS[status]}`,
+      description: describeTournamentEntry({ createdAt, status }),
       subject: { kind: "tournament", groupId, tournamentId: id }
     }))
     .reverse();

@@ -15,7 +15,7 @@ export function NewGroupScreen(): ReactElement {
   const app = useApp();
   const form = useGroupForm();
   const { isDirty } = useFormState({ control: form.control });
-  const liftGuard = useUnsavedChangesGuard(isDirty);
+  const disableGuard = useUnsavedChangesGuard(isDirty);
   const { runAction, isPending, error } = useAction("inline");
 
   const submitForm = form.handleSubmit((input) =>
@@ -23,7 +23,7 @@ export function NewGroupScreen(): ReactElement {
       const { id } = await saveNewGroup(app, input);
       // A second tap, while this screen closes, must not create the group again.
       form.reset();
-      liftGuard();
+      disableGuard();
       router.replace(paths.toGroup(id));
     })
   );

@@ -34,12 +34,12 @@ function PlayerEditor({ group, player, onDelete }: PlayerEditorProps): ReactElem
   const form = usePlayerForm(player);
   const absent = useController({ control: form.control, name: "absent" }).field;
   const { isDirty } = useFormState({ control: form.control });
-  const liftGuard = useUnsavedChangesGuard(isDirty);
+  const disableGuard = useUnsavedChangesGuard(isDirty);
   const { runAction, isPending, error } = useAction("inline");
 
   const submitForm = form.handleSubmit(async (edit) => {
     if (!(await runAction(() => editPlayer(app, player, () => edit)))) return;
-    liftGuard();
+    disableGuard();
     navigateBack();
   });
 

@@ -2,7 +2,7 @@ import { formatDate, type Group } from "@classcourt/domain";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { TOURNAMENT_STATUS_LABELS } from "../../messages/statusLabels";
+import { describeTournamentEntry } from "../../messages/statusLabels";
 import { paths } from "../../navigation/paths";
 import { Button, ListCard, ListRow, Section } from "../ui";
 import { RosterCard } from "./RosterCard";
@@ -38,8 +38,8 @@ export function GroupDetail({ group }: { group: Group }): ReactElement {
                 key={id}
                 icon="trophy-outline"
                 title={name}
-                description={`${formatDate(createdAt)} · ${TOURNAMENT_STATUS_LABELS[status]}`}
-                onPress={() => router.navigate(status === "done" ? paths.toRanking(id) : paths.toBoard(id))}
+                description={describeTournamentEntry({ createdAt, status })}
+                onPress={() => router.navigate(paths.toTournament({ id, status }))}
               />
             ))}
           </ListCard>

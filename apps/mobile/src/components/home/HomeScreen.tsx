@@ -10,7 +10,7 @@ import { Button, IconButton, ListCard, Screen, ScrollPane, Section, SplitView } 
 import { BackupReminder } from "./BackupReminder";
 import { GroupDetail } from "./GroupDetail";
 import { GroupRow } from "./GroupRow";
-import { SessionCard } from "./SessionCard";
+import { RunningSessionCard } from "./RunningSessionCard";
 import { SessionDetail } from "./SessionDetail";
 import { ShortcutBar } from "./ShortcutBar";
 import { StartActions } from "./StartActions";
@@ -41,7 +41,7 @@ export function HomeScreen(): ReactElement {
       {sessions.length > 0 && (
         <Section title="In play">
           {sessions.map((item) => (
-            <SessionCard
+            <RunningSessionCard
               key={item.id}
               session={item}
               isSelected={item.id === detailId}

@@ -16,14 +16,14 @@ function getRecordName({ key, groupName }: UnreadableRecord): string {
 export function UnreadableDataNotice(): ReactElement | null {
   const records = useAppState((state) => state.unreadableRecords);
   if (records.length === 0) return null;
-  const remedy = records.some(({ cause }) => cause === "newerVersion")
+  const recoveryText = records.some(({ cause }) => cause === "newerVersion")
     ? "Update ClassCourt, or restore a backup."
     : "A backup can bring it back.";
   return (
     <Notice
       tone="danger"
       title="Some data could not be opened"
-      message={`ClassCourt cannot read ${formatList(records.map(getRecordName))}. That data is kept untouched, and everything else works. ${remedy}`}
+      message={`ClassCourt cannot read ${formatList(records.map(getRecordName))}. That data is kept untouched, and everything else works. ${recoveryText}`}
       action={{ label: "Restore a backup", onPress: () => router.navigate(paths.backups) }}
     />
   );

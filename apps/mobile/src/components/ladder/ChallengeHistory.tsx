@@ -4,7 +4,6 @@ import {
   formatCount,
   formatDate,
   formatFullName,
-  getCalendarDate,
   getPlayerNames,
   listChallengeDays,
   type Challenge,
@@ -16,7 +15,7 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { showErrorToast } from "../../hooks/common/useAction";
-import { useApp } from "../../providers/AppProvider";
+import { useToday } from "../../hooks/common/useToday";
 import { spacing } from "../../theme";
 import { AppText, Chip, CONTENT_PADDING, EmptyState, Row, ScrollPane } from "../ui";
 import { ChallengeCard } from "./ChallengeCard";
@@ -35,7 +34,7 @@ function isDay(item: ChallengeDay | Challenge): item is ChallengeDay {
 }
 
 function DayHeading({ day: { calendarDate, challenges } }: { day: ChallengeDay }): ReactElement {
-  const isToday = calendarDate === getCalendarDate(useApp().services.clock.getNow().toISOString());
+  const isToday = calendarDate === useToday();
   return (
     <Row justify="between" style={styles.dayHeading}>
       <AppText variant="cardTitle" headingLevel={3}>

@@ -12,9 +12,9 @@ import {
 } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
-import { showUndoToast } from "../../hooks/score/showUndoToast";
-import { describeRankChange } from "../../messages/ladderMessages";
-import { describeResult, describeScoring } from "../../messages/scoreMessages";
+import { showUndoToast } from "../../hooks/common/showUndoToast";
+import { describeRankChange, getChallengeSideNames } from "../../messages/ladderMessages";
+import { describeResult, describeScoring, formatSideNames } from "../../messages/scoreMessages";
 import { useApp } from "../../providers/AppProvider";
 import { requestConfirmation, showToast } from "../../state/feedback";
 import {
@@ -51,8 +51,7 @@ export function ChallengeScoreSheet({
   const [previousResult] = useState(() => group.challenges.find(({ id }) => id === pair.id));
   const [title] = useState(() => (previousResult ? "Correct the result" : describeRanks(group, pair)));
   const openChallenge = listOpenChallenges(group).find(({ id }) => id === pair.id);
-  const { getShortName } = getPlayerNames(group.players);
-  const sideNames = { A: getShortName(pair.challengerId), B: getShortName(pair.defenderId) };
+  const sideNames = getChallengeSideNames(pair, getPlayerNames(group.players));
 
   async function saveResult({ result }: ScoreEntry): Promise<void> {
     const challenge = await saveChallengeResult(app, group.id, { ...pair, ...(result as Score) });
@@ -70,7 +69,7 @@ export function ChallengeScoreSheet({
   async function leaveOpen(liveScore: Score): Promise<void> {
     const { court } = await saveOpenChallenge(app, group.id, { ...pair, liveScore });
     onClose();
-    showToast({ message: "Challenge started", detail: `Court ${court}: ${sideNames.A} – ${sideNames.B}` });
+    showToast({ message: "Challenge started", detail: `Court ${court}: ${formatSideNames(sideNames)}` });
   }
 
   async function undoResult(): Promise<void> {

@@ -9,6 +9,8 @@ import {
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
+import { getChallengeSideNames } from "../../messages/ladderMessages";
+import { formatSideNames } from "../../messages/scoreMessages";
 import { spacing } from "../../theme";
 import { AppText, PressableCard } from "../ui";
 
@@ -19,9 +21,9 @@ interface OpenChallengeCardProps {
 }
 
 function OpenChallengeCard({ challenge, names, onSelect }: OpenChallengeCardProps): ReactElement {
-  const { court, challengerId, defenderId, liveScore } = challenge;
+  const { court, liveScore } = challenge;
   const statusText = `Court ${court}${liveScore ? ` · Live ${formatScore(liveScore)}` : ""}`;
-  const playersText = `${names.getShortName(challengerId)} – ${names.getShortName(defenderId)}`;
+  const playersText = formatSideNames(getChallengeSideNames(challenge, names));
   return (
     <PressableCard
       blocksDoubleTap

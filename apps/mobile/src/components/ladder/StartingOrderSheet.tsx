@@ -8,8 +8,8 @@ import {
 } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
+import { showUndoToast } from "../../hooks/common/showUndoToast";
 import { useAction } from "../../hooks/common/useAction";
-import { showUndoToast } from "../../hooks/score/showUndoToast";
 import { useApp } from "../../providers/AppProvider";
 import { saveStartingOrder } from "../../state/ladderCommands";
 import { ErrorNotice, ListCard, ListRow, Section, Sheet } from "../ui";

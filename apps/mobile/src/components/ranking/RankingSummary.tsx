@@ -1,5 +1,5 @@
 import {
-  formatCount,
+  formatMatchCount,
   getTournamentProgress,
   listRankingRows,
   listTournamentCycles
@@ -24,7 +24,7 @@ export function RankingSummary({ group, tournament, names }: TournamentContext):
   const rows = listRankingRows(tournament);
   const cycles = listTournamentCycles(group, id);
   const { doneCount, totalCount } = getTournamentProgress(tournament);
-  const unplayedMatches = formatCount(totalCount - doneCount, "match", "matches");
+  const unplayedMatches = formatMatchCount(totalCount - doneCount);
 
   if (status !== "done")
     return (

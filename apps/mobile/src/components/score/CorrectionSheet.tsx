@@ -9,7 +9,7 @@ import {
 import type { ReactElement } from "react";
 
 import { useAction } from "../../hooks/common/useAction";
-import { describeResult, getSideNames } from "../../messages/scoreMessages";
+import { describeResult, formatSideNames, getSideNames } from "../../messages/scoreMessages";
 import { AppText, Button, ErrorNotice, ListCard, ListRow, Notice, Row, Sheet } from "../ui";
 
 interface CorrectionSheetProps {
@@ -26,7 +26,7 @@ function DiscardedResultRow({ match, names }: { match: Match; names: PlayerNames
   const result = getMatchResult(match);
   return (
     <ListRow
-      title={`${match.label}: ${sideNames.A} – ${sideNames.B}`}
+      title={`${match.label}: ${formatSideNames(sideNames)}`}
       description={result && describeResult(result, sideNames)}
     />
   );

@@ -9,10 +9,10 @@ import {
 } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
+import { showUndoToast } from "../../hooks/common/showUndoToast";
 import type { TournamentContext } from "../../hooks/common/useTournament";
-import { showUndoToast } from "../../hooks/score/showUndoToast";
 import { formatCourtCalls } from "../../messages/courtMessages";
-import { describeEntry, getSideNames } from "../../messages/scoreMessages";
+import { describeEntry, formatSideNames, getSideNames } from "../../messages/scoreMessages";
 import { useApp } from "../../providers/AppProvider";
 import { saveLiveScore, saveMatchResult, undoMatchResult } from "../../state/resultCommands";
 import type { SheetProps } from "../ui/SheetFrame";
@@ -88,7 +88,7 @@ export function MatchResultSheet({
           description={
             correction.entry
               ? `New result: ${describeEntry(correction.entry, sideNames)}`
-              : `Clearing ${sideNames.A} – ${sideNames.B}`
+              : `Clearing ${formatSideNames(sideNames)}`
           }
           preview={correction.preview}
           names={names}

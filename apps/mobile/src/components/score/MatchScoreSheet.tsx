@@ -2,7 +2,7 @@ import { findMatch, listAbsentPlayerIds, type Match } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
 import { useTournament, type TournamentContext } from "../../hooks/common/useTournament";
-import { describeScoring, getSideNames } from "../../messages/scoreMessages";
+import { describeScoring, formatSideNames, getSideNames } from "../../messages/scoreMessages";
 import { AccentProvider } from "../../theme";
 import { Badge, Notice, Sheet } from "../ui";
 import { AbsenceSheet } from "./AbsenceSheet";
@@ -43,7 +43,7 @@ function MatchStatusSheet({ tournamentId, matchId, onClose }: MatchScoreSheetPro
   const sideNames = getSideNames(match, context.names);
   const sheetProps = {
     title: match.label,
-    subtitle: `${sideNames.A} – ${sideNames.B}`,
+    subtitle: formatSideNames(sideNames),
     badge: split && <Badge tone="accent" label={name} />,
     onClose
   };

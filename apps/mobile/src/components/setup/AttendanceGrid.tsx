@@ -13,6 +13,7 @@ import { useState, type ReactElement } from "react";
 
 import { useStableCallback } from "../../hooks/common/useStableCallback";
 import { useApp } from "../../providers/AppProvider";
+import { getTimestamp } from "../../state/getTimestamp";
 import { AppText, Button, Chip, Column, Notice, Row, Section } from "../ui";
 import { ATTENDANCE_APPEARANCES, AttendanceChip } from "./AttendanceChip";
 import { NameGrid } from "./NameGrid";
@@ -40,7 +41,7 @@ export function AttendanceGrid({
   onChange,
   hasRefereeOption
 }: AttendanceGridProps): ReactElement {
-  const { clock } = useApp().services;
+  const app = useApp();
   const { mainWidth } = usePaneWidths();
   const [markedStatus, setMarkedStatus] = useState<AttendanceStatus>("absent");
   const players = listRosterPlayers(group.players);
@@ -48,7 +49,7 @@ export function AttendanceGrid({
   const countStatus = (status: AttendanceStatus): number =>
     players.filter(({ id }) => getAttendanceStatus(attendance, id) === status).length;
   const absentCount = countStatus("absent");
-  const stillAbsentIds = listEarlierAbsences(group, clock.getNow().toISOString())
+  const stillAbsentIds = listEarlierAbsences(group, getTimestamp(app))
     .map(({ id }) => id)
     .filter((id) => attendance.absentPlayerIds.includes(id));
 

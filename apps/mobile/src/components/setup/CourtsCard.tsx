@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { useLessonEstimate } from "../../hooks/setup/useLessonEstimate";
 import type { SetupForm } from "../../hooks/setup/useSetupForm";
-import { formatCourts } from "../../messages/courtMessages";
+import { COURT_OPTION_TEXTS, formatCourts } from "../../messages/courtMessages";
 import { AccentProvider } from "../../theme";
 import { AppText, Card, Notice, Stepper, ToggleRow } from "../ui";
 
@@ -36,16 +36,14 @@ export function CourtsCard({ form: { draft, setup, updateDraft } }: { form: Setu
         setup.sides.map((side) => <SideCourts key={side.sideIndex} side={side} estimate={estimate} />)}
       {hasCourts && (
         <ToggleRow
-          label="Referees"
-          description="A pupil who is not playing referees each match"
+          {...COURT_OPTION_TEXTS.hasReferees}
           value={draft.hasReferees}
           onChange={(hasReferees) => updateDraft(() => ({ hasReferees }))}
         />
       )}
       {estimate?.canUseCourtPerPool && (
         <ToggleRow
-          label="One court per pool"
-          description="Each pool keeps its court until the final phase"
+          {...COURT_OPTION_TEXTS.isCourtPerPool}
           value={draft.isCourtPerPool}
           onChange={(isCourtPerPool) => updateDraft(() => ({ isCourtPerPool }))}
         />

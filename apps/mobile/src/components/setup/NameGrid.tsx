@@ -1,9 +1,9 @@
 import { foldText, sortByKeys, type Player, type PlayerNames } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
+import { useNameWidth } from "../../hooks/setup/useNameWidth";
 import { useLayout } from "../../layout/useLayout";
 import { Grid } from "../ui";
-import { useNameWidth } from "./useNameWidth";
 
 const CHIP_FRAME_WIDTH = 44;
 const VISIBLE_ROW_COUNTS = { phone: 6, tablet: 12 };

@@ -19,10 +19,10 @@ import {
 import { CourtsCard } from "./CourtsCard";
 import { EstimateCard } from "./estimate/EstimateCard";
 import { NameField } from "./NameField";
-import { PlayerFields } from "./PlayerFields";
+import { AttendanceFields } from "./AttendanceFields";
 import { ScoringStepper } from "./ScoringFields";
 import { SetupPanes } from "./SetupPanes";
-import { SETUP_TITLES } from "./setupTexts";
+import { SETUP_TITLES } from "./setupText";
 
 const ROUND_ROBIN = {
   icon: "sync-outline",
@@ -87,7 +87,7 @@ export function QuickSetup(options: SetupFormOptions): ReactElement {
         renderMainPane={(trailingContent) => (
           <ScrollPane>
             {!isTablet && <FormatCard form={form} />}
-            <PlayerFields form={form} />
+            <AttendanceFields form={form} />
             {trailingContent}
           </ScrollPane>
         )}

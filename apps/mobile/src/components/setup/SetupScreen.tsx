@@ -5,7 +5,7 @@ import { useGroup, useSelectedGroup } from "../../hooks/common/useGroups";
 import { MissingRecordScreen, NoGroupScreen } from "../ui";
 import { EmptyGroupScreen } from "./EmptyGroupScreen";
 import { QuickSetup } from "./QuickSetup";
-import { SETUP_TITLES } from "./setupTexts";
+import { SETUP_TITLES } from "./setupText";
 import { SetupWizard } from "./wizard/SetupWizard";
 
 interface SetupScreenProps {

@@ -5,6 +5,7 @@ import { useEffect, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useReducedMotion } from "../../hooks/common/useReducedMotion";
+import { useSystemColors } from "../../hooks/shell/useSystemColors";
 import { useApp, useAppState } from "../../providers/AppProvider";
 import { useTheme } from "../../theme";
 import { TimerAlarm } from "../timer/TimerAlarm";
@@ -14,7 +15,6 @@ import { TapBlocker } from "../ui/TapBlocker";
 import { ConfirmationHost } from "./ConfirmationHost";
 import { StatusPage } from "./StatusPage";
 import { ToastTimer } from "./ToastTimer";
-import { useSystemColors } from "./useSystemColors";
 
 /** TalkBack ignores `accessibilityViewIsModal`, so the stack hides itself while a sheet is open. */
 function StackContainer({ children }: { children: ReactNode }): ReactElement {

@@ -49,7 +49,6 @@ export function LevelPreviewSheet({
     onClose();
     showToast({
       message: `${formatCount(changes.length, "level")} updated`,
-      tone: "success",
       action: {
         label: "Undo",
         onPress: () => updateLevels(app, group.id, previousLevels).catch(showErrorToast)

@@ -2,7 +2,6 @@ import { listTimedSides, type Tournament } from "@classcourt/domain";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { useTournament } from "../../hooks/common/useTournament";
 import { useMatchTimer } from "../../hooks/timer/useMatchTimer";
 import { radius, spacing } from "../../theme";
 import { AppText, Row, useToneStyles } from "../ui";
@@ -26,10 +25,8 @@ function TimerBar({ tournament }: { tournament: Tournament }): ReactElement {
 }
 
 /** Renders nothing in points mode, and once the tournament is finished. */
-export function MatchTimerBar({ tournamentId }: { tournamentId: string }): ReactElement | null {
-  const context = useTournament(tournamentId);
-  const tournament = context && listTimedSides([context.tournament]).at(0);
-  return tournament ? <TimerBar tournament={tournament} /> : null;
+export function MatchTimerBar({ tournament }: { tournament: Tournament }): ReactElement | null {
+  return listTimedSides([tournament]).length > 0 ? <TimerBar tournament={tournament} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -3,8 +3,8 @@ import { useEffect, useRef, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
+import { CLOCK_POLL_INTERVAL_MS } from "../../hooks/common/useClockValue";
 import { useWakeLock } from "../../hooks/common/useScreenAwake";
-import { CLOCK_POLL_INTERVAL_MS } from "../../hooks/timer/useClockValue";
 import { useApp, useAppState } from "../../providers/AppProvider";
 
 /** A suspended app sees a deadline only when it resumes. Later than this, an alarm would stop the wrong match. */

@@ -14,6 +14,10 @@ export interface TournamentContext {
   names: PlayerNames;
 }
 
+export interface TournamentSheetProps extends TournamentContext {
+  onClose(): void;
+}
+
 /** Undefined when no group has `tournamentId`. */
 export function useTournament(tournamentId: string): TournamentContext | undefined {
   const group = useAppState((state) =>

@@ -1,7 +1,7 @@
 import { formatTime, getRemainingDurationMin, MS_PER_MINUTE, type Tournament } from "@classcourt/domain";
 import { useDeferredValue } from "react";
 
-import { useClockValue } from "../timer/useClockValue";
+import { useClockValue } from "../common/useClockValue";
 
 /** Beyond this, the tournament runs into another lesson and a time of day would mislead. */
 const MAX_PROJECTED_DURATION_MIN = 240;

@@ -3,8 +3,6 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useFormState, type UseFormReturn } from "react-hook-form";
 import { z } from "zod";
 
-import { confirmDiscard } from "../common/useUnsavedChangesGuard";
-
 // react-hook-form reads undefined as "use the default value", so a cleared endDate is "".
 const cycleFormSchema = z
   .object({ name: z.string(), startDate: z.string(), endDate: z.string() })
@@ -13,21 +11,15 @@ const cycleFormSchema = z
 
 export type CycleForm = UseFormReturn<z.input<typeof cycleFormSchema>, unknown, CycleInput>;
 
-/** `requestClose` calls `onClose`, after a confirmation when a field has changed. */
-export function useCycleForm(
-  { name, startDate, endDate = "" }: CycleInput,
-  onClose: () => void
-): { form: CycleForm; requestClose(): Promise<void> } {
+export function useCycleForm({ name, startDate, endDate = "" }: CycleInput): {
+  form: CycleForm;
+  isDirty: boolean;
+} {
   const form = useForm({
     resolver: zodResolver(cycleFormSchema),
     mode: "onChange",
     defaultValues: { name, startDate, endDate }
   });
   const { isDirty } = useFormState({ control: form.control });
-
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
-  return { form, requestClose };
+  return { form, isDirty };
 }

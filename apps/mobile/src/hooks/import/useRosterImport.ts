@@ -36,7 +36,7 @@ export function useRosterImport(
   const groupForm = useGroupForm();
   const preview = useRosterPreview(input, group);
   const action = useAction("inline");
-  const liftGuard = useUnsavedChangesGuard(typeof input === "string" && input.trim() !== "");
+  const disableGuard = useUnsavedChangesGuard(typeof input === "string" && input.trim() !== "");
   const players = [...preview.selectedRows].map(({ player }) => player);
 
   function runImport(saveGroup: () => Promise<Group>): Promise<boolean> {
@@ -44,10 +44,9 @@ export function useRosterImport(
       const { id, name } = await saveGroup();
       const skippedCount = preview.rows.length - players.length;
       setIsSaved(true);
-      liftGuard();
+      disableGuard();
       router.dismissTo(paths.toGroup(id));
       showToast({
-        tone: "success",
         message: `${formatCount(players.length, "player")} added to ${name}`,
         detail: skippedCount > 0 ? `${formatCount(skippedCount, "row")} skipped` : undefined
       });

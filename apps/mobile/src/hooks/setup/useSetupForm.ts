@@ -16,6 +16,7 @@ import { z } from "zod";
 import { paths } from "../../navigation/paths";
 import { useApp } from "../../providers/AppProvider";
 import { dismissToast } from "../../state/feedback";
+import { getTimestamp } from "../../state/getTimestamp";
 import { startTournaments } from "../../state/setupCommands";
 import { requestDiscard } from "../common/requestDiscard";
 import { useAction } from "../common/useAction";
@@ -48,7 +49,7 @@ export function useSetupForm(
   { group, onSelectGroup }: SetupFormOptions
 ): SetupForm {
   const app = useApp();
-  const { clock, ids, haptics } = app.services;
+  const { ids, haptics } = app.services;
   const [defaultValues] = useState(() =>
     createSetupDraft(group, kind, {
       ...ids,
@@ -58,9 +59,9 @@ export function useSetupForm(
   const { control, getValues, setValues } = useForm({ defaultValues, resolver, mode: "onChange" });
   const draft = useWatch({ control }) as SetupDraft;
   const { isDirty } = useFormState({ control });
-  const liftGuard = useUnsavedChangesGuard(isDirty);
+  const disableGuard = useUnsavedChangesGuard(isDirty);
   const { runAction, isPending, error, clearError } = useAction("inline");
-  const setup = resolveSetup(group, draft, clock.getNow().toISOString());
+  const setup = resolveSetup(group, draft, getTimestamp(app));
 
   // The group editor can open above the setup, and the draft must not overwrite an absence that is set there.
   const previousPlayersRef = useRef(group.players);
@@ -74,7 +75,7 @@ export function useSetupForm(
   async function submitDraft(): Promise<void> {
     if (setup.error) return haptics.signalRefusal();
     if (!(await runAction(() => startTournaments(app, group.id, draft)))) return;
-    liftGuard();
+    disableGuard();
     dismissToast();
     router.replace(paths.toBoard(draft.sides[0].tournamentId));
   }

@@ -1,6 +1,6 @@
 import { getTimerState, type TimerState, type Tournament } from "@classcourt/domain";
 
-import { useClockValue } from "./useClockValue";
+import { useClockValue } from "../common/useClockValue";
 
 export interface MatchTimerReading {
   status: TimerState["status"];

@@ -1,16 +1,17 @@
 import { changeAttendance, formatList, getLessonAttendance, listLinkedTournaments } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
+import type { TournamentSheetProps } from "../../../hooks/common/useTournament";
 import { useApp } from "../../../providers/AppProvider";
 import { showToast } from "../../../state/feedback";
+import { getTimestamp } from "../../../state/getTimestamp";
 import { saveAttendance } from "../../../state/tournamentCommands";
 import { AttendanceGrid } from "../../setup/AttendanceGrid";
 import { AppText, Notice, Sheet, SubmitFooter } from "../../ui";
-import type { OptionSheetProps } from "./types";
 
-export function AttendanceSheet({ group, tournament, names, onClose }: OptionSheetProps): ReactElement {
+export function AttendanceSheet({ group, tournament, names, onClose }: TournamentSheetProps): ReactElement {
   const app = useApp();
-  const [openedAt] = useState(() => app.services.clock.getNow().toISOString());
+  const [openedAt] = useState(() => getTimestamp(app));
   const [initialAttendance] = useState(() => getLessonAttendance(group, tournament.id, openedAt));
   const [attendance, setAttendance] = useState(initialAttendance);
   const sides = listLinkedTournaments(group, tournament);

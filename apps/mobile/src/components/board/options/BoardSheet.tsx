@@ -1,17 +1,18 @@
 import type { ReactElement } from "react";
 
+import type { TournamentSheetProps } from "../../../hooks/common/useTournament";
 import { CourtSettingsSheet } from "../../courts/CourtSettingsSheet";
 import { FindPlayerSheet } from "../../courts/FindPlayerSheet";
 import { ExportSheet } from "../../export";
 import { AttendanceSheet } from "./AttendanceSheet";
+import type { BoardSheetName } from "./BoardSheetName";
 import { DeleteSheet } from "./DeleteSheet";
 import { FinishSheet } from "./FinishSheet";
 import { LateArrivalSheet } from "./LateArrivalSheet";
 import { OptionsSheet } from "./OptionsSheet";
 import { RenameSheet } from "./RenameSheet";
-import type { BoardSheetName, OptionSheetProps } from "./types";
 
-interface BoardSheetProps extends OptionSheetProps {
+interface BoardSheetProps extends TournamentSheetProps {
   sheetName: BoardSheetName;
   onOpenSheet(sheetName: BoardSheetName): void;
   onOpenMatch(tournamentId: string, matchId: string): void;
@@ -29,7 +30,7 @@ export function BoardSheet({
     case "options":
       return <OptionsSheet {...sheetProps} onOpenSheet={onOpenSheet} />;
     case "findPlayer":
-      return <FindPlayerSheet tournamentId={tournamentId} onOpenMatch={onOpenMatch} onClose={onClose} />;
+      return <FindPlayerSheet {...sheetProps} onOpenMatch={onOpenMatch} />;
     case "finish":
       return <FinishSheet {...sheetProps} />;
     case "lateArrival":
@@ -37,7 +38,7 @@ export function BoardSheet({
     case "attendance":
       return <AttendanceSheet {...sheetProps} />;
     case "courts":
-      return <CourtSettingsSheet tournamentId={tournamentId} onClose={onClose} />;
+      return <CourtSettingsSheet {...sheetProps} />;
     case "export":
       return <ExportSheet subject={{ kind: "tournament", groupId, tournamentId }} onClose={onClose} />;
     case "rename":

@@ -10,18 +10,18 @@ import {
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
+import type { TournamentSheetProps } from "../../../hooks/common/useTournament";
 import { describeSideRemoval } from "../../../messages/cycleMessages";
 import { paths } from "../../../navigation/paths";
 import { useApp } from "../../../providers/AppProvider";
 import { showToast } from "../../../state/feedback";
 import { deleteTournaments } from "../../../state/tournamentCommands";
 import { Button, Column, Notice, OptionCard, Sheet, SubmitFooter } from "../../ui";
-import type { OptionSheetProps } from "./types";
 
 function describeLoss(group: Group, tournaments: readonly Tournament[]): string {
   const resultCount = sumBy(tournaments, ({ results }) => results.length);
   const cycles = new Set(tournaments.flatMap(({ id }) => listTournamentCycles(group, id)));
-  const losses = [
+  const deletedItems = [
     "the draw",
     ...(resultCount > 0 ? [formatCount(resultCount, "result"), "the statistics from them"] : []),
     ...[...cycles].map(({ name }) => `the points earned in ${name}`)
@@ -30,10 +30,12 @@ function describeLoss(group: Group, tournaments: readonly Tournament[]): string 
     group,
     tournaments.map(({ id }) => id)
   );
-  return [`You will lose ${formatList(losses)}.`, ...pointsWarnings, "This cannot be undone."].join(" ");
+  return [`You will lose ${formatList(deletedItems)}.`, ...pointsWarnings, "This cannot be undone."].join(
+    " "
+  );
 }
 
-export function DeleteSheet({ group, tournament, onClose }: OptionSheetProps): ReactElement {
+export function DeleteSheet({ group, tournament, onClose }: TournamentSheetProps): ReactElement {
   const app = useApp();
   const [deletesBoth, setDeletesBoth] = useState(false);
   const sides = listLinkedTournaments(group, tournament);

@@ -1,6 +1,7 @@
 import {
+  applyLiveScores,
   findFinishError,
-  formatCount,
+  formatMatchCount,
   getTournamentProgress,
   listDecisiveLiveScores,
   previewFinalRanking,
@@ -8,20 +9,17 @@ import {
 } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
-import { confirmDiscard } from "../../../hooks/common/useUnsavedChangesGuard";
+import type { TournamentSheetProps } from "../../../hooks/common/useTournament";
 import { getErrorMessage } from "../../../messages/getErrorMessage";
 import { useApp } from "../../../providers/AppProvider";
-import { applyLiveScores, finishTournament } from "../../../state/tournamentCommands";
+import { finishTournament } from "../../../state/tournamentCommands";
 import { describeFinishRule } from "../../ranking/describeFinishRule";
 import { describePodium } from "../../ranking/Podium";
 import { PositionRow } from "../../ranking/PositionRow";
-import { PagedListCard } from "../../stats/PagedListCard";
-import { AppText, Notice, Section, Sheet } from "../../ui";
+import { AppText, Notice, PagedListCard, Section, Sheet, SubmitFooter } from "../../ui";
 import { CurrentScores } from "./CurrentScores";
-import { SubmitFooter } from "./SubmitFooter";
-import type { OptionSheetProps } from "./types";
 
-export function FinishSheet({ tournament, names, onClose }: OptionSheetProps): ReactElement {
+export function FinishSheet({ tournament, names, onClose }: TournamentSheetProps): ReactElement {
   const app = useApp();
   // The save finishes `tournament` just before the sheet closes, and a finished one takes no live score.
   const [runningTournament] = useState(tournament);
@@ -38,15 +36,12 @@ export function FinishSheet({ tournament, names, onClose }: OptionSheetProps): R
     onClose();
   }
 
-  async function requestClose(): Promise<void> {
-    if (draft === runningTournament || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       title="Finish now"
-      subtitle={`${tournament.name} · ${formatCount(unplayedCount, "match", "matches")} not played`}
-      onClose={requestClose}
+      subtitle={`${tournament.name} · ${formatMatchCount(unplayedCount)} not played`}
+      hasUnsavedChanges={draft !== runningTournament}
+      onClose={onClose}
       footer={
         <>
           {refusal ? (

@@ -11,13 +11,13 @@ import {
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
+import type { TournamentSheetProps } from "../../../hooks/common/useTournament";
 import { paths } from "../../../navigation/paths";
 import { useApp } from "../../../providers/AppProvider";
 import { showToast } from "../../../state/feedback";
 import { saveLateArrival } from "../../../state/tournamentCommands";
 import { AccentProvider } from "../../../theme";
 import { AppText, Button, Chip, Column, ErrorNotice, Notice, Row, Sheet, SubmitFooter } from "../../ui";
-import type { OptionSheetProps } from "./types";
 
 interface ChipChoiceProps {
   label: string;
@@ -39,7 +39,7 @@ function ChipChoice({ label, options, selectedId, onSelect }: ChipChoiceProps): 
   );
 }
 
-export function LateArrivalSheet({ group, tournament, names, onClose }: OptionSheetProps): ReactElement {
+export function LateArrivalSheet({ group, tournament, names, onClose }: TournamentSheetProps): ReactElement {
   const app = useApp();
   const [choice, setChoice] = useState<Partial<LateArrival>>({});
   const candidates = listNonEntrants(group, tournament.id);

@@ -3,15 +3,16 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { useAction } from "../../../hooks/common/useAction";
+import type { TournamentSheetProps } from "../../../hooks/common/useTournament";
 import { getErrorMessage } from "../../../messages/getErrorMessage";
 import { describeScoring } from "../../../messages/scoreMessages";
 import { paths } from "../../../navigation/paths";
 import { useApp } from "../../../providers/AppProvider";
 import { resumeTournament } from "../../../state/tournamentCommands";
 import { ListCard, ListRow, Sheet } from "../../ui";
-import type { BoardSheetName, OptionSheetProps } from "./types";
+import type { BoardSheetName } from "./BoardSheetName";
 
-interface OptionsSheetProps extends OptionSheetProps {
+interface OptionsSheetProps extends TournamentSheetProps {
   onOpenSheet(sheetName: BoardSheetName): void;
 }
 

@@ -5,15 +5,15 @@ import { useForm, useFormState } from "react-hook-form";
 import { z } from "zod";
 
 import { useAction } from "../../../hooks/common/useAction";
+import type { TournamentSheetProps } from "../../../hooks/common/useTournament";
 import { useApp } from "../../../providers/AppProvider";
 import { renameTournament } from "../../../state/tournamentCommands";
 import { Button, ErrorNotice, Sheet } from "../../ui";
 import { FormTextField } from "../../ui/FormTextField";
-import type { OptionSheetProps } from "./types";
 
 const renameFormSchema = z.object({ name: titleSchema });
 
-export function RenameSheet({ tournament, onClose }: OptionSheetProps): ReactElement {
+export function RenameSheet({ tournament, onClose }: TournamentSheetProps): ReactElement {
   const app = useApp();
   const { runAction, isPending, error } = useAction("inline");
   const { control, handleSubmit } = useForm({

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useLessonEstimate } from "../../../hooks/setup/useLessonEstimate";
 import type { SetupForm } from "../../../hooks/setup/useSetupForm";
 import { AppText, Card, Column, Divider, Row } from "../../ui";
-import { formatRange } from "../setupTexts";
+import { formatRange } from "../setupText";
 import { LessonFit } from "./LessonFit";
 import { TimingFields } from "./TimingFields";
 

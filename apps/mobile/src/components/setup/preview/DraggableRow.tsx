@@ -29,7 +29,7 @@ export const DraggableRow = memo(function DraggableRow({
   const styles = useStyles();
   const { dragController, pressZone } = handlers;
   const zone = { sideIndex, poolIndex, playerId: player.id };
-  const isLifted = useStore(dragController.state, ({ liftedRow }) => liftedRow?.playerId === player.id);
+  const isDragged = useStore(dragController.state, ({ draggedRow }) => draggedRow?.playerId === player.id);
   const isHovered = useStore(dragController.state, ({ hoveredZone }) => hoveredZone?.playerId === player.id);
   const gesture = Gesture.Race(...createRowPans().map((pan) => attachDragCallbacks(pan, handlers, zone)));
   return (
@@ -41,7 +41,7 @@ export const DraggableRow = memo(function DraggableRow({
           styles.row,
           isHovered && styles.hovered,
           isSelected && styles.selected,
-          isLifted && styles.lifted
+          isDragged && styles.dragged
         ]}
       >
         <Touchable
@@ -66,5 +66,5 @@ const useStyles = createStyleHook((colors) => ({
   row: { borderTopWidth: 1, borderTopColor: colors.divider },
   hovered: { backgroundColor: colors.track },
   selected: { backgroundColor: colors.accent },
-  lifted: { opacity: 0.35 }
+  dragged: { opacity: 0.35 }
 }));

@@ -28,7 +28,7 @@ export function PlayerLabel({ player, name, isOnAccent }: PlayerLabelProps): Rea
   );
 }
 
-/** The layout that a pool's row shares with its lifted copy. */
+/** The layout that a pool's row shares with its dragged copy. */
 export const rowStyles = StyleSheet.create({
   content: {
     minHeight: touchSize.standard,

@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 
 import { createStyleHook, spacing, touchSize } from "../../../theme";
 import { AppText, Card, Row, Touchable } from "../../ui";
-import { describeComposition } from "../setupTexts";
+import { describeComposition } from "../setupText";
 import { DraggableRow } from "./DraggableRow";
 import { isSamePool } from "./dropZones";
 import type { PoolEditor } from "./usePoolEditor";

@@ -5,8 +5,8 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import type { SetupForm } from "../../../hooks/setup/useSetupForm";
 import { AccentProvider, spacing } from "../../../theme";
 import { ScrollPane } from "../../ui";
-import { LiftedRow } from "./LiftedRow";
-import { SelectionBar } from "./SelectionBar";
+import { DraggedRow } from "./DraggedRow";
+import { PoolSelectionBar } from "./PoolSelectionBar";
 import { SidePools } from "./SidePools";
 import { usePoolEditor } from "./usePoolEditor";
 
@@ -32,8 +32,8 @@ export function PreviewStep({ form, children }: PreviewStepProps): ReactElement 
         </View>
         {children}
       </ScrollPane>
-      <SelectionBar editor={editor} />
-      <LiftedRow sides={sides} editor={editor} />
+      <PoolSelectionBar editor={editor} />
+      <DraggedRow sides={sides} editor={editor} />
     </GestureHandlerRootView>
   );
 }

@@ -7,10 +7,10 @@ import {
 } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
+import { useNameWidth } from "../../../hooks/setup/useNameWidth";
 import { AppText, Button, Grid, Notice, Section } from "../../ui";
 import { usePaneWidths } from "../SetupPanes";
-import { describePhaseMatches, describePoolSizes } from "../setupTexts";
-import { useNameWidth } from "../useNameWidth";
+import { describePhaseMatches, describePoolSizes } from "../setupText";
 import { PoolCard } from "./PoolCard";
 import type { PoolEditor } from "./usePoolEditor";
 

@@ -17,8 +17,8 @@ export interface DragPointer {
 }
 
 interface DragState {
-  /** `rectangle` is the row's position in the viewport when it was lifted. */
-  liftedRow?: { playerId: string; rectangle: LayoutRectangle };
+  /** `rectangle` is the row's position in the viewport at the start of the drag. */
+  draggedRow?: { playerId: string; rectangle: LayoutRectangle };
   hoveredZone?: DropZone;
 }
 
@@ -35,8 +35,8 @@ export interface DragController {
   /** The ref of the scroll pane's first child, which contains every zone. */
   setContainer: RefCallback<View>;
   createZoneRef(zone: DropZone): RefCallback<View>;
-  /** `grabPoint` is relative to the player's row. */
-  startDrag(playerId: string, grabPoint: Point): Promise<void>;
+  /** `touchPoint` is relative to the player's row. */
+  startDrag(playerId: string, touchPoint: Point): Promise<void>;
   /** Resolves to the zone at `offset` from the start of the drag. */
   finishDrag(offset: Point): Promise<DropZone | undefined>;
   isDragging(): boolean;
@@ -60,12 +60,12 @@ export function createDragController(pointer: DragController["pointer"]): DragCo
     );
   }
 
-  async function createSession(playerId: string, grabPoint: Point): Promise<DragSession> {
+  async function createSession(playerId: string, touchPoint: Point): Promise<DragSession> {
     const zones = await Promise.all([...viewsByZone].map(measureZone));
     const row = zones.find(({ zone }) => zone.playerId === playerId) as MeasuredZone;
     const rectangle = { ...row, y: row.y - scroll.offset };
-    state.setState({ liftedRow: { playerId, rectangle } });
-    return { zones, startPoint: { x: rectangle.x + grabPoint.x, y: rectangle.y + grabPoint.y } };
+    state.setState({ draggedRow: { playerId, rectangle } });
+    return { zones, startPoint: { x: rectangle.x + touchPoint.x, y: rectangle.y + touchPoint.y } };
   }
 
   function findHoveredZone({ zones, startPoint }: DragSession, offset: Point): DropZone | undefined {
@@ -87,8 +87,8 @@ export function createDragController(pointer: DragController["pointer"]): DragCo
     scrollView?.scrollTo({ y: scroll.offset, animated: false });
   }
 
-  async function startDrag(playerId: string, grabPoint: Point): Promise<void> {
-    const ownSession = createSession(playerId, grabPoint);
+  async function startDrag(playerId: string, touchPoint: Point): Promise<void> {
+    const ownSession = createSession(playerId, touchPoint);
     activeSession = ownSession;
     const session = await ownSession;
     let previousTimeMs: number | undefined;

@@ -1,6 +1,7 @@
 import type { SideIndex } from "@classcourt/domain";
 import type { LayoutRectangle } from "react-native";
 
+export const LONG_PRESS_MS = 250;
 const EDGE_HEIGHT = 64;
 const MAX_SCROLL_DP_PER_MS = 0.7;
 
@@ -38,7 +39,7 @@ export function findZoneAt(measuredZones: readonly MeasuredZone[], point: Point)
 
 /**
  * Signed dp per ms, growing as `pointerY` nears an edge of the viewport. Only the edge that `offsetY` moves
- * toward counts, so that lifting a row near an edge does not scroll.
+ * toward counts, so that starting a drag near an edge does not scroll.
  */
 export function getAutoScrollSpeed(pointerY: number, offsetY: number, viewportHeight: number): number {
   const edgeDistance = offsetY < 0 ? pointerY : viewportHeight - pointerY;

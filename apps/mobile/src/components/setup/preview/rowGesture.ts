@@ -1,9 +1,9 @@
 import type { View, ViewStyle } from "react-native";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 
+import { LONG_PRESS_MS } from "./dropZones";
 import { HANDLE_WIDTH } from "./PlayerLabel";
 
-const LONG_PRESS_MS = 250;
 /** Below the touch slop of a scroll view, so that the handle's pan activates first. */
 const HANDLE_MIN_DISTANCE = 4;
 

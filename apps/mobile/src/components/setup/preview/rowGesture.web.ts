@@ -1,7 +1,7 @@
 import type { View } from "react-native";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 
-const LONG_PRESS_MS = 250;
+import { LONG_PRESS_MS } from "./dropZones";
 
 export const HANDLE_TOUCH_STYLE = { touchAction: "none" };
 

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { AccentProvider } from "../../../theme";
 import { Column, Section } from "../../ui";
-import { describePhaseMatches, PLACEMENT_LABELS } from "../setupTexts";
+import { describePhaseMatches, PLACEMENT_LABELS } from "../setupText";
 import { FormulaOption } from "./FormulaOption";
 import { OptionGroup } from "./OptionGroup";
 import { RouteDiagram } from "./RouteDiagram";

@@ -2,7 +2,7 @@ import { fullFormulaSchema, listIntegers, MAX_POOL_SIZE, MIN_POOL_SIZE } from "@
 import type { ReactElement } from "react";
 
 import { AppText, Section, SegmentedControl } from "../../ui";
-import { describePoolSizes, SEEDING_LABELS } from "../setupTexts";
+import { describePoolSizes, SEEDING_LABELS } from "../setupText";
 import { EqualLevelsNotice } from "./EqualLevelsNotice";
 import { FormulaOption } from "./FormulaOption";
 import { OptionGroup } from "./OptionGroup";

@@ -7,7 +7,7 @@ import {
 } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
-import { describePhaseMatches } from "../setupTexts";
+import { describePhaseMatches } from "../setupText";
 import { FormulaOption } from "./FormulaOption";
 import { OptionGroup } from "./OptionGroup";
 import type { SideEditor } from "./sideEditor";

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import type { SetupForm } from "../../../hooks/setup/useSetupForm";
 import { describeScoring } from "../../../messages/scoreMessages";
 import { ListCard, ListRow } from "../../ui";
-import { describePoolSizes, PLACEMENT_LABELS, SEEDING_LABELS } from "../setupTexts";
+import { describePoolSizes, PLACEMENT_LABELS, SEEDING_LABELS } from "../setupText";
 import { describeSides } from "./sideEditor";
 import { STEPS } from "./steps";
 

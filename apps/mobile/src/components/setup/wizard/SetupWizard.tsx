@@ -7,10 +7,10 @@ import { useLayout } from "../../../layout/useLayout";
 import { useApp } from "../../../providers/AppProvider";
 import { GroupPicker, Screen, ScrollPane } from "../../ui";
 import { EstimateCard } from "../estimate/EstimateCard";
-import { PlayerFields } from "../PlayerFields";
+import { AttendanceFields } from "../AttendanceFields";
 import { LazyPreviewStep, preloadPreviewStep } from "../preview/LazyPreviewStep";
 import { SetupPanes } from "../SetupPanes";
-import { SETUP_TITLES } from "../setupTexts";
+import { SETUP_TITLES } from "../setupText";
 import { SettingsStep } from "./SettingsStep";
 import { SetupSummary } from "./SetupSummary";
 import { SideFields, SplitChoice } from "./SplitFields";
@@ -48,7 +48,7 @@ export function SetupWizard(options: SetupFormOptions): ReactElement {
           <>
             <GroupPicker groupId={group.id} onChange={form.selectGroup} />
             {!isTablet && <SplitChoice form={form} />}
-            <PlayerFields form={form} />
+            <AttendanceFields form={form} />
           </>
         ) : (
           <SettingsStep

@@ -9,7 +9,7 @@ import { NameChip } from "../NameChip";
 import { NameField } from "../NameField";
 import { NameGrid } from "../NameGrid";
 import { usePaneWidths } from "../SetupPanes";
-import { describeComposition } from "../setupTexts";
+import { describeComposition } from "../setupText";
 
 interface SplitSideCardProps {
   form: SetupForm;

@@ -7,7 +7,7 @@ import {
 } from "@classcourt/domain";
 
 import type { SetupForm } from "../../../hooks/setup/useSetupForm";
-import { formatRange } from "../setupTexts";
+import { formatRange } from "../setupText";
 
 /** The sides that a step shows and changes: one, or both of a split. */
 export interface SideEditor {

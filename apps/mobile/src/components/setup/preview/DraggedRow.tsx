@@ -10,7 +10,7 @@ import { PlayerLabel, rowStyles } from "./PlayerLabel";
 import type { PoolEditor } from "./usePoolEditor";
 
 /** The copy of the dragged row that follows the pointer, above the scroll pane. */
-export function LiftedRow({
+export function DraggedRow({
   sides,
   editor
 }: {
@@ -19,7 +19,7 @@ export function LiftedRow({
 }): ReactElement | null {
   const { mode } = useTheme();
   const { state, pointer } = editor.dragController;
-  const liftedRow = useStore(state, (dragState) => dragState.liftedRow);
+  const draggedRow = useStore(state, (dragState) => dragState.draggedRow);
   const pointerStyle = useAnimatedStyle(() => {
     const offset = pointer.get()?.offset;
     return {
@@ -27,10 +27,10 @@ export function LiftedRow({
       transform: [{ translateX: offset?.x ?? 0 }, { translateY: offset?.y ?? 0 }]
     };
   });
-  const side = sides.find(({ players }) => players.some(({ id }) => id === liftedRow?.playerId));
-  const player = side?.players.find(({ id }) => id === liftedRow?.playerId);
-  if (!liftedRow || !side || !player) return null;
-  const { x: left, y: top, width } = liftedRow.rectangle;
+  const side = sides.find(({ players }) => players.some(({ id }) => id === draggedRow?.playerId));
+  const player = side?.players.find(({ id }) => id === draggedRow?.playerId);
+  if (!draggedRow || !side || !player) return null;
+  const { x: left, y: top, width } = draggedRow.rectangle;
   const backgroundColor = THEMES[mode][side.sideIndex].colors.accent;
   return (
     <Animated.View

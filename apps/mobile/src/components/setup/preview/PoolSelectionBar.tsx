@@ -5,7 +5,7 @@ import { AccentProvider, spacing } from "../../../theme";
 import { AppText, Card, IconButton } from "../../ui";
 import type { PoolEditor } from "./usePoolEditor";
 
-export function SelectionBar({
+export function PoolSelectionBar({
   editor: { selectedZone, names, clearSelection }
 }: {
   editor: PoolEditor;

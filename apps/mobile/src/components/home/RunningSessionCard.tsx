@@ -33,17 +33,17 @@ function SideProgress({ tournament }: { tournament: Tournament }): ReactElement 
   );
 }
 
-interface SessionCardProps {
+interface RunningSessionCardProps {
   session: RunningSession;
   isSelected: boolean;
   onPress(): void;
 }
 
-export function SessionCard({
+export function RunningSessionCard({
   session: { group, tournaments },
   isSelected,
   onPress
-}: SessionCardProps): ReactElement {
+}: RunningSessionCardProps): ReactElement {
   const sideLabels = tournaments.map(
     (tournament) =>
       `${tournament.name}, ${TOURNAMENT_STATUS_LABELS[tournament.status]}, ${getTournamentProgress(tournament).percent}%`

@@ -1,6 +1,6 @@
 import type { App } from "../../state/createApp";
 import { showToast, type Toast } from "../../state/feedback";
-import { showErrorToast } from "../common/useAction";
+import { showErrorToast } from "./useAction";
 
 /** Confirms a saved change with haptics and a toast whose action calls `undo`. */
 export function showUndoToast(

@@ -2,10 +2,11 @@ import { getCalendarDate } from "@classcourt/domain";
 import { useState } from "react";
 
 import { useApp } from "../../providers/AppProvider";
+import { getTimestamp } from "../../state/getTimestamp";
 
 /** The local date at mount, as YYYY-MM-DD. */
 export function useToday(): string {
-  const { clock } = useApp().services;
-  const [today] = useState(() => getCalendarDate(clock.getNow().toISOString()));
+  const app = useApp();
+  const [today] = useState(() => getCalendarDate(getTimestamp(app)));
   return today;
 }

@@ -5,7 +5,7 @@ import type { SetupForm } from "../../hooks/setup/useSetupForm";
 import { AttendanceGrid } from "./AttendanceGrid";
 import { OverlapNotice } from "./OverlapNotice";
 
-export function PlayerFields({ form }: { form: SetupForm }): ReactElement {
+export function AttendanceFields({ form }: { form: SetupForm }): ReactElement {
   const { group, draft, setup, updateDraft } = form;
   return (
     <>

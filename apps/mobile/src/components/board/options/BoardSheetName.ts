@@ -1,0 +1,10 @@
+export type BoardSheetName =
+  | "options"
+  | "findPlayer"
+  | "finish"
+  | "lateArrival"
+  | "attendance"
+  | "courts"
+  | "export"
+  | "rename"
+  | "delete";

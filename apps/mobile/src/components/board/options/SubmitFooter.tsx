@@ -1,1 +1,0 @@
-export { SubmitFooter } from "../../ui";

@@ -1,1 +1,0 @@
-export { PagedListCard } from "../ui";
