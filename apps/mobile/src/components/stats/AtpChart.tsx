@@ -31,7 +31,7 @@ interface AtpChartProps {
 function describeSession({ records, missedSessionIndexes }: AtpRow, index: number): string {
   const record = records[index];
   if (record) return `${record.points} points, ${formatOrdinal(record.position)} of ${record.playerCount}`;
-  return missedSessionIndexes.includes(index) ? "missed" : "still running";
+  return missedSessionIndexes.includes(index) ? "missed" : "still in play";
 }
 
 /** The bars are SVG in percentages of the width. The labels are native text, which follows the text size. */

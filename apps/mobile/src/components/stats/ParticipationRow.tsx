@@ -28,7 +28,7 @@ export const ParticipationRow = memo(function ParticipationRow({
   onToggle
 }: ParticipationRowProps): ReactElement {
   const styles = useStyles();
-  const finish = position ? `${formatOrdinal(position)} of ${playerCount}` : "Running";
+  const finish = position ? `${formatOrdinal(position)} of ${playerCount}` : "In play";
   const description = `${formatDate(tournament.createdAt)} · ${matches.length > 0 ? formatRecord(sumMatches(matches)) : "no match"}`;
   return (
     <>

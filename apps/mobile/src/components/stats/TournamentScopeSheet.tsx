@@ -34,7 +34,7 @@ export function TournamentScopeSheet({
               key={id}
               icon={id === selectedId ? "checkmark" : "trophy-outline"}
               title={name}
-              description={formatDate(createdAt) + (status === "done" ? "" : " · running")}
+              description={formatDate(createdAt) + (status === "done" ? "" : " · in play")}
               isHighlighted={id === selectedId}
               onPress={() => onSelect(id)}
             />

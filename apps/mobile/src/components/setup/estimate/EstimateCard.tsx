@@ -46,7 +46,7 @@ export function EstimateCard({ form }: { form: SetupForm }): ReactElement {
         <EstimateFigure value={estimate?.durationMin} label="minutes" />
       </Row>
       {form.draft.courtCount === 0 ? (
-        <AppText color="muted">Set the number of courts to see whether it fits the lesson.</AppText>
+        <AppText color="muted">{`Set the number of courts${form.draft.kind === "full" ? ", under Scoring," : ""} to see whether it fits the lesson.`}</AppText>
       ) : (
         <>
           <Divider />
