@@ -2,6 +2,7 @@ import { addCycleSession, deletePlayer, putTournament } from "@classcourt/domain
 
 import { paths } from "../apps/mobile/src/navigation/paths";
 import {
+  addRankedPair,
   addRankedSessions,
   addRankedTournament,
   createCycleGroup,
@@ -96,4 +97,15 @@ test("the group table sorts in both directions and opens a player", async ({ pag
   await expect(page.getByRole("heading", { name: "First4 LAST4" })).toBeVisible();
   await expectFigures(page, ["Wins 1", "Losses 5"]);
   await expect(getButton(page, "Sort")).toBeVisible({ visible: project.name === "tablet" });
+});
+
+test("a finish in the lower side of a pair is related to its position in the class", async ({ page }) => {
+  const pairGroup = addRankedPair(createCycleGroup(6), "level", ["p1", "p2", "p3"], ["p4", "p5", "p6"]);
+  await openApp(
+    page,
+    [addCycleSession(pairGroup, CYCLE_ID, "upper")],
+    paths.toPlayerStats(pairGroup.id, "p4")
+  );
+  await expectFigures(page, ["Best finish 1st", "ATP points 55"]);
+  await expect(getText(page, "1st in Lesson lower counts as 4th in the class.")).toBeVisible();
 });

@@ -26,10 +26,20 @@ function describeMissedSession({ date, tournaments }: Session, playerId: string)
 
 function describeTie({ totalRow: { rank, bestPosition }, tiedRows }: CycleStanding): string {
   const sharedCount = tiedRows.filter((row) => row.rank === rank).length;
-  const bestFinish = `best finish (${formatOrdinal(bestPosition)})`;
+  const tiebreak = `best position (${formatOrdinal(bestPosition)})`;
   return sharedCount > 0
-    ? `Shares this rank with ${formatCount(sharedCount, "player")}: same points, same ${bestFinish}.`
-    : `Tied on points with ${formatCount(tiedRows.length, "player")}: the ${bestFinish} decides.`;
+    ? `Shares this rank with ${formatCount(sharedCount, "player")}: same points, same ${tiebreak}.`
+    : `Tied on points with ${formatCount(tiedRows.length, "player")}: the ${tiebreak} decides.`;
+}
+
+/** One sentence per session whose position on the class scale differs from that in its own tournament. */
+function describeClassPositions({ sessions, totalRow }: CycleStanding): string[] {
+  return totalRow.records.flatMap((record, sessionIndex) => {
+    const tournament = sessions[sessionIndex].tournaments.find(({ id }) => id === record?.tournamentId);
+    const entry = tournament?.finalRanking?.find(({ playerId }) => playerId === totalRow.player.id);
+    if (!record || !tournament || !entry || entry.position === record.position) return [];
+    return `${formatOrdinal(entry.position)} in ${tournament.name} counts as ${formatOrdinal(record.position)} in the class.`;
+  });
 }
 
 export function CycleStandingCard({ standing }: { standing: CycleStanding }): ReactElement {
@@ -38,6 +48,7 @@ export function CycleStandingCard({ standing }: { standing: CycleStanding }): Re
   const missedDates = missedSessionIndexes.map((index) =>
     describeMissedSession(sessions[index], totalRow.player.id)
   );
+  const classPositionNotes = describeClassPositions(standing);
   return (
     <Card padding="none">
       <GradeSummary
@@ -67,6 +78,7 @@ export function CycleStandingCard({ standing }: { standing: CycleStanding }): Re
           <Figure label="Mean points" value={formatMean(totalRow.meanPoints)} />
         </Row>
         <AtpChart sessions={sessions} row={totalRow} maxPoints={cycle.atpScale[0]} />
+        {classPositionNotes.length > 0 && <AppText color="muted">{classPositionNotes.join(" ")}</AppText>}
         {standing.tiedRows.length > 0 && <AppText color="muted">{describeTie(standing)}</AppText>}
         {(missedDates.length > 0 || meanRow.rank !== rank) && (
           <AppText color="muted">
