@@ -8,6 +8,7 @@ import { KeyboardAvoidingLayer, KeyboardAwareFooter } from "./keyboardLayout";
 import { useHasOverlay } from "./overlays";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { ScrollPane } from "./ScrollPane";
+import { useDoubleTapGuard } from "./TapBlocker";
 import { ToastView } from "./ToastView";
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -40,6 +41,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  useDoubleTapGuard();
   const columnStyle = layout === "narrow" && styles.narrow;
   return (
     <KeyboardAvoidingLayer role="main" style={styles.screen}>

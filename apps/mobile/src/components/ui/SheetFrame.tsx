@@ -12,7 +12,7 @@ import { KeyboardAwareFooter } from "./keyboardLayout";
 import { ModalLayer } from "./ModalLayer";
 import { IsTopOverlayContext } from "./overlays";
 import { Column, Row } from "./Stacks";
-import { TapBlocker } from "./TapBlocker";
+import { TapBlocker, useDoubleTapGuard } from "./TapBlocker";
 import { ToastView } from "./ToastView";
 
 const ENTRY_OFFSET = 32;
@@ -63,6 +63,7 @@ export function SheetFrame({
   const bottomPadding = { paddingBottom: insets.bottom + (isTablet ? spacing.sm : 0) };
   const isTop = use(IsTopOverlayContext);
   useHardwareBack(isTop, onClose);
+  useDoubleTapGuard();
   return (
     <ModalLayer label={title} onClose={onClose}>
       <View

@@ -1,29 +1,49 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { StyleSheet, View, type NativeTouchEvent } from "react-native";
 import { create } from "zustand";
 
 const DOUBLE_TAP_TIMEOUT_MS = 500;
+/** A tap this soon after a control appears cannot have been aimed at it. */
+const REACTION_TIME_MS = 300;
 const DOUBLE_TAP_RADIUS = 48;
 
 type TapPoint = Pick<NativeTouchEvent, "pageX" | "pageY">;
 
-const useBlockedPoint = create<TapPoint | undefined>(() => undefined);
+/** `point` is that of the latest tap, for as long as another could make it a double tap. */
+const useLastTap = create<{ point?: TapPoint; isBlocked?: boolean }>(() => ({}));
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 /**
- * Absorbs taps around `point` for the duration of a double tap. A `point` that is undefined, or has no
- * coordinates (a keyboard or screen reader activation), ends the blocking.
+ * With `isBlocked`, taps around the point are absorbed for `timeoutMs`. A tap without coordinates (a keyboard
+ * or screen reader activation) only ends the previous blocking.
  */
-export function setBlockedTapPoint({ pageX, pageY }: Partial<TapPoint> = {}): void {
+export function recordTap(
+  { pageX, pageY }: Partial<TapPoint> = {},
+  isBlocked = false,
+  timeoutMs = DOUBLE_TAP_TIMEOUT_MS
+): void {
   clearTimeout(timer);
   const point = pageX && pageY ? { pageX, pageY } : undefined;
-  useBlockedPoint.setState(point, true);
-  if (point) timer = setTimeout(() => setBlockedTapPoint(), DOUBLE_TAP_TIMEOUT_MS);
+  useLastTap.setState({ point, isBlocked });
+  if (point) timer = setTimeout(() => recordTap(), timeoutMs);
+}
+
+function blockLastTap(): void {
+  const { point, isBlocked } = useLastTap.getState();
+  if (point && !isBlocked) recordTap(point, true, REACTION_TIME_MS);
+}
+
+/** For a screen or a sheet: when a tap mounts or unmounts it, a second tap does not reach what has appeared. */
+export function useDoubleTapGuard(): void {
+  useEffect(() => {
+    blockLastTap();
+    return blockLastTap;
+  }, []);
 }
 
 /** Must be the last child of a view that fills the window. */
 export function TapBlocker(): ReactElement | null {
-  const point = useBlockedPoint();
+  const point = useLastTap((tap) => (tap.isBlocked ? tap.point : undefined));
   if (!point) return null;
   return (
     <View

@@ -9,7 +9,7 @@ import {
 } from "react-native";
 
 import { getSpaceKeyProps } from "./spaceKeyProps";
-import { setBlockedTapPoint } from "./TapBlocker";
+import { recordTap } from "./TapBlocker";
 
 type ControlRole = "button" | "checkbox" | "radio" | "switch" | "tab";
 
@@ -50,7 +50,7 @@ export function Touchable({
       aria-checked={isButton || role === "tab" ? undefined : isSelected}
       disabled={isDisabled}
       onPress={(event?: GestureResponderEvent) => {
-        setBlockedTapPoint(blocksDoubleTap ? event?.nativeEvent : undefined);
+        recordTap(event?.nativeEvent, blocksDoubleTap);
         onPress();
       }}
       style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
