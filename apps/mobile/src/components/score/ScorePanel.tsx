@@ -54,7 +54,7 @@ export const ScorePanel = memo(function ScorePanel({
       padding="none"
       style={[styles.panel, isLarge && styles.largePanel, isWinner && styles.winner]}
     >
-      <Column justify="center" style={styles.name}>
+      <Column justify="center" style={[styles.name, isShort && styles.shortName]}>
         <AppText variant={isLarge ? "title" : "button"} align="center">
           {playerName}
         </AppText>
@@ -94,5 +94,6 @@ const useStyles = createStyleHook((colors) => ({
   largePanel: { gap: spacing.sm, padding: spacing.sm },
   winner: { borderColor: colors.accentBorder },
   // It takes the spare height, so that the keys of both panels align when one name wraps.
-  name: { flexGrow: 1, paddingHorizontal: spacing.xs, paddingTop: spacing.sm }
+  name: { flexGrow: 1, paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
+  shortName: { paddingTop: 0 }
 }));
