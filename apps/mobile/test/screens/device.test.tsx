@@ -52,7 +52,7 @@ test("a sheet dismisses the keyboard and is modal for VoiceOver", async () => {
 
 test("a field error is announced, and text scales up to 200%", async () => {
   await renderApp(createTestServices(), paths.settings);
-  const input = screen.getByLabelText("Default points to win");
+  const input = screen.getByLabelText("Points to win");
   await act(async () => fireEvent.changeText(input, "100"));
   const message = "Enter a whole number from 1 to 99";
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(message);
