@@ -90,6 +90,7 @@ function LoadedCycleScreen({ group, cycle }: CycleContext): ReactElement {
         isRankingShown ? (
           <Row align="stretch">
             <Button
+              size="large"
               label="Update levels"
               accessibilityLabel="Update levels from this ranking"
               flex

@@ -5,7 +5,7 @@ import { View } from "react-native";
 
 import { paths } from "../../navigation/paths";
 import { createStyleHook, radius, solidBorder, spacing } from "../../theme";
-import { AppText, Column, describeTrend, Icon, IconButton, Touchable, TrendArrow } from "../ui";
+import { AppText, Column, describeTrend, Icon, IconButton, PODIUM_SIZE, Touchable, TrendArrow } from "../ui";
 
 /** The fields of the row are separate props, so that a save renders only the rows that it changed. */
 interface LadderRowCardProps extends LadderRow {
@@ -49,6 +49,7 @@ export const LadderRowCard = memo(function LadderRowCard({
   const statusText = getStatusText(row, isOpponent);
   const selectedColor = isSelected ? "onAccent" : undefined;
   const textColor = selectedColor ?? (player.absent ? "muted" : "text");
+  const rankColor = rank <= PODIUM_SIZE && textColor === "text" ? "accentText" : textColor;
   const detailColor = selectedColor ?? (isOpponent ? "accentText" : openChallenge ? "warning" : "muted");
   return (
     <View
@@ -65,7 +66,7 @@ export const LadderRowCard = memo(function LadderRowCard({
         onPress={() => onPress(rank)}
         style={styles.main}
       >
-        <AppText variant="section" color={textColor} align="center" style={styles.rank}>
+        <AppText variant="section" color={rankColor} align="center" style={styles.rank}>
           {rank}
         </AppText>
         <Column gap="none" flex>

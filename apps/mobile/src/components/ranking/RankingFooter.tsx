@@ -23,12 +23,11 @@ export function RankingFooter({ group, tournament }: { group: Group; tournament:
     );
   return (
     <Row align="stretch">
-      <Button label="Export" icon="share-outline" onPress={() => setSheetName("export")} />
+      <Button size="large" label="Export" flex onPress={() => setSheetName("export")} />
       {cycle ? (
         <Button
           variant="primary"
           label="ATP ranking"
-          icon="podium-outline"
           flex
           onPress={() => router.navigate(paths.toCycle(cycle.id))}
         />

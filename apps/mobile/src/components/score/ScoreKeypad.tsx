@@ -21,7 +21,8 @@ interface ScoreKeypadProps {
 }
 
 export function ScoreKeypad({ draft, onChange }: ScoreKeypadProps): ReactElement {
-  const keyStyle = useLayout().isShort ? styles.singleRowKey : styles.key;
+  const { isShort, hasLargeText } = useLayout();
+  const keyStyle = isShort ? styles.singleRowKey : [styles.key, !hasLargeText && styles.tallKey];
 
   function renderDigitKey(digit: number): ReactElement {
     return (
@@ -58,6 +59,7 @@ export function ScoreKeypad({ draft, onChange }: ScoreKeypadProps): ReactElement
 
 const styles = StyleSheet.create({
   keypad: { flexDirection: "row", flexWrap: "wrap", padding: spacing.xs },
-  key: { width: "33.33%", minHeight: touchSize.primary },
+  key: { width: "33.33%" },
+  tallKey: { minHeight: touchSize.primary },
   singleRowKey: { flexGrow: 1 }
 });

@@ -1,7 +1,7 @@
 import { formatDate, isEntrant, listTournaments, type Group } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
-import { EmptyState, ListRow, PagedListCard, Sheet } from "../ui";
+import { EmptyState, ListRow, OptionIcon, PagedListCard, Sheet } from "../ui";
 
 interface TournamentScopeSheetProps {
   group: Group;
@@ -32,7 +32,7 @@ export function TournamentScopeSheet({
           renderItem={({ id, name, createdAt, status }) => (
             <ListRow
               key={id}
-              icon={id === selectedId ? "checkmark" : "trophy-outline"}
+              trailing={<OptionIcon role="radio" isSelected={id === selectedId} />}
               title={name}
               description={formatDate(createdAt) + (status === "done" ? "" : " · in play")}
               isHighlighted={id === selectedId}

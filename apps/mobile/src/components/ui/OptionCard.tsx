@@ -21,6 +21,19 @@ interface OptionCardProps {
   role?: keyof typeof STATE_ICONS;
 }
 
+export function OptionIcon({
+  role,
+  isSelected
+}: Required<Pick<OptionCardProps, "role" | "isSelected">>): ReactElement {
+  return (
+    <Icon
+      name={STATE_ICONS[role][Number(isSelected)]}
+      size={24}
+      color={isSelected ? "accentText" : "muted"}
+    />
+  );
+}
+
 export function OptionCard({
   title,
   description,
@@ -41,11 +54,7 @@ export function OptionCard({
         <AppText variant="cardTitle">{title}</AppText>
         <AppText color="muted">{description}</AppText>
       </Column>
-      <Icon
-        name={STATE_ICONS[role][Number(isSelected)]}
-        size={24}
-        color={isSelected ? "accentText" : "muted"}
-      />
+      <OptionIcon role={role} isSelected={isSelected} />
     </PressableCard>
   );
 }
