@@ -4,6 +4,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 
 import withOfflineRelease from "../../plugins/withOfflineRelease";
+import withoutSystemBackup from "../../plugins/withoutSystemBackup";
 
 const PROJECT_DIRECTORY = path.dirname(require.resolve("../../app.json"));
 
@@ -65,4 +66,16 @@ test("iOS has no permission or background mode, and keeps AsyncStorage out of de
   ).toEqual([]);
   expect(infoPlist.RCTAsyncStorageExcludeFromBackup).not.toBe(false);
   expect(entitlements).toEqual({});
+});
+
+test("iOS excludes the backups directory from device backups before the launch handler returns", async () => {
+  const config = withoutSystemBackup({});
+  const contents = "    return super.application(application, didFinishLaunchingWithOptions: launchOptions)";
+  const { modResults } = await config.mods.ios.appDelegate({
+    ...config,
+    modRequest: {},
+    modResults: { contents }
+  });
+  expect(modResults.contents).toMatch(/"backups".+isExcludedFromBackup = true.+return super/s);
+  expect(require("../../app.json").expo.plugins).toContain("./plugins/withoutSystemBackup.js");
 });
