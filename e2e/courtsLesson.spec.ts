@@ -98,7 +98,7 @@ test("a lesson of 28 pupils on 7 courts runs from attendance to a cycle", async 
   await test.step("both results join a cycle, and the referee's duties are counted", async () => {
     await getButton(page, "Add to cycle").click();
     await getButton(page, "Create cycle and add").click();
-    await getButton(page, "See ranking").click();
+    await getButton(page, "ATP ranking").click();
     await expect(getButton(page, /^Rank 1, .*Points 100/)).toHaveCount(1);
     await page.goto(paths.toPlayerStats(group.id, group.players[2].id));
     await expect(getText(page, /Inès refereed \d match/)).toBeVisible();
