@@ -60,6 +60,7 @@ export const GROUP_SCENARIOS: Record<string, Scenario> = {
     list: [loadApp(paths.toCycles(groupId), createHistoryGroup, () => emptyGroup)],
     ranking: [pressButton(/^Badminton cycle/)],
     help: [pressButton("How the ranking works")],
+    grades: [closeSheet, pressButton("Export grades")],
     edit: [closeSheet, pressButton("Edit cycle")],
     sessions: [closeSheet, pressTab("Sessions")],
     "pair scale": [pressButton(/^Split by level/)]

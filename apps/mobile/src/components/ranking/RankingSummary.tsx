@@ -28,10 +28,12 @@ export function RankingSummary({ group, tournament, names }: TournamentContext):
 
   if (status !== "done")
     return (
-      <Notice
-        title={`${rows.length} of ${entrants.length} positions decided`}
-        message={`${unplayedMatches} left. Play on, or choose Finish now in the board’s options.`}
-      />
+      <Column style={styles.summary}>
+        <Notice
+          title={`${rows.length} of ${entrants.length} positions decided`}
+          message={`${unplayedMatches} left. Play on, or choose Finish now in the board’s options.`}
+        />
+      </Column>
     );
   return (
     <Column style={styles.summary}>

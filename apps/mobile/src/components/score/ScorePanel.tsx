@@ -42,7 +42,7 @@ export const ScorePanel = memo(function ScorePanel({
   onOpenKeypad
 }: ScorePanelProps): ReactElement {
   const styles = useStyles();
-  const { isTablet, isShort } = useLayout();
+  const { isTablet, isShort, hasLargeText } = useLayout();
   const isLarge = isTablet && !isShort;
   const score = draft.scores[side];
   const opponentScore = draft.scores[getOppositeSide(side)];
@@ -55,7 +55,7 @@ export const ScorePanel = memo(function ScorePanel({
       style={[styles.panel, isLarge && styles.largePanel, isWinner && styles.winner]}
     >
       <Column justify="center" style={[styles.name, isShort && styles.shortName]}>
-        <AppText variant={isLarge ? "title" : "button"} align="center">
+        <AppText variant={isLarge ? "title" : hasLargeText ? "label" : "button"} align="center">
           {playerName}
         </AppText>
       </Column>

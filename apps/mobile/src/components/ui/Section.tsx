@@ -14,10 +14,11 @@ interface SectionProps {
 }
 
 export function Section({ title, description, action, children }: SectionProps): ReactElement {
+  const hasTallAction = Boolean(action) && !description;
   return (
     <Column>
-      <Row style={Boolean(action) && !description && styles.actionRow}>
-        <Column gap="none" flex>
+      <Row style={hasTallAction && styles.actionRow}>
+        <Column gap="none" flex style={hasTallAction && styles.title}>
           <AppText variant="section" headingLevel={2}>
             {title}
           </AppText>
@@ -31,4 +32,7 @@ export function Section({ title, description, action, children }: SectionProps):
 }
 
 // A control is taller than the title, and must not change the spacing of the sections.
-const styles = StyleSheet.create({ actionRow: { marginVertical: -spacing.sm } });
+const styles = StyleSheet.create({
+  actionRow: { marginVertical: -spacing.sm },
+  title: { paddingVertical: spacing.sm }
+});

@@ -66,7 +66,7 @@ export function DeleteSheet({ group, tournament, onClose }: TournamentSheetProps
             label={deletesBoth ? "Delete both" : "Delete"}
             onSubmit={submitDeletion}
           />
-          <Button label="Cancel" onPress={onClose} />
+          <Button size="large" label="Cancel" onPress={onClose} />
         </>
       }
     >
