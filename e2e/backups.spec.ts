@@ -5,7 +5,7 @@ import { encodeSnapshot } from "../apps/mobile/src/storage/snapshot";
 import { createClass } from "../dev/demo/createClass";
 import { addTournament } from "../dev/demo/createTournament";
 import { confirmRestore, pickBackupFile } from "./support/backups";
-import { playBoardMatches, readPositions, selectOption } from "./support/board";
+import { playBoardMatches, readPositions, openBoardOption } from "./support/board";
 import { openBoardFromHome } from "./support/home";
 import { getButton, getSheet, getText } from "./support/locators";
 import { fillStorageQuota, openApp, readStoredGroups } from "./support/storage";
@@ -24,7 +24,7 @@ test("acceptance 12: restoring a backup brings back a deleted tournament", async
   await expect(page.getByTestId("backup")).toContainText(/\d kB1 group · 12 players · 1 tournament/);
   await getButton(page, "Go back").click();
   await openBoardFromHome(page);
-  await selectOption(page, "Delete[^,]*");
+  await openBoardOption(page, "Delete[^,]*");
   await getButton(getSheet(page), /^Delete/).click();
   await expect(getText(page, "5B · 12")).toBeVisible();
   await expect(page.getByTestId("running-session")).toHaveCount(0);

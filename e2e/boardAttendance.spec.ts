@@ -2,7 +2,7 @@ import { setAttendance } from "@classcourt/domain";
 
 import { createClass } from "../dev/demo/createClass";
 import { addTournament } from "../dev/demo/createTournament";
-import { getMatches, getStandingRows, getTab, selectOption } from "./support/board";
+import { getMatches, getStandingRows, getTab, openBoardOption } from "./support/board";
 import { openBoard } from "./support/boardSetup";
 import { openBoardFromHome } from "./support/home";
 import { getButton, getSheet } from "./support/locators";
@@ -26,7 +26,7 @@ async function readAbsentNames(page) {
 
 test("a late pupil joins the chosen pool, whose results stand, and is marked present", async ({ page }) => {
   await openBoard(page, addTournament(createClassWithAbsence(7), { resultCount: 4 }));
-  await selectOption(page, "Late arrival");
+  await openBoardOption(page, "Late arrival");
   await getSheet(page).getByRole("radio", { name: "Pool B" }).click();
   await expect(getSheet(page)).toContainText("Pool B gets 3 more matches");
   await getButton(page, "Add Léa M.").click();
@@ -45,7 +45,7 @@ test("late arrival says why it is closed after a knockout match", async ({ page 
 
 test("an absence forfeits a pupil's matches, and their return reopens them", async ({ page }) => {
   await openBoard(page, addTournament(createClass({ playerCount: 4 })));
-  await selectOption(page, "Absence and return");
+  await openBoardOption(page, "Absence and return");
   await getAttendanceChip(page, "Noé B.").click();
   await expect(getSheet(page)).toContainText("Out of play: Noé B.");
   await getButton(page, "Save attendance").click();
@@ -53,7 +53,7 @@ test("an absence forfeits a pupil's matches, and their return reopens them", asy
   await expect(getMatches(page, "done")).toHaveText([/Absent/, /Absent/, /Absent/]);
   await expect(getStandingRows(page).last()).toHaveAccessibleName(/^Rank 4, Noé B\., Absent, /);
 
-  await selectOption(page, "Absence and return");
+  await openBoardOption(page, "Absence and return");
   await getAttendanceChip(page, "Noé B.").click();
   await expect(getSheet(page)).toContainText("Back in play: Noé B.");
   await getButton(page, "Save attendance").click();

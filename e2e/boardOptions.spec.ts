@@ -7,7 +7,7 @@ import {
   getTab,
   openReadyMatch,
   readPositions,
-  selectOption
+  openBoardOption
 } from "./support/board";
 import { openBoard } from "./support/boardSetup";
 import { getButton, getSheet, getText } from "./support/locators";
@@ -18,7 +18,7 @@ import { expect, test } from "./support/test";
 
 test("Finish now gives the ranking that it showed, and the tournament can be reopened", async ({ page }) => {
   await openBoard(page, addTournament(createClass({ playerCount: 8 }), { resultCount: 9 }));
-  await selectOption(page, "Finish now");
+  await openBoardOption(page, "Finish now");
   await expect(getSheet(page)).toContainText("7 matches not played");
   const previewRows = await readPositions(getSheet(page));
   expect(previewRows).toHaveLength(8);
@@ -33,7 +33,7 @@ test("Finish now gives the ranking that it showed, and the tournament can be reo
   expect(await readPositions(page)).toEqual(previewRows);
 
   await getButton(page, "Match board").click();
-  await selectOption(page, "Reopen");
+  await openBoardOption(page, "Reopen");
   await expect(getTab(page, "Pool B")).toHaveAccessibleName("Pool B, 3 to play");
 });
 
@@ -42,7 +42,7 @@ test("Finish now takes a live score only when asked to", async ({ page }) => {
   const [, leaderName] = await openReadyMatch(page);
   await addPoints(page, "B", 3);
   await getButton(page, "Close").click();
-  await selectOption(page, "Finish now");
+  await openBoardOption(page, "Finish now");
   await expect(getPositionRows(page).first()).toContainText(leaderName.slice(0, -1));
 
   const toggle = page.getByRole("switch", { name: "Take the current scores" });
@@ -57,7 +57,7 @@ test("Finish now takes a live score only when asked to", async ({ page }) => {
 
 test("Finish now takes the typed scores of the matches on court, except a tied one", async ({ page }) => {
   await openBoard(page, addTournament(createClass({ playerCount: 4 }), { courtNumbers: [1, 2] }));
-  await selectOption(page, "Finish now");
+  await openBoardOption(page, "Finish now");
   const inputs = page.getByRole("textbox", { name: /^Current score of / });
   await expect(inputs).toHaveCount(4);
   for (const [index, text] of ["6", "-4", "5", "5"].entries()) await inputs.nth(index).fill(text);
@@ -70,7 +70,7 @@ test("Finish now takes the typed scores of the matches on court, except a tied o
 
 test("a tournament is renamed, and an invalid name is refused", async ({ page }) => {
   await openBoard(page, addTournament(createClass({ playerCount: 4 })));
-  await selectOption(page, "Rename");
+  await openBoardOption(page, "Rename");
   for (const [name, message] of [
     [" ", "Enter a name"],
     ["x".repeat(41), "Use 40 characters at most"]
@@ -88,28 +88,28 @@ test("a tournament is renamed, and an invalid name is refused", async ({ page })
 
 test("the options lead to courts, export and the gym display", async ({ page }) => {
   await openBoard(page, addTournament(createClass({ playerCount: 4 })));
-  await selectOption(page, "Courts");
+  await openBoardOption(page, "Courts");
   await fillField(page, "Courts", 2);
   await getButton(page, "Save").click();
   await expect(getTab(page, "Courts")).toBeVisible();
   await expect(getMatches(page, "ready").filter({ hasText: "Court" })).toHaveCount(2);
 
-  await selectOption(page, "Export");
+  await openBoardOption(page, "Export");
   await expect(getButton(page, "Pool sheets as PDF")).toBeEnabled();
   await getButton(page, "Close").click();
-  await selectOption(page, "Gym display");
+  await openBoardOption(page, "Gym display");
   await expect(page).toHaveURL(/\/display$/);
 });
 
 test("deleting a tournament says what is lost and can be cancelled", async ({ page }) => {
   await openBoard(page, addTournament(createClass({ playerCount: 4 }), { resultCount: 3 }));
-  await selectOption(page, "Delete");
+  await openBoardOption(page, "Delete");
   await expect(getSheet(page)).toContainText(
     "You will lose the draw, 3 results and the statistics from them."
   );
   await getButton(page, "Cancel").click();
   await expect(getMatches(page, "done")).toHaveCount(3);
-  await selectOption(page, "Delete");
+  await openBoardOption(page, "Delete");
   await getButton(page, "Delete").click();
   await expect(page).toHaveURL("/");
   expect((await readStoredGroups(page))[0].tournamentEntries).toEqual([]);

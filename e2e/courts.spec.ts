@@ -1,14 +1,10 @@
-import { paths } from "../apps/mobile/src/navigation/paths";
-import { getTab, selectOption } from "./support/board";
+import { getTab, openBoardOption } from "./support/board";
+import { openBoard } from "./support/boardSetup";
 import { createGymGroup, finishFirstSide, getCourt, readPairing } from "./support/courts";
 import { getButton, getSheet, getToast } from "./support/locators";
 import { addPoints, enterWin } from "./support/score";
-import { fillStorageQuota, openApp, releaseStorageQuota } from "./support/storage";
+import { fillStorageQuota, releaseStorageQuota } from "./support/storage";
 import { expect, test } from "./support/test";
-
-function openBoard(page, group, sideIndex = 0) {
-  return openApp(page, [group], paths.toBoard(group.tournamentEntries[sideIndex].id));
-}
 
 function expectPairing(page, court, expectedPairing) {
   return expect.poll(() => readPairing(getCourt(page, court))).toBe(expectedPairing);
@@ -64,7 +60,7 @@ test("a match is moved, sent back and called from the queue, and the courts surv
 
 test("courts and referees are added during play, and a failed save keeps the choices", async ({ page }) => {
   await openBoard(page, createGymGroup({ courtNumbers: [], resultCount: 2 }));
-  await selectOption(page, "Courts");
+  await openBoardOption(page, "Courts");
   const sheet = getSheet(page);
   await sheet.getByRole("textbox", { name: "Courts" }).fill("6");
   await sheet

@@ -6,7 +6,7 @@ import {
   getSideButton,
   getTab,
   readPositions,
-  selectOption
+  openBoardOption
 } from "./support/board";
 import { getCourt, readPairing } from "./support/courts";
 import { getButton, getText, getToast } from "./support/locators";
@@ -32,7 +32,7 @@ async function playRotation(page) {
 }
 
 async function toggleAttendance(page, shortNames) {
-  await selectOption(page, "Absence and return");
+  await openBoardOption(page, "Absence and return");
   for (const shortName of shortNames) await getAttendanceChip(page, shortName).click();
   await getButton(page, "Save attendance").click();
 }
@@ -57,7 +57,7 @@ test("a lesson of 28 pupils on 7 courts runs from attendance to a cycle", async 
   });
 
   await test.step("one arrives late", async () => {
-    await selectOption(page, "Late arrival");
+    await openBoardOption(page, "Late arrival");
     await page.getByRole("radio", { name: "Léa M." }).click();
     await getButton(page, "Add Léa M.").click();
     await playRotation(page);
@@ -69,7 +69,7 @@ test("a lesson of 28 pupils on 7 courts runs from attendance to a cycle", async 
     await toggleAttendance(page, [injuredName, returningName]);
     await expect(getCourt(page).filter({ hasText: injuredName })).toHaveCount(0);
     await toggleAttendance(page, [returningName]);
-    await selectOption(page, "Absence and return");
+    await openBoardOption(page, "Absence and return");
     await expect(getAttendanceChip(page, injuredName)).not.toBeChecked();
     await expect(getAttendanceChip(page, returningName)).toBeChecked();
     await getButton(page, "Close").click();

@@ -9,7 +9,7 @@ import {
   CYCLE_ID
 } from "../packages/domain/test/support/cycles";
 import { createPlayers, createTestGroup } from "../packages/domain/test/support/players";
-import { getTab, selectOption } from "./support/board";
+import { getTab, openBoardOption } from "./support/board";
 import { getAtpRow, getFigure } from "./support/cycles";
 import { getButton, getSheet, getText, getToast } from "./support/locators";
 import { enterWin } from "./support/score";
@@ -156,7 +156,7 @@ test("both ways to delete the upper side of a pair state the new points of the l
     "In Winter, Lesson lower will count from 1st: its winner goes from 55 to 100"
   );
   await openApp(page, [addCycleSession(group, CYCLE_ID, "upper")], paths.toBoard("upper"));
-  await selectOption(page, "Delete");
+  await openBoardOption(page, "Delete");
   await expect(warning).toBeInViewport();
   await selectOptions(page, "Both tournaments");
   await expect(warning).toBeHidden();

@@ -1,7 +1,6 @@
 import { createClass } from "../dev/demo/createClass";
 import { addFinishedCycle } from "../dev/demo/createHistory";
 import { PHONE_VIEWPORT } from "./support/browser";
-import { openGroupFromHome } from "./support/home";
 import { getButton, getSheet } from "./support/locators";
 import { getCenter } from "./support/setup";
 import { openApp, readStoredGroups } from "./support/storage";

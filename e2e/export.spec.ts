@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import { paths } from "../apps/mobile/src/navigation/paths";
 import { createClass } from "../dev/demo/createClass";
 import { addTournament, addTournamentPair } from "../dev/demo/createTournament";
-import { createCycleGroup } from "../packages/domain/test/support/reports";
+import { createReportGroup } from "../packages/domain/test/support/reports";
 import { getButton, getSheet, getText, getToast } from "./support/locators";
 import { fillStorageQuota, openApp } from "./support/storage";
 import { expect, test } from "./support/test";
@@ -62,21 +62,19 @@ test("a touch device shares the file, and downloads it only when sharing is refu
 });
 
 test("a failed PDF offers a retry, which prints the report under its file name", async ({ page }) => {
-  await openApp(page, [createCycleGroup()], paths.toCycle("cycle"));
+  await openApp(page, [createReportGroup()], paths.toCycle("cycle"));
   await getButton(page, "Export").click();
   const appTitle = await page.title();
   const readPrintCalls = await recordPrintCalls(page, 1);
   await getButton(page, "ATP ranking as PDF").click();
   await expect(page.getByRole("alert")).toContainText("The PDF could not be exported.");
   await getButton(page, "Retry").click();
-  await expect
-    .poll(readPrintCalls)
-    .toEqual([
-      {
-        title: expect.stringMatching(/^5B_Winter_ATP-ranking_/),
-        text: expect.stringContaining("First3 LAST3")
-      }
-    ]);
+  await expect.poll(readPrintCalls).toEqual([
+    {
+      title: expect.stringMatching(/^5B_Winter_ATP-ranking_/),
+      text: expect.stringContaining("First3 LAST3")
+    }
+  ]);
   await expect(page.getByRole("alert")).toHaveCount(0);
   await expect(page).toHaveTitle(appTitle);
 });
@@ -106,7 +104,7 @@ test("a running tournament prints its pool sheets, and an earlier one can be cho
 
 test("a cycle's grades are previewed, downloaded and copied", async ({ page, context }) => {
   await context.grantPermissions(["clipboard-read", "clipboard-write"]);
-  await openApp(page, [createCycleGroup()], paths.toCycle("cycle"));
+  await openApp(page, [createReportGroup()], paths.toCycle("cycle"));
   await getButton(page, "Export").click();
   await getButton(page, SCHOOL_EXPORT_LABEL).click();
   await expect(page.getByLabel("LAST1, First1, Note 5, Missed 1")).toBeVisible();

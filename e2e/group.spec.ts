@@ -1,14 +1,8 @@
 import { paths } from "../apps/mobile/src/navigation/paths";
 import { createClass } from "../dev/demo/createClass";
 import { addTournament } from "../dev/demo/createTournament";
-import { getButton, getSheet, getText } from "./support/locators";
-import {
-  createGroupFromHome,
-  getTextbox,
-  readStoredPlayers,
-  submitPlayerForm,
-  summarizePlayers
-} from "./support/roster";
+import { getButton, getSheet, getText, getTextbox } from "./support/locators";
+import { createGroupFromHome, readStoredPlayers, submitPlayerForm, summarizePlayers } from "./support/roster";
 import { openApp, readStoredGroups } from "./support/storage";
 import { expect, test } from "./support/test";
 

@@ -2,10 +2,9 @@ import { readFile } from "node:fs/promises";
 
 import { paths } from "../apps/mobile/src/navigation/paths";
 import { createClass } from "../dev/demo/createClass";
-import { getButton, getSheet, getText, getToast } from "./support/locators";
+import { getButton, getSheet, getText, getTextbox, getToast } from "./support/locators";
 import {
   chooseRosterFile,
-  getTextbox,
   pastePlayers,
   readRosterFixture,
   readStoredPlayers,

@@ -3,8 +3,7 @@ import type { Locator, Page } from "@playwright/test";
 import { createClass } from "../dev/demo/createClass";
 import { addTournament } from "../dev/demo/createTournament";
 import { getMatches, getPositionRows, readPositions } from "./support/board";
-import { getButton, getSheet } from "./support/locators";
-import { getTextbox } from "./support/roster";
+import { getButton, getSheet, getTextbox } from "./support/locators";
 import { openApp } from "./support/storage";
 import { expect, test } from "./support/test";
 

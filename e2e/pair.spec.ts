@@ -10,7 +10,7 @@ import {
   getTab,
   playBoardMatches,
   readPositions,
-  selectOption
+  openBoardOption
 } from "./support/board";
 import { enterAlphabeticalWin, openBoard } from "./support/boardSetup";
 import { getButton, getSheet } from "./support/locators";
@@ -136,7 +136,7 @@ test("a finished side's ranking offers its courts and leads to the other board",
 
 test("deleting one side shows the other on its own", async ({ page }) => {
   await openBoard(page, addTournamentPair(createClass({ playerCount: 8 }), { resultCount: 2 }));
-  await selectOption(page, "Delete");
+  await openBoardOption(page, "Delete");
   await getButton(page, "Delete").click();
   await expect(page.getByRole("heading", { level: 1 })).toHaveText("Blue");
   await expect(getSideButton(page, 0)).toBeHidden();
@@ -145,7 +145,7 @@ test("deleting one side shows the other on its own", async ({ page }) => {
 
 test("both sides can be deleted at once", async ({ page }) => {
   await openBoard(page, addTournamentPair(createClass({ playerCount: 8 }), { resultCount: 2 }));
-  await selectOption(page, "Delete");
+  await openBoardOption(page, "Delete");
   await selectOptions(page, "Both tournaments");
   await expect(getSheet(page)).toContainText("4 results");
   await getButton(page, "Delete both").click();

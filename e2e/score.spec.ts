@@ -1,6 +1,7 @@
 import { createClass } from "../dev/demo/createClass";
 import { addTournamentPair } from "../dev/demo/createTournament";
 import { getMatches, getStandingRows, openReadyMatch } from "./support/board";
+import { openNewBoard } from "./support/boardSetup";
 import { getButton, getSheet, getToast } from "./support/locators";
 import {
   addPoints,
@@ -11,12 +12,17 @@ import {
   typeScore,
   validateScore
 } from "./support/score";
-import { openBoard, readOutcomes } from "./support/scoreBoard";
-import { fillStorageQuota, openApp, readStoredGroups, releaseStorageQuota } from "./support/storage";
+import {
+  fillStorageQuota,
+  openApp,
+  readOutcomes,
+  readStoredGroups,
+  releaseStorageQuota
+} from "./support/storage";
 import { expect, test } from "./support/test";
 
 test("acceptance 4: 9–7 is refused with 11 points to win, as are 11–11 and 100", async ({ page }) => {
-  await openBoard(page);
+  await openNewBoard(page);
   await openReadyMatch(page);
   for (const [scoreA, scoreB, message] of [
     [9, 7, "The winner needs at least 11 points"],
@@ -41,7 +47,7 @@ for (const [pointsToWin, losingScore] of [
   test(`${pointsToWin}–${losingScore} takes three taps, with no scrolling or text field`, async ({
     page
   }) => {
-    await openBoard(page, { scoring: { pointsToWin } });
+    await openNewBoard(page, { scoring: { pointsToWin } });
     const [winnerName] = await openReadyMatch(page);
     await expect(getSheet(page).getByRole("checkbox").last()).toBeInViewport({ ratio: 0.99 });
     await expect(getSheet(page).getByRole("textbox")).toHaveCount(0);
@@ -54,14 +60,14 @@ for (const [pointsToWin, losingScore] of [
 }
 
 test("a timed 14–9 takes six taps", async ({ page }) => {
-  await openBoard(page, { scoring: { timeLimitMin: 4 } });
+  await openNewBoard(page, { scoring: { timeLimitMin: 4 } });
   await getMatches(page, "ready").first().tap();
   for (const label of ["1", "4", "Next score", "9", "Validate"]) await getButton(getSheet(page), label).tap();
   await expect.poll(() => readOutcomes(page)).toEqual([{ scoreA: 14, scoreB: 9 }]);
 });
 
 test("a live score survives a restart, and Undo brings it back", async ({ page }) => {
-  await openBoard(page);
+  await openNewBoard(page);
   await openReadyMatch(page);
   await addPoints(page, "A", 5);
   await addPoints(page, "B", 3);
@@ -78,7 +84,7 @@ test("a live score survives a restart, and Undo brings it back", async ({ page }
 });
 
 test("one side or both can forfeit", async ({ page }) => {
-  await openBoard(page);
+  await openNewBoard(page);
   const [, winnerName] = await openReadyMatch(page);
   await toggleForfeit(page, "A", "Forfeit");
   await validateScore(page);
@@ -92,7 +98,7 @@ test("one side or both can forfeit", async ({ page }) => {
 });
 
 test("Absent withdraws a player, who can come back from any of their forfeits", async ({ page }) => {
-  await openBoard(page);
+  await openNewBoard(page);
   const [name] = await openReadyMatch(page);
   await toggleForfeit(page, "A", "Absent");
   await expect(getSheet(page)).toContainText(`${name} is withdrawn: every match left is a forfeit`);
@@ -109,7 +115,7 @@ test("Absent sets the player's absent flag in the group, and Undo clears it", as
     (await readStoredGroups(page))[0].players
       .filter(({ absent }) => absent)
       .map(({ firstName }) => firstName);
-  await openBoard(page);
+  await openNewBoard(page);
   const [name] = await openReadyMatch(page);
   await toggleForfeit(page, "A", "Absent");
   await toggleForfeit(page, "B", "Forfeit");
@@ -120,7 +126,7 @@ test("Absent sets the player's absent flag in the group, and Undo clears it", as
 });
 
 test("a double tap on Validate saves once and reaches nothing under the sheet", async ({ page }) => {
-  await openBoard(page, { formula: { kind: "quick" } }, 8);
+  await openNewBoard(page, { formula: { kind: "quick" } }, 8);
   // The right end of the button lies over the toast's Undo on a phone.
   for (const [index, widthFraction] of [0.5, 0.75].entries()) {
     await openReadyMatch(page);
@@ -150,7 +156,7 @@ test("in a pair, the sheet names the side, court and referee, and the toast call
 });
 
 test("a score that cannot be saved stays, also across a visit to Backups", async ({ page }) => {
-  await openBoard(page);
+  await openNewBoard(page);
   await openReadyMatch(page);
   await fillStorageQuota(page);
   await addPoints(page, "B", 1);
@@ -169,7 +175,7 @@ test("a score that cannot be saved stays, also across a visit to Backups", async
 });
 
 test("a phone in landscape shows every losing score and keypad key without scrolling", async ({ page }) => {
-  await openBoard(page);
+  await openNewBoard(page);
   await openReadyMatch(page);
   for (const viewport of [
     { width: 740, height: 360 },

@@ -1,9 +1,9 @@
 import { STANDARD_FORMULA } from "../dev/demo/createTournament";
 import { getMatches, getStandingRows, getTab, playBoardMatches } from "./support/board";
+import { enterAlphabeticalWin, openNewBoard } from "./support/boardSetup";
 import { getButton, getSheet, getToast } from "./support/locators";
 import { addPoints, enterWin, expectDraftScore, validateScore } from "./support/score";
-import { openBoard, readOutcomes } from "./support/scoreBoard";
-import { readStoredGroups } from "./support/storage";
+import { readOutcomes, readStoredGroups } from "./support/storage";
 import { expect, test } from "./support/test";
 
 const RESULT_COUNT = 8;
@@ -13,10 +13,10 @@ const RESULT_COUNT = 8;
  * to the match between the two qualifiers of pool A, with its winner's and its loser's side.
  */
 async function playUntilFinal(page) {
-  await openBoard(page, { formula: { ...STANDARD_FORMULA, poolSize: 3 } }, 6);
+  await openNewBoard(page, { formula: { ...STANDARD_FORMULA, poolSize: 3 } }, 6);
   await playBoardMatches(page, {
     maxMatchCount: RESULT_COUNT,
-    enterResult: ([nameA, nameB]) => enterWin(page, nameA < nameB ? "A" : "B")
+    enterResult: (names) => enterAlphabeticalWin(page, names)
   });
   await getTab(page, "Pool A").click();
   const [winnerName, loserName] = await Promise.all(
@@ -30,7 +30,7 @@ async function playUntilFinal(page) {
 }
 
 test("a finished match changes only on Validate, and its result can be cleared", async ({ page }) => {
-  await openBoard(page);
+  await openNewBoard(page);
   await playBoardMatches(page, { maxMatchCount: 1 });
   const storedGroups = await readStoredGroups(page);
   await getMatches(page, "done").first().click();

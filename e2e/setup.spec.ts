@@ -17,12 +17,14 @@ import {
   startFullTournament,
   submitSetup
 } from "./support/setup";
-import { fillStorageQuota, openApp, readStoredGroups, releaseStorageQuota } from "./support/storage";
+import {
+  fillStorageQuota,
+  openApp,
+  readStoredGroups,
+  readTournaments,
+  releaseStorageQuota
+} from "./support/storage";
 import { expect, test } from "./support/test";
-
-async function readTournaments(page) {
-  return listTournaments((await readStoredGroups(page))[0]);
-}
 
 test("acceptance 3: 12 players with mixed balancing give 3 pools of 2F/2M and 18 matches", async ({
   page

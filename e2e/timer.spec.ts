@@ -1,8 +1,8 @@
 import { paths } from "../apps/mobile/src/navigation/paths";
 import { getSideButton } from "./support/board";
+import { openBoard } from "./support/boardSetup";
 import { createGymGroup, getCourt } from "./support/courts";
 import { getButton, getText } from "./support/locators";
-import { openApp } from "./support/storage";
 import { expect, test } from "./support/test";
 
 /** Stops the page's clock at `time`; its timers keep running. */
@@ -10,14 +10,14 @@ function setTime(page, time) {
   return page.clock.setFixedTime(new Date(`2027-01-07T${time}`));
 }
 
-async function openBoard(page, scoring) {
+async function openPairBoard(page, scoring) {
   const group = createGymGroup({ scoring, createdAt: new Date("2027-01-07T08:55").toISOString() });
   await setTime(page, "09:00:00");
-  await openApp(page, [group], paths.toBoard(group.tournamentEntries[0].id));
+  await openBoard(page, group);
 }
 
 test("points mode has a projected finish and no timer", async ({ page }) => {
-  await openBoard(page, { pointsToWin: 11 });
+  await openPairBoard(page, { pointsToWin: 11 });
   await expect(getCourt(page)).toHaveCount(7);
   await expect(page.getByRole("timer")).toHaveCount(0);
   await expect(getText(page, "Ends about 09:53 · 53 min left")).toBeVisible();
@@ -28,7 +28,7 @@ test("points mode has a projected finish and no timer", async ({ page }) => {
 test("the timer is shared by the pair, and follows the clock through a pause and a restart", async ({
   page
 }) => {
-  await openBoard(page, { timeLimitMin: 5 });
+  await openPairBoard(page, { timeLimitMin: 5 });
   const timer = page.getByRole("timer");
   await getButton(page, "Start timer").click();
   await setTime(page, "09:01:15");
@@ -54,7 +54,7 @@ test("the alarm sounds once, with the display over the board and also on Home", 
     navigator.vibrate = () => recordAlarmEvent("vibration");
     HTMLMediaElement.prototype.play = () => recordAlarmEvent("sound");
   });
-  await openBoard(page, { timeLimitMin: 5 });
+  await openPairBoard(page, { timeLimitMin: 5 });
   await getButton(page, "Start timer").click();
   await getButton(page, "Gym display").click();
   await setTime(page, "09:05:00");

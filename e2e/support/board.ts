@@ -48,7 +48,7 @@ export async function readPositions(scope: Page | Locator) {
 }
 
 /** Opens the options sheet and taps the row whose title is `title`. */
-export async function selectOption(page: Page, title: string): Promise<void> {
+export async function openBoardOption(page: Page, title: string): Promise<void> {
   await getButton(page, "Options").click();
   await getButton(getSheet(page), new RegExp(`^${title}(,|$)`)).click();
 }
@@ -92,7 +92,7 @@ export async function playBoardMatches(
 
 /** Confirms Finish now for the side on screen, and waits for its ranking. */
 export async function finishTournament(page: Page): Promise<void> {
-  await selectOption(page, "Finish now");
+  await openBoardOption(page, "Finish now");
   await getButton(getSheet(page), "Finish with this ranking").click();
   await expect(getRankingHeading(page)).toBeVisible();
 }

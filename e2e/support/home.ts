@@ -10,10 +10,6 @@ async function openHomeItem(page: Page, item: Locator): Promise<void> {
   }).toPass({ timeout: 20_000 });
 }
 
-export function openGroupFromHome(page: Page, groupName: string): Promise<void> {
-  return openHomeItem(page, page.getByRole("button", { name: `${groupName} · ` }));
-}
-
 /** Opens the board of the newest running tournament. */
 export function openBoardFromHome(page: Page): Promise<void> {
   return openHomeItem(page, page.getByTestId("running-session").first());

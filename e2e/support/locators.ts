@@ -18,3 +18,7 @@ export function getSheet(page: Page): Locator {
 export function getToast(page: Page): Locator {
   return page.getByRole("status");
 }
+
+export function getTextbox(page: Page, name: string): Locator {
+  return page.getByRole("textbox", { name, exact: true });
+}

@@ -1,19 +1,14 @@
 import { readFileSync } from "node:fs";
-
 import type { PlayerInput } from "@classcourt/domain";
-import { expect, type Locator, type Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
-import { getButton, getSheet } from "./locators";
+import { getButton, getSheet, getTextbox } from "./locators";
 import { readStoredGroups } from "./storage";
 
 const GENDER_NAMES = { F: "Female", M: "Male", X: "Other" };
 
 export function readRosterFixture(fileName: string): Buffer {
   return readFileSync(require.resolve(`../../packages/domain/test/csv/fixtures/${fileName}`));
-}
-
-export function getTextbox(page: Page, name: string): Locator {
-  return page.getByRole("textbox", { name, exact: true });
 }
 
 /** From Home. Ends on the new group's screen. */

@@ -4,7 +4,7 @@ import { expect, type Locator, type Page } from "@playwright/test";
 import { getButton, getSheet } from "./locators";
 
 /** One player's half of the open score sheet. */
-export function getScorePanel(page: Page, side: Side): Locator {
+function getScorePanel(page: Page, side: Side): Locator {
   return getSheet(page)
     .getByRole("group")
     .nth(side === "A" ? 0 : 1);

@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
-import { getButton } from "./locators";
+import { getButton, getTextbox } from "./locators";
 
 /** An option card, a segment or a switch whose accessible name starts with `title`. */
 export function getOption(page: Page, title: string): Locator {
@@ -17,7 +17,7 @@ export async function selectOptions(page: Page, ...titles: string[]): Promise<vo
 
 /** Types into a text field or a stepper. */
 export async function fillField(page: Page, label: string, value: string | number): Promise<void> {
-  await page.getByRole("textbox", { name: label, exact: true }).fill(String(value));
+  await getTextbox(page, label).fill(String(value));
 }
 
 export async function openStep(

@@ -1,4 +1,4 @@
-import type { Group } from "@classcourt/domain";
+import { listTournaments, type Group, type MatchResult, type Tournament } from "@classcourt/domain";
 import type { Page } from "@playwright/test";
 
 import type { Settings } from "../../apps/mobile/src/storage/settings";
@@ -30,6 +30,16 @@ export function readStoredGroups(page: Page): Promise<Group[]> {
       .filter(([key]) => key.includes("/group/"))
       .map(([, value]) => JSON.parse(value).data)
   );
+}
+
+/** The stored tournaments of the first group. */
+export async function readTournaments(page: Page): Promise<Tournament[]> {
+  return listTournaments((await readStoredGroups(page))[0]);
+}
+
+/** The stored outcomes of the first tournament, in their order of entry. */
+export async function readOutcomes(page: Page): Promise<MatchResult[]> {
+  return (await readTournaments(page))[0].results.map(({ outcome }) => outcome);
 }
 
 const FILLER_KEY = "filler";

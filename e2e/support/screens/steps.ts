@@ -2,7 +2,7 @@ import type { Group } from "@classcourt/domain";
 import { expect, type Page } from "@playwright/test";
 
 import { getMatches, getTab } from "../board";
-import { getButton, getSheet } from "../locators";
+import { getButton, getSheet, getTextbox } from "../locators";
 import { openApp } from "../storage";
 
 export type Step = (page: Page) => Promise<unknown>;
@@ -44,7 +44,7 @@ export function pressMatch(status: "ready" | "done"): Step {
 }
 
 export function fillTextbox(name: string, text: string): Step {
-  return (page) => page.getByRole("textbox", { name, exact: true }).fill(text);
+  return (page) => getTextbox(page, name).fill(text);
 }
 
 /** For a control that only one of the two layouts has. */

@@ -4,9 +4,9 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { createClass } from "../../../../dev/demo/createClass";
 import { addTournament, addTournamentPair, HEAVIEST_FORMULA } from "../../../../dev/demo/createTournament";
-import { pressControl } from "../support/pressControl";
+import { pressControl, pressElement } from "../support/pressControl";
 import { renderApp } from "../support/renderApp";
-import { createTestServices, startApp } from "../support/testServices";
+import { createTestServices, readStoredGroup } from "../support/testServices";
 
 jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),
@@ -19,14 +19,6 @@ async function renderBoard(group) {
   const services = createTestServices([group]);
   await renderApp(services, `/tournaments/${group.tournamentEntries[0].id}`);
   return services;
-}
-
-async function readStoredGroup(services) {
-  return (await startApp(services)).state.getState().groups[0];
-}
-
-async function pressElement(element) {
-  await act(async () => fireEvent.press(element));
 }
 
 test.each([

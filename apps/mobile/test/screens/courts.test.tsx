@@ -4,8 +4,9 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 import { createClass } from "../../../../dev/demo/createClass";
 import { addTournamentPair } from "../../../../dev/demo/createTournament";
 import { paths } from "../../src/navigation/paths";
+import { pressControl } from "../support/pressControl";
 import { renderApp } from "../support/renderApp";
-import { createTestServices, startApp } from "../support/testServices";
+import { createTestServices, readStoredState } from "../support/testServices";
 
 const CREATED_AT = "2027-01-07T09:00:00.000Z";
 
@@ -26,11 +27,6 @@ async function openBoard() {
   return { services, advanceClock };
 }
 
-async function pressControl(label) {
-  fireEvent.press(await screen.findByLabelText(label));
-  await act(async () => undefined);
-}
-
 test("a match is moved, and the court settings are stored", async () => {
   const { services } = await openBoard();
   await pressControl("Move the match on court 1");
@@ -41,7 +37,7 @@ test("a match is moved, and the court settings are stored", async () => {
   await pressControl(/^Referees/);
   await pressControl("Save");
   await screen.findByLabelText(/^Court 4: .*Blue.*referee/);
-  const [group] = (await startApp(services)).state.getState().groups;
+  const [group] = (await readStoredState(services)).groups;
   expect(listTournaments(group).map(({ courtPlan }) => String(courtPlan.courtNumbers))).toEqual([
     "1,2",
     "3,4"

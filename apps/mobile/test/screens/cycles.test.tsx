@@ -8,16 +8,12 @@ import {
 } from "../../../../packages/domain/test/support/cycles";
 import { paths } from "../../src/navigation/paths";
 import { renderApp } from "../support/renderApp";
-import { createTestServices, startApp } from "../support/testServices";
+import { createTestServices, readStoredState } from "../support/testServices";
 
 const pairGroup = addRankedPair(createCycleGroup(6), "level", ["p3", "p2", "p1"], ["p6", "p5", "p4"]);
 
 async function pressControls(...labels) {
   for (const label of labels) fireEvent.press((await screen.findAllByLabelText(label)).at(-1));
-}
-
-async function readState(services) {
-  return (await startApp(services)).state.getState();
 }
 
 test("a cycle is created, given a session, used for levels and deleted", async () => {
@@ -31,7 +27,7 @@ test("a cycle is created, given a session, used for levels and deleted", async (
   await screen.findByText(/levels updated$/);
   await pressControls("How the ranking works", "Close", "Edit cycle", "Delete cycle", "Delete");
   await screen.findByText("Badminton cycle deleted");
-  const [group] = (await readState(services)).groups;
+  const [group] = (await readStoredState(services)).groups;
   expect(group.players.map(({ level }) => level)).toEqual([3, 4, 4, 1, 2, 2]);
   expect(group.cycles).toEqual(pairGroup.cycles);
 });
@@ -43,7 +39,7 @@ test("a pair is added from its final ranking, then removed", async () => {
   await screen.findByLabelText(/^Rank 1, First6 LAST6, .*Points 100/);
   await pressControls("Sessions", "Remove session 1", "Remove");
   await screen.findByText("No ranking yet");
-  expect((await readState(services)).groups[0].cycles[0].tournamentIds).toEqual([]);
+  expect((await readStoredState(services)).groups[0].cycles[0].tournamentIds).toEqual([]);
 });
 
 test("an edited ATP scale is stored", async () => {
@@ -53,7 +49,7 @@ test("an edited ATP scale is stored", async () => {
   fireEvent.changeText(screen.getByLabelText("Points for 1st"), "120");
   await pressControls("Save scale");
   await screen.findByLabelText("1st 120");
-  expect((await readState(services)).settings.atpScale).toEqual([120, 80, 65, 55, 45, 40, 35]);
+  expect((await readStoredState(services)).settings.atpScale).toEqual([120, 80, 65, 55, 45, 40, 35]);
 });
 
 test("the group table opens a player's statistics in its scope", async () => {

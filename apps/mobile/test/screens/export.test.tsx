@@ -1,17 +1,13 @@
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 
-import { createCycleGroup } from "../../../../packages/domain/test/support/reports";
+import { createReportGroup } from "../../../../packages/domain/test/support/reports";
 import { paths } from "../../src/navigation/paths";
+import { pressControl } from "../support/pressControl";
 import { renderApp } from "../support/renderApp";
 import { createTestServices } from "../support/testServices";
 
-async function pressControl(label) {
-  const control = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(control));
-}
-
 test("every report of the panel reaches its service, and none writes to the store", async () => {
-  const services = createTestServices([createCycleGroup()]);
+  const services = createTestServices([createReportGroup()]);
   await renderApp(services, paths.toImportExport());
   const setSpy = jest.spyOn(services.store, "set");
   for (const title of ["Players", "Statistics", "Ladder", "Final ranking", "Match results", "ATP ranking"]) {
@@ -34,7 +30,7 @@ test("every report of the panel reaches its service, and none writes to the stor
 });
 
 test("a failed PDF offers a retry", async () => {
-  const services = createTestServices([createCycleGroup()]);
+  const services = createTestServices([createReportGroup()]);
   services.printer.sharePdf.mockRejectedValueOnce(new Error("rendering failed"));
   await renderApp(services, paths.toPlayerStats("group", "p1"));
   await pressControl("Export");
@@ -47,7 +43,7 @@ test("a failed PDF offers a retry", async () => {
 });
 
 test("a cycle's grades are shared and copied, and a refused copy is reported", async () => {
-  const services = createTestServices([createCycleGroup()]);
+  const services = createTestServices([createReportGroup()]);
   services.clipboard.writeText.mockRejectedValueOnce(new Error("clipboard unavailable"));
   await renderApp(services, paths.toCycle("cycle"));
   for (const label of ["Export", /^School software format,/, "Export CSV", "Copy", /^Values only/])

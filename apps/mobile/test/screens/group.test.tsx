@@ -3,11 +3,7 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { createClass } from "../../../../dev/demo/createClass";
 import { paths } from "../../src/navigation/paths";
 import { renderApp } from "../support/renderApp";
-import { createTestServices, startApp } from "../support/testServices";
-
-async function readGroups(services) {
-  return (await startApp(services)).state.getState().groups;
-}
+import { createTestServices, readStoredState } from "../support/testServices";
 
 test("a group is created, and its player is added, changed, edited and deleted", async () => {
   const services = createTestServices();
@@ -32,7 +28,9 @@ test("a group is created, and its player is added, changed, edited and deleted",
   fireEvent.press(await screen.findByLabelText("Delete player"));
   fireEvent.press(await screen.findByLabelText("Delete"));
   await screen.findByText("No players yet");
-  expect((await readGroups(services))[0].players).toMatchObject([{ firstName: "", deleted: true }]);
+  expect((await readStoredState(services)).groups[0].players).toMatchObject([
+    { firstName: "", deleted: true }
+  ]);
 });
 
 test("a group is renamed and deleted", async () => {
@@ -48,5 +46,5 @@ test("a group is renamed and deleted", async () => {
   fireEvent.press(await screen.findByLabelText("Delete group"));
   fireEvent.press(await screen.findByLabelText("Delete"));
   await screen.findByText("4C deleted");
-  expect(await readGroups(services)).toEqual([]);
+  expect((await readStoredState(services)).groups).toEqual([]);
 });

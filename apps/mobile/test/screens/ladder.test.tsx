@@ -4,12 +4,12 @@ import { screen } from "expo-router/testing-library";
 import { createClass } from "../../../../dev/demo/createClass";
 import { pressControl } from "../support/pressControl";
 import { renderApp } from "../support/renderApp";
-import { createTestServices, startApp } from "../support/testServices";
+import { createTestServices, readStoredGroup } from "../support/testServices";
 
 test("a ladder is ordered, a timed challenge is left open, scored, found in the history and undone", async () => {
   const group = createClass({ playerCount: 4 });
   const services = createTestServices([group]);
-  const readGroup = async () => (await startApp(services)).state.getState().groups[0];
+  const readGroup = () => readStoredGroup(services);
   const getOrder = (...indexes) => indexes.map((index) => listRankedPlayerIds(group)[index]);
   await renderApp(services, "/challenges");
 

@@ -6,7 +6,7 @@ import { addTournament } from "../../../../dev/demo/createTournament";
 import { StorageFull } from "../../src/storage/Store";
 import { pressControl } from "../support/pressControl";
 import { renderApp } from "../support/renderApp";
-import { createTestServices, startApp } from "../support/testServices";
+import { createTestServices, readStoredGroup } from "../support/testServices";
 
 async function openFirstMatch(options = {}) {
   const group = addTournament(createClass({ playerCount: 4 }), options);
@@ -18,7 +18,7 @@ async function openFirstMatch(options = {}) {
 }
 
 async function readTournament(services) {
-  return listTournaments((await startApp(services)).state.getState().groups[0])[0];
+  return listTournaments(await readStoredGroup(services))[0];
 }
 
 test("a refusal and a validation each give their haptic feedback, and Undo removes the result", async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { renderApp } from "../support/renderApp";
-import { createTestServices, startApp } from "../support/testServices";
+import { createTestServices, readStoredState } from "../support/testServices";
 
 test("a changed setting is stored", async () => {
   const services = createTestServices();
@@ -9,5 +9,5 @@ test("a changed setting is stored", async () => {
   fireEvent.press(await screen.findByLabelText("Settings"));
   fireEvent.press(await screen.findByLabelText("Increase Points to win"));
   await screen.findByDisplayValue("12");
-  expect((await startApp(services)).state.getState().settings.defaultPointsToWin).toBe(12);
+  expect((await readStoredState(services)).settings.defaultPointsToWin).toBe(12);
 });

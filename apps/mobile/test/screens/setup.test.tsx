@@ -3,17 +3,13 @@ import { act, fireEvent, screen, waitFor, within } from "expo-router/testing-lib
 import { BackHandler, Platform } from "react-native";
 
 import { createClass } from "../../../../dev/demo/createClass";
+import { pressControl } from "../support/pressControl";
 import { renderApp } from "../support/renderApp";
-import { createTestServices, startApp } from "../support/testServices";
+import { createTestServices, readStoredGroup } from "../support/testServices";
 
-async function pressControl(label) {
-  const control = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(control));
-}
-
-async function readStoredGroup(services) {
+async function readGroupAfterStart(services) {
   await waitFor(() => expect(screen.getPathname()).toMatch(/^\/tournaments\//));
-  return (await startApp(services)).state.getState().groups[0];
+  return readStoredGroup(services);
 }
 
 test("quick setup stores the attendance, the points and the courts", async () => {
@@ -27,7 +23,7 @@ test("quick setup stores the attendance, the points and the courts", async () =>
   await screen.findByLabelText("28 matches");
   await pressControl("Start");
 
-  const group = await readStoredGroup(services);
+  const group = await readGroupAfterStart(services);
   expect(group.players.filter(({ absent }) => absent)).toMatchObject([{ firstName: "Léa" }]);
   expect(listTournaments(group)).toMatchObject([
     { name: "Badminton 7 Jan", scoring: { pointsToWin: 12 }, courtPlan: { courtNumbers: [1] } }
@@ -49,7 +45,7 @@ test("the wizard generates a pair with the pools that were edited by tapping", a
   await pressControl("Move here, Pool B");
   await pressControl("Generate");
 
-  const [first, second] = listTournaments(await readStoredGroup(services));
+  const [first, second] = listTournaments(await readGroupAfterStart(services));
   expect(first.pools.map(({ playerIds }) => playerIds.length)).toEqual([3, 4]);
   expect(second).toMatchObject({
     name: "Boys 7 Jan",

@@ -30,6 +30,15 @@ export async function startApp(services) {
   return app;
 }
 
+/** The state that a restart would load. */
+export async function readStoredState(services) {
+  return (await startApp(services)).state.getState();
+}
+
+export async function readStoredGroup(services) {
+  return (await readStoredState(services)).groups[0];
+}
+
 /** The app's data as plain JSON, with groups in id order. */
 export function readAppData(app) {
   const { settings, groups, unreadableRecords } = app.state.getState();

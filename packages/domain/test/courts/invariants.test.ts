@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-
 import fc from "fast-check";
 
 import {
@@ -15,6 +14,7 @@ import {
   handOverCourts,
   isEntrant,
   listBookings,
+  listReadyMatches,
   listRefereeOnlyIds,
   listWaitingMatches,
   moveMatchToCourt,
@@ -31,7 +31,6 @@ import {
 } from "../../src";
 import { formulaArbitrary } from "../support/formulaArbitrary";
 import { createPairGroup, drawOnCourts, getSides, listPlayerIds, playCourt } from "../support/courts";
-import { listReadyMatches } from "../support/tournaments";
 
 const SEED = 2027;
 

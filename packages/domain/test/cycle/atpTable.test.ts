@@ -14,9 +14,9 @@ import {
   setPairScale
 } from "../../src";
 import {
-  addRankedPair,
   addRankedSessions,
   createCycleGroup,
+  createPairCycle,
   CYCLE_ID,
   formatTableRows,
   getTestTable
@@ -24,14 +24,6 @@ import {
 import { createWin, drawTestTournament, hasPlayer, playAllMatches } from "../support/tournaments";
 
 const group = addRankedSessions(createCycleGroup(3), ["p1", "p2", "p3"], ["p2", "p3", "p1"]);
-
-function createPairCycle(criterion) {
-  return addCycleSession(
-    addRankedPair(createCycleGroup(6), criterion, ["p1", "p2", "p3"], ["p4", "p5", "p6"]),
-    CYCLE_ID,
-    "upper"
-  );
-}
 
 function clearFirstResult(sourceGroup, tournamentId) {
   const tournament = getTournament(sourceGroup, tournamentId);

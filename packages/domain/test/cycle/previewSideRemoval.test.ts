@@ -1,13 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { addCycleSession, previewSideRemoval, removeTournaments } from "../../src";
-import { addRankedPair, createCycleGroup, CYCLE_ID, formatTableRows } from "../support/cycles";
-
-function createPairCycle(criterion, pairScale?) {
-  const group = addRankedPair(createCycleGroup(6), criterion, ["p1", "p2", "p3"], ["p4", "p5", "p6"]);
-  return addCycleSession(group, CYCLE_ID, "upper", pairScale);
-}
+import { previewSideRemoval, removeTournaments } from "../../src";
+import { createPairCycle, formatTableRows } from "../support/cycles";
 
 test("removing the upper side reports the lower winner's points before and after", () => {
   const group = createPairCycle("level");

@@ -10,20 +10,13 @@ import {
 } from "../../src";
 import { createLadderGroup, createPair, formatOrder, patchPlayer, playChallenge } from "../support/ladders";
 import { createPlayers, createTestGroup } from "../support/players";
-import { createWin, drawTestTournament, playAllMatches, QUICK_FORMULA } from "../support/tournaments";
+import { drawTestTournament, playToRanking, QUICK_FORMULA } from "../support/tournaments";
 
 /** Adds a round robin of `playerIds`, which finishes in that order. */
 function addFinishedTournament(group, playerIds, overrides) {
   const players = group.players.filter(({ id }) => playerIds.includes(id));
-  const tournament = playAllMatches(
-    drawTestTournament(0, QUICK_FORMULA, { players, ...overrides }),
-    (match) =>
-      createWin(
-        match,
-        playerIds.find((id) => id === match.playerAId || id === match.playerBId)
-      )
-  );
-  return putTournament(group, tournament);
+  const tournament = drawTestTournament(0, QUICK_FORMULA, { players, ...overrides });
+  return putTournament(group, playToRanking(tournament, playerIds));
 }
 
 test("a new ladder is in level order, then by name", () => {

@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { listRankedPlayerIds, putTournament, recordChallenge } from "../../src";
 import { buildSchoolReport, getCycleSchoolList, renderPdfDocument } from "../../src/report";
 import { createPlayers } from "../support/players";
-import { buildAllReports, createCycleGroup, EXPORTED_AT, parseCsvRecords } from "../support/reports";
+import { buildAllReports, createReportGroup, EXPORTED_AT, parseCsvRecords } from "../support/reports";
 import { createFormula, drawTestTournament, playAllMatches } from "../support/tournaments";
 
 const PDF_ONLY_REPORT_NAMES = ["brackets", "poolSheets", "playerStats"];
@@ -13,7 +13,7 @@ const PDF_ONLY_REPORT_NAMES = ["brackets", "poolSheets", "playerStats"];
 function buildReportsWithName(name) {
   const players = createPlayers(8, () => ({ firstName: name, lastName: name }));
   const tournament = playAllMatches(drawTestTournament(0, createFormula(), { name, players }));
-  const baseGroup = { ...putTournament(createCycleGroup(players, name), tournament), name };
+  const baseGroup = { ...putTournament(createReportGroup(players, name), tournament), name };
   const [defenderId, challengerId] = listRankedPlayerIds(baseGroup);
   const group = recordChallenge(baseGroup, {
     id: "c1",

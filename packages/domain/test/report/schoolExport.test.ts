@@ -10,7 +10,7 @@ import {
   renderCsv
 } from "../../src/report";
 import { createPlayers, createTestGroup } from "../support/players";
-import { createCycleGroup, listCsvLines, playRoundRobin } from "../support/reports";
+import { createReportGroup, listCsvLines, playRoundRobin } from "../support/reports";
 
 function listValues({ rows }, valueKind) {
   return rows.map(({ values }) => values?.[valueKind]);
@@ -102,7 +102,7 @@ test("a pair split by gender keeps each side's positions, with the given ATP sca
 });
 
 test("a cycle flags missed sessions, and ranks by total or by mean", () => {
-  const group = createCycleGroup();
+  const group = createReportGroup();
   const totalList = getCycleSchoolList(group, group.cycles[0]);
   assert.deepEqual(
     totalList.rows.map((row) => row.missedSessionCount),

@@ -8,9 +8,10 @@ import {
   getSidePlayerId,
   listAbsentPlayerIds,
   listMatches,
+  listReadyMatches,
   undoChange
 } from "../../src";
-import { drawTestTournament, hasPlayer, listReadyMatches, playMatches } from "../support/tournaments";
+import { drawTestTournament, hasPlayer, playMatches } from "../support/tournaments";
 
 for (const [result, absentSides, expectedLockingSides] of [
   [{ scoreA: 11, scoreB: 0 }, [], []],

@@ -6,6 +6,7 @@ import {
   findFinishError,
   findLateArrivalError,
   listMatches,
+  listReadyMatches,
   previewCorrection,
   recordResult,
   reopenTournament,
@@ -15,7 +16,6 @@ import {
   withdrawPlayers
 } from "../../src";
 import { createPlayers } from "../support/players";
-import { listReadyMatches } from "../support/tournaments";
 
 export function pickItem(items, getRandomInteger) {
   return items.length === 0 ? undefined : items[getRandomInteger(items.length)];

@@ -5,9 +5,10 @@ import {
   encodeTournamentBody,
   getFinalRanking,
   getTournamentProgress,
-  listMatches
+  listMatches,
+  listReadyMatches
 } from "../../src";
-import { hasPlayer, listReadyMatches, listRoundMatches } from "../support/tournaments";
+import { hasPlayer, listRoundMatches } from "../support/tournaments";
 
 export function toJsonValue(value) {
   return JSON.parse(JSON.stringify(value));

@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-
 import fc from "fast-check";
 
 import {
@@ -11,6 +10,7 @@ import {
   getScopedPlayerStats,
   groupSchema,
   listMatches,
+  listReadyMatches,
   listTournaments,
   putTournament,
   recordResult,
@@ -19,13 +19,7 @@ import {
 } from "../../src";
 import { formulaArbitrary } from "../support/formulaArbitrary";
 import { CREATED_AT, createPlayers, createTestGroup, GROUP_ID } from "../support/players";
-import {
-  drawTestTournament,
-  hasPlayer,
-  listReadyMatches,
-  playAllMatches,
-  QUICK_FORMULA
-} from "../support/tournaments";
+import { drawTestTournament, hasPlayer, playAllMatches, QUICK_FORMULA } from "../support/tournaments";
 
 const lessonArbitrary = fc.record({
   formula: formulaArbitrary,

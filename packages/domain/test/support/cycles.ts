@@ -1,6 +1,7 @@
 import { addCycle, addCycleSession, findCycle, getAtpTable, putTournament } from "../../src";
+import { SIDE_IDS } from "./courts";
 import { createPlayers, createTestGroup } from "./players";
-import { createWin, drawTestTournament, hasPlayer, playAllMatches, QUICK_FORMULA } from "./tournaments";
+import { drawTestTournament, playToRanking, QUICK_FORMULA } from "./tournaments";
 
 export const CYCLE_ID = "cycle";
 
@@ -24,25 +25,25 @@ export function addRankedTournament(group, id, rankedIds, overrides = {}) {
     players: group.players.filter((player) => rankedIds.includes(player.id)),
     ...overrides
   });
-  const getResult = (match) =>
-    createWin(
-      match,
-      rankedIds.find((playerId) => hasPlayer(match, playerId))
-    );
-  return putTournament(group, playAllMatches(tournament, getResult));
+  return putTournament(group, playToRanking(tournament, rankedIds));
 }
 
 /** Adds the finished pair "upper" and "lower". */
 export function addRankedPair(group, criterion, ...rankings) {
-  const ids = ["upper", "lower"];
-  return ids.reduce(
+  return SIDE_IDS.reduce(
     (nextGroup, id, sideIndex) =>
       addRankedTournament(nextGroup, id, rankings[sideIndex], {
-        linkedTournamentId: ids[1 - sideIndex],
+        linkedTournamentId: SIDE_IDS[1 - sideIndex],
         split: { criterion, sideIndex }
       }),
     group
   );
+}
+
+/** A cycle whose only session is a pair, ranked p1 to p3 and p4 to p6. */
+export function createPairCycle(criterion, pairScale?) {
+  const group = addRankedPair(createCycleGroup(6), criterion, ["p1", "p2", "p3"], ["p4", "p5", "p6"]);
+  return addCycleSession(group, CYCLE_ID, "upper", pairScale);
 }
 
 /** Adds one session per ranking to the cycle, as tournaments t1, t2 and so on. */

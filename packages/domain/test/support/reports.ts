@@ -3,7 +3,7 @@ import Papa from "papaparse";
 import { addCycle, addCycleSession, listTournaments, putTournament } from "../../src";
 import * as report from "../../src/report";
 import { createPlayers, createTestGroup } from "./players";
-import { drawTestTournament, playAllMatches, QUICK_FORMULA } from "./tournaments";
+import { drawTestTournament, playToRanking, QUICK_FORMULA } from "./tournaments";
 
 export const EXPORTED_AT = "2027-01-07T12:00:00.000Z";
 
@@ -20,17 +20,15 @@ export function parseCsvRecords(builtReport) {
 /** A finished round robin whose final ranking is the order of `rankedPlayers`. */
 export function playRoundRobin(id, rankedPlayers, overrides = {}) {
   const rankedIds = rankedPlayers.map((player) => player.id);
-  return playAllMatches(
+  return playToRanking(
     drawTestTournament(0, QUICK_FORMULA, { id, players: rankedPlayers, ...overrides }),
-    ({ playerAId, playerBId }) =>
-      rankedIds.indexOf(playerAId) < rankedIds.indexOf(playerBId)
-        ? { scoreA: 11, scoreB: 7 }
-        : { scoreA: 7, scoreB: 11 }
+    rankedIds,
+    7
   );
 }
 
 /** Five players and a cycle of two sessions, ranked p1 p2 p3 p4, then p3 p2 p4. p5 never plays. */
-export function createCycleGroup(players = createPlayers(5), name = "Winter") {
+export function createReportGroup(players = createPlayers(5), name = "Winter") {
   const [first, second, third, fourth] = players;
   const tournaments = [
     playRoundRobin("t1", [first, second, third, fourth], { name, createdAt: "2027-01-04T12:00:00.000Z" }),

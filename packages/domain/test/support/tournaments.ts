@@ -1,4 +1,4 @@
-import { drawTournament, getFinalRanking, listMatches, recordResult } from "../../src";
+import { drawTournament, getFinalRanking, listMatches, listReadyMatches, recordResult } from "../../src";
 import { CREATED_AT, createPlayers, GROUP_ID } from "./players";
 
 export const QUICK_FORMULA = { kind: "quick" };
@@ -31,10 +31,6 @@ export function drawTestTournament(playerCount, formula = createFormula(), overr
     randomSeed: 1,
     ...overrides
   });
-}
-
-export function listReadyMatches(tournament) {
-  return listMatches(tournament).filter(({ status }) => status === "ready");
 }
 
 export function listRoundMatches(tournament, phase, round) {
@@ -88,4 +84,10 @@ export function playPools(tournament, getResult = getDefaultResult) {
 
 export function playAllMatches(tournament, getResult = getDefaultResult) {
   return playMatches(tournament, () => true, getResult);
+}
+
+/** Plays every match so that each of `rankedIds` beats the later ones. */
+export function playToRanking(tournament, rankedIds, loserScore = 5) {
+  const findWinnerId = (match) => rankedIds.find((playerId) => hasPlayer(match, playerId));
+  return playAllMatches(tournament, (match) => createWin(match, findWinnerId(match), loserScore));
 }

@@ -6,6 +6,7 @@ import {
   clearResult,
   findLateArrivalError,
   listMatches,
+  listReadyMatches,
   recordResult,
   returnPlayers,
   withdrawPlayers
@@ -16,7 +17,6 @@ import {
   drawTestTournament,
   getPosition,
   hasPlayer,
-  listReadyMatches,
   playAllMatches,
   playMatches,
   playPools,

@@ -7,13 +7,14 @@ import {
   finalizeTournament,
   listMatches,
   listRankingRows,
+  listReadyMatches,
   previewFinalRanking,
   recordResult,
   reopenTournament,
   setLiveScore,
   withdrawPlayers
 } from "../../src";
-import { drawTestTournament, getPosition, listPositions, listReadyMatches } from "../support/tournaments";
+import { drawTestTournament, getPosition, listPositions } from "../support/tournaments";
 import {
   drawNamedPools,
   getSeed,

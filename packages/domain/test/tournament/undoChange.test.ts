@@ -5,19 +5,14 @@ import {
   clearResult,
   findMatch,
   listMatches,
+  listReadyMatches,
   recordResult,
   returnPlayers,
   setLiveScore,
   undoChange,
   withdrawPlayers
 } from "../../src";
-import {
-  createFormula,
-  drawTestTournament,
-  listReadyMatches,
-  playAllMatches,
-  playMatches
-} from "../support/tournaments";
+import { createFormula, drawTestTournament, playAllMatches, playMatches } from "../support/tournaments";
 import { getMatchByLabel, reachFinalPhase, reverseResult } from "./scenarios";
 
 const WIN_A = { scoreA: 11, scoreB: 5 };

@@ -1,10 +1,10 @@
-import { formatDate, type Group, type TournamentEntry } from "@classcourt/domain";
+import type { Group, TournamentEntry } from "@classcourt/domain";
 import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { TOURNAMENT_STATUS_LABELS } from "../../messages/statusLabels";
+import { describeTournamentEntry } from "../../messages/statusLabels";
 import { paths } from "../../navigation/paths";
 import { spacing } from "../../theme";
 import {
@@ -52,8 +52,8 @@ function TournamentRow({ entry }: { entry: TournamentEntry }): ReactElement {
       isHighlighted={!isFinished}
       icon={isFinished ? "trophy-outline" : "play-circle-outline"}
       title={entry.name}
-      description={`${formatDate(entry.createdAt)} · ${TOURNAMENT_STATUS_LABELS[entry.status]}`}
-      onPress={() => router.navigate(isFinished ? paths.toRanking(entry.id) : paths.toBoard(entry.id))}
+      description={describeTournamentEntry(entry)}
+      onPress={() => router.navigate(paths.toTournament(entry))}
     />
   );
 }

@@ -40,7 +40,7 @@ function SideDetail({ group, tournament, matchCount }: SideDetailProps): ReactEl
           variant="primary"
           size="standard"
           label={isDone ? "Open ranking" : "Open board"}
-          onPress={() => router.navigate(isDone ? paths.toRanking(id) : paths.toBoard(id))}
+          onPress={() => router.navigate(paths.toTournament(tournament))}
         />
       }
     >

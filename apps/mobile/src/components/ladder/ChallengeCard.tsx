@@ -9,7 +9,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { useLayout } from "../../layout/useLayout";
-import { describeRankChange } from "../../messages/ladderMessages";
+import { describeRankChange, getChallengeSideNames } from "../../messages/ladderMessages";
 import { describeResult } from "../../messages/scoreMessages";
 import { spacing } from "../../theme";
 import { AppText, Icon, PressableCard, Row, TrendArrow } from "../ui";
@@ -51,8 +51,8 @@ interface ChallengeCardProps {
 }
 
 export function ChallengeCard({ challenge, names, isEditable, onPress }: ChallengeCardProps): ReactElement {
-  const { challengerId, defenderId, challengerRank, defenderRank, scoreA, scoreB, date } = challenge;
-  const sideNames = { A: names.getShortName(challengerId), B: names.getShortName(defenderId) };
+  const { challengerRank, defenderRank, scoreA, scoreB, date } = challenge;
+  const sideNames = getChallengeSideNames(challenge, names);
   const movement = getChallengeMovement(challenge);
   return (
     <PressableCard

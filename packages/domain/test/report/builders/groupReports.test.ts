@@ -9,9 +9,9 @@ import {
   buildLadderReport,
   buildPlayerStatsReport
 } from "../../../src/report";
-import { createCycleGroup, EXPORTED_AT, listCsvLines, parseCsvRecords } from "../../support/reports";
+import { createReportGroup, EXPORTED_AT, listCsvLines, parseCsvRecords } from "../../support/reports";
 
-const group = createCycleGroup();
+const group = createReportGroup();
 
 test("the ATP table has the points of each session, and empty cells for a player without a result", () => {
   assert.deepEqual(listCsvLines(buildAtpReport(group, group.cycles[0])), [
