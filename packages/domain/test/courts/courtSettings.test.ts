@@ -39,7 +39,7 @@ test("a court count that cannot be shared is refused", () => {
     assert.throws(() => shareCourts(courtCount, [6]), { code: "tooManyCourts" });
 });
 
-test("referee-only players are dealt to the sides in turn", () => {
+test("referee-only players are distributed to the sides round-robin", () => {
   assert.deepEqual(shareReferees(["a", "b", "c"], 2), [["a", "c"], ["b"]]);
 });
 

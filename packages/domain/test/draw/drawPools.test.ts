@@ -29,7 +29,7 @@ test("the draw order of equal levels is a function of randomSeed", () => {
   assert.notDeepEqual(getDrawOrder(players, 1), getDrawOrder(players, 2));
 });
 
-test("snake seeding deals A B C C B A", () => {
+test("snake seeding fills the pools in the order A B C C B A", () => {
   assert.deepEqual(drawUnbalancedPools(10, "snake").map(listIds), [
     ["p1", "p6", "p7"],
     ["p2", "p5", "p8"],

@@ -54,7 +54,7 @@ function getAttendanceColor({ missedSessionIndexes }: AtpRow): TextColor {
   return missedSessionIndexes.length > 0 ? "warning" : "muted";
 }
 
-/** A phone has no room for more columns, so attendance and the other points figure go under the name. */
+/** A phone has no width for more columns, so attendance and the other points figure go under the name. */
 function createCompactPlayerColumn(basis: RankingBasis): AtpColumn {
   const formatDetail = (row: AtpRow): string =>
     `${formatAttendance(row)}\u00a0sessions · ${basis === "total" ? `mean\u00a0${formatMean(row.meanPoints)}` : `total\u00a0${row.totalPoints}`}`;

@@ -11,7 +11,7 @@ import { DisplayText } from "./DisplayText";
 import { fitFontSize, type Size } from "./fitText";
 
 const BORDER_WIDTH = 2;
-const NUMBER_WIDTH_SHARE = 0.16;
+const NUMBER_WIDTH_FRACTION = 0.16;
 
 interface CourtTileProps extends GymCourt {
   names: PlayerNames;
@@ -32,7 +32,7 @@ export function CourtTile({
 }: CourtTileProps): ReactElement {
   const styles = useStyles();
   const height = size.height - 2 * BORDER_WIDTH;
-  const numberSize = { width: size.width * NUMBER_WIDTH_SHARE, height };
+  const numberSize = { width: size.width * NUMBER_WIDTH_FRACTION, height };
   const contentSize = { width: size.width - numberSize.width - 2 * BORDER_WIDTH, height };
   const style = [styles.tile, !match && styles.freeTile, size];
   const content = (

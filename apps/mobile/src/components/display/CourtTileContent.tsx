@@ -7,8 +7,8 @@ import { createStyleHook, spacing } from "../../theme";
 import { DisplayText } from "./DisplayText";
 import { fitFontSize, type Size } from "./fitText";
 
-/** Shares of the content's height (captions), of its width (score) and of one player's half (name). */
-const SHARES = { oneLineCaption: 0.2, twoLineCaption: 0.3, score: 0.2, name: 0.72 };
+/** Fractions of the content's height (captions), of its width (score) and of one player's half (name). */
+const FRACTIONS = { oneLineCaption: 0.2, twoLineCaption: 0.3, score: 0.2, name: 0.72 };
 const CAPTION_PADDING_LINES = 0.3;
 
 function Caption({ lines, box }: { lines: string[]; box: Size }): ReactElement {
@@ -48,13 +48,13 @@ export function MatchContent({ tournament, match, names, size }: MatchContentPro
     formatMatchOrigin(tournament, match),
     ...(refereeId ? [`Referee: ${names.getShortName(refereeId)}`] : [])
   ];
-  const captionHeight = size.height * (refereeId ? SHARES.twoLineCaption : SHARES.oneLineCaption);
+  const captionHeight = size.height * (refereeId ? FRACTIONS.twoLineCaption : FRACTIONS.oneLineCaption);
   const height = (size.height - captionHeight) / 2 - spacing.sm;
-  const scoreBox = { width: liveScore ? width * SHARES.score : 0, height };
+  const scoreBox = { width: liveScore ? width * FRACTIONS.score : 0, height };
   const playerNames = SIDES.map((side) => bindInitial(names.getShortName(match[`player${side}Id`])));
   const nameFontSize = Math.min(
     ...playerNames.map((name) =>
-      fitFontSize(name, { width: width - scoreBox.width, height }, height * SHARES.name)
+      fitFontSize(name, { width: width - scoreBox.width, height }, height * FRACTIONS.name)
     )
   );
   return (

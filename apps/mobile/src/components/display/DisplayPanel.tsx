@@ -9,8 +9,8 @@ import type { Size } from "./fitText";
 const HEADER_HEIGHT = touchSize.standard;
 const BORDER_WIDTH = 1;
 
-/** The font size of a panel's line, as a share of its height. */
-export const ROW_FONT_SHARE = 0.62;
+/** The font size of a panel's line, as a fraction of its height. */
+export const ROW_FONT_FRACTION = 0.62;
 
 /** The area that a panel of `size` leaves to its children. */
 export function getPanelContentSize({ width, height }: Size): Size {

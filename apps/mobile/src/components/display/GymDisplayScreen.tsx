@@ -1,5 +1,5 @@
 import { listGymCourts, listLinkedTournaments, type Match } from "@classcourt/domain";
-import { router, useIsFocused } from "expo-router";
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,9 +13,8 @@ import { AccentProvider, createStyleHook, spacing, touchSize } from "../../theme
 import { MatchScoreSheet } from "../score/MatchScoreSheet";
 import { IconButton, MissingRecordScreen, Row } from "../ui";
 import { DocumentEffects } from "../ui/DocumentEffects";
-import { useHasOverlay } from "../ui/overlays";
 import { SavingIndicator } from "../ui/SavingIndicator";
-import { ToastView } from "../ui/ToastView";
+import { ScreenToast } from "../ui/ToastView";
 import { CourtTile } from "./CourtTile";
 import { DISPLAY_GAP, getDisplayLayout } from "./displayLayout";
 import { DisplayText } from "./DisplayText";
@@ -25,11 +24,6 @@ import { StandingsPanel } from "./StandingsPanel";
 import { StatusTile } from "./StatusTile";
 
 const HEADER_HEIGHT = touchSize.standard;
-
-function DisplayToast({ top }: { top: number }): ReactElement | null {
-  const isFocused = useIsFocused();
-  return !useHasOverlay() && isFocused ? <ToastView style={{ top }} /> : null;
-}
 
 function GymDisplay(context: TournamentContext): ReactElement {
   const { group, tournament, names } = context;
@@ -96,7 +90,7 @@ function GymDisplay(context: TournamentContext): ReactElement {
           <StandingsPanel {...panelProps} />
         </View>
       </ScrollView>
-      <DisplayToast top={top + spacing.xs} />
+      <ScreenToast style={{ top: top + spacing.xs }} />
       {scoredMatch && (
         <MatchScoreSheet
           tournamentId={scoredMatch.tournamentId}

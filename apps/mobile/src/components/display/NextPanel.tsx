@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { formatMatchOrigin, formatPairing } from "../../messages/courtMessages";
 import { AccentProvider, createStyleHook, spacing } from "../../theme";
-import { DisplayPanel, getPanelContentSize, ROW_FONT_SHARE } from "./DisplayPanel";
+import { DisplayPanel, getPanelContentSize, ROW_FONT_FRACTION } from "./DisplayPanel";
 import { DisplayText } from "./DisplayText";
 import { fitFontSize, type Size } from "./fitText";
 
@@ -26,7 +26,7 @@ function NextRow({ tournament, match, poolCourt, names, rowSize }: NextRowProps)
   const caption = formatMatchOrigin(tournament, match) + (poolCourt ? ` · Court ${poolCourt}` : "");
   return (
     <View style={[styles.row, { height: box.height + captionBox.height }]}>
-      <DisplayText fontSize={fitFontSize(pairing, box, rowSize.height * ROW_FONT_SHARE)}>
+      <DisplayText fontSize={fitFontSize(pairing, box, rowSize.height * ROW_FONT_FRACTION)}>
         {pairing}
       </DisplayText>
       <DisplayText
@@ -61,7 +61,7 @@ export function NextPanel({ sides, names, size, rowHeight }: NextPanelProps): Re
   return (
     <DisplayPanel title="Next" size={size}>
       {entries.length === 0 && (
-        <DisplayText variant="label" color="muted" fontSize={rowHeight * ROW_FONT_SHARE}>
+        <DisplayText variant="label" color="muted" fontSize={rowHeight * ROW_FONT_FRACTION}>
           No match is waiting for a court.
         </DisplayText>
       )}

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { AccentProvider, createStyleHook, spacing } from "../../theme";
 import { IconButton, Row } from "../ui";
-import { DisplayPanel, getPanelContentSize, ROW_FONT_SHARE } from "./DisplayPanel";
+import { DisplayPanel, getPanelContentSize, ROW_FONT_FRACTION } from "./DisplayPanel";
 import { DisplayText } from "./DisplayText";
 import { fitFontSize, type Size } from "./fitText";
 import { listStandingsColumns, type StandingsBlock } from "./standingsColumns";
@@ -21,7 +21,7 @@ function StandingsTable({
 }: StandingsBlock & { names: PlayerNames; rowSize: Size }): ReactElement {
   const styles = useStyles();
   const { width, height } = rowSize;
-  const fontSize = Math.floor(height * ROW_FONT_SHARE);
+  const fontSize = Math.floor(height * ROW_FONT_FRACTION);
   const [rankWidth, pointsWidth] = [fontSize * 2, rows[0].poolPoints === undefined ? 0 : fontSize * 3.4];
   const nameBox = { width: width - rankWidth - pointsWidth, height };
   return (
@@ -103,7 +103,7 @@ export function StandingsPanel({ sides, names, size, rowHeight }: StandingsPanel
   return (
     <DisplayPanel title="Standings" size={size} actions={pageControls}>
       {columns.length === 0 && (
-        <DisplayText variant="label" color="muted" fontSize={rowHeight * ROW_FONT_SHARE}>
+        <DisplayText variant="label" color="muted" fontSize={rowHeight * ROW_FONT_FRACTION}>
           Positions appear as they are decided.
         </DisplayText>
       )}

@@ -11,7 +11,7 @@ import { Column, ProgressBar, Row, useToneStyles } from "../ui";
 import { DisplayText } from "./DisplayText";
 import { fitFontSize, type Size } from "./fitText";
 
-const CAPTION_SHARE = 0.22;
+const CAPTION_FRACTION = 0.22;
 
 interface CellProps {
   tournament: Tournament;
@@ -27,7 +27,7 @@ function TimerCell({ tournament, size, isNamed }: CellProps): ReactElement {
   const [Cell, Controls] = isNamed ? [Column, Row] : [Row, Column];
   const width = size.width - 2 * spacing.md - (isNamed ? 0 : touchSize.primary);
   const height = size.height - 2 * spacing.xs - (isNamed ? touchSize.primary : 0);
-  const captionBox = { width, height: height * CAPTION_SHARE };
+  const captionBox = { width, height: height * CAPTION_FRACTION };
   const timeBox = { width, height: height - captionBox.height };
   const caption = isNamed ? `${tournament.name} · ${label}` : label;
   return (
@@ -61,7 +61,7 @@ function ProgressCell({ tournament, size, isNamed }: CellProps): ReactElement {
   const { doneCount, totalCount, percent } = getTournamentProgress(tournament);
   const finishText = useProjectedFinish(tournament);
   const width = size.width - 2 * spacing.lg;
-  const captionBox = { width, height: size.height * CAPTION_SHARE };
+  const captionBox = { width, height: size.height * CAPTION_FRACTION };
   const title = isNamed ? tournament.name : "Matches played";
   const figure = `${doneCount}/${totalCount}`;
   const captionLines = tournament.status === "done" ? ["Finished"] : finishText?.split(" · ");

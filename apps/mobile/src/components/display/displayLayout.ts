@@ -11,8 +11,8 @@ const MAX_STATUS_HEIGHT = 220;
 const MIN_ROW_HEIGHT = 30;
 const ROWS_PER_SHORT_EDGE = 23;
 const PHONE_PANEL_ROW_COUNT = 12;
-/** The share of a landscape screen's width, or of a portrait screen's height, that the two panels take. */
-const PANEL_SHARES = { landscape: 0.31, portrait: 0.34 };
+/** The fraction of a landscape screen's width, or of a portrait screen's height, that the two panels take. */
+const PANEL_FRACTIONS = { landscape: 0.31, portrait: 0.34 };
 
 export interface DisplayLayout {
   /** The panels are beside the tiles; otherwise below them. */
@@ -84,8 +84,8 @@ export function getDisplayLayout(
   }
   const isLandscape = width > height;
   const panel = isLandscape
-    ? { width: Math.floor(width * PANEL_SHARES.landscape), height: divideLength(height, 2) }
-    : { width: divideLength(width, 2), height: Math.floor(height * PANEL_SHARES.portrait) };
+    ? { width: Math.floor(width * PANEL_FRACTIONS.landscape), height: divideLength(height, 2) }
+    : { width: divideLength(width, 2), height: Math.floor(height * PANEL_FRACTIONS.portrait) };
   const grid = isLandscape
     ? { width: width - panel.width - DISPLAY_GAP, height }
     : { width, height: height - panel.height - DISPLAY_GAP };

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useLayout } from "../../layout/useLayout";
 import { spacing, touchSize } from "../../theme";
-import { AppText, PositionMark, Touchable, useCardRowStyle, type CardRowEdges } from "../ui";
+import { AppText, OptionalTouchable, PositionMark, useCardRowStyle, type CardRowEdges } from "../ui";
 
 const POSITION_WIDTH = 30;
 
@@ -24,9 +24,13 @@ export function PositionRow({ row, names, edges, onPress }: PositionRowProps): R
   const name = names.getFullName(playerId);
   const ordinal = `${isShared ? "Joint " : ""}${formatOrdinal(position)}`;
   const label = `${ordinal}, ${name}, ${reason}`;
-  const rowProps = { testID: "position-row", style: [styles.row, edges && frameStyle] };
-  const content = (
-    <>
+  return (
+    <OptionalTouchable
+      testID="position-row"
+      label={label}
+      onPress={onPress}
+      style={[styles.row, edges && frameStyle]}
+    >
       <View style={{ width: POSITION_WIDTH * fontScale }}>
         <PositionMark position={position} />
       </View>
@@ -34,16 +38,7 @@ export function PositionRow({ row, names, edges, onPress }: PositionRowProps): R
         <AppText variant="cardTitle">{name}</AppText>
         <AppText color="muted">{isShared ? `${ordinal} · ${reason}` : capitalizeText(reason)}</AppText>
       </View>
-    </>
-  );
-  return onPress ? (
-    <Touchable {...rowProps} label={label} onPress={onPress}>
-      {content}
-    </Touchable>
-  ) : (
-    <View {...rowProps} accessible role="group" aria-label={label}>
-      {content}
-    </View>
+    </OptionalTouchable>
   );
 }
 

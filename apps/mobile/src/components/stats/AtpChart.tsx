@@ -18,7 +18,7 @@ const PLOT_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 4;
 const COLUMN_MIN_WIDTH = 34;
 const COLUMN_MAX_WIDTH = 108;
-/** The share of its column that a bar covers. */
+/** The fraction of its column that a bar covers. */
 const BAR_WIDTH_FRACTION = 0.7;
 
 interface AtpChartProps {

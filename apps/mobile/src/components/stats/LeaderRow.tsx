@@ -6,7 +6,7 @@ interface LeaderRowProps {
   rank: number;
   name: string;
   value: string | number;
-  /** This player's value as a share of the best one. */
+  /** This player's value as a fraction of the best one. */
   fraction: number;
 }
 

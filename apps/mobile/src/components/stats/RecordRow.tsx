@@ -1,9 +1,9 @@
 import { formatRecord, formatWinRate, type MatchTotals } from "@classcourt/domain";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { spacing } from "../../theme";
-import { AppText, Column, ProgressBar, Row, Touchable } from "../ui";
+import { AppText, Column, OptionalTouchable, ProgressBar, Row } from "../ui";
 
 interface RecordRowProps {
   title: string;
@@ -17,8 +17,8 @@ export function RecordRow({ title, totals, onPress }: RecordRowProps): ReactElem
   const points = pointsFor + pointsAgainst > 0 ? ` · points ${pointsFor}–${pointsAgainst}` : "";
   const description = matchCount > 0 ? formatRecord(totals) + points : "No match";
   const label = `${title}, ${description}`;
-  const content = (
-    <>
+  return (
+    <OptionalTouchable label={label} onPress={onPress} style={styles.row}>
       <Row>
         <Column gap="none" flex>
           <AppText variant="label">{title}</AppText>
@@ -29,16 +29,7 @@ export function RecordRow({ title, totals, onPress }: RecordRowProps): ReactElem
         <AppText variant="cardTitle">{formatWinRate(winRate)}</AppText>
       </Row>
       {winRate !== undefined && <ProgressBar fraction={winRate} />}
-    </>
-  );
-  return onPress ? (
-    <Touchable label={label} onPress={onPress} style={styles.row}>
-      {content}
-    </Touchable>
-  ) : (
-    <View accessible role="group" aria-label={label} style={styles.row}>
-      {content}
-    </View>
+    </OptionalTouchable>
   );
 }
 

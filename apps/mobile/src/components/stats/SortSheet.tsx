@@ -9,7 +9,7 @@ interface SortSheetProps {
   onClose(): void;
 }
 
-/** Reaches the columns that the table has no room for. */
+/** Reaches the columns that the table has no width for. */
 export function SortSheet({ sort, onSort, onClose }: SortSheetProps): ReactElement {
   const directionIcon = sort.isDescending ? "arrow-down" : "arrow-up";
   return (

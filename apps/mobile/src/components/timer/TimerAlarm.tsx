@@ -1,4 +1,4 @@
-import { getTimerDeadlineMs, loadTournament, type TournamentEntry } from "@classcourt/domain";
+import { getTimerDeadlineMs, listRunningTournaments } from "@classcourt/domain";
 import { useEffect, useRef, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import { useShallow } from "zustand/react/shallow";
@@ -10,23 +10,12 @@ import { useApp, useAppState } from "../../providers/AppProvider";
 /** A suspended app sees a deadline only when it resumes. Later than this, an alarm would stop the wrong match. */
 const MAX_ALARM_DELAY_MS = 30_000;
 
-function findDeadlineMs(entry: TournamentEntry): number | undefined {
-  try {
-    return entry.status === "done" ? undefined : getTimerDeadlineMs(loadTournament(entry));
-  } catch {
-    // A corrupt tournament is reported where it is opened; it must not take down the shell.
-    return undefined;
-  }
-}
-
 /** Sounds the alarm when any match timer expires. Mounted once, so that it sounds once and on every screen. */
 export function TimerAlarm(): null {
   const { alarm, clock } = useApp().services;
   const deadlines = useAppState(
     useShallow(({ groups }) =>
-      groups.flatMap(({ tournamentEntries }) =>
-        tournamentEntries.flatMap((entry) => findDeadlineMs(entry) ?? [])
-      )
+      groups.flatMap(listRunningTournaments).flatMap((tournament) => getTimerDeadlineMs(tournament) ?? [])
     )
   );
   const checkedAtMsRef = useRef<number>(undefined);

@@ -1,15 +1,13 @@
-import { useIsFocused } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyleHook, spacing } from "../../theme";
 import { KeyboardAvoidingLayer, KeyboardAwareFooter } from "./keyboardLayout";
-import { useHasOverlay } from "./overlays";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { ScrollPane } from "./ScrollPane";
 import { useDoubleTapGuard } from "./TapBlocker";
-import { ToastView } from "./ToastView";
+import { ScreenToast } from "./ToastView";
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Fixed below the header: tabs or a group picker. */
@@ -24,11 +22,6 @@ interface ScreenProps extends ScreenHeaderProps {
    */
   layout?: "narrow" | "wide" | "fill";
   children: ReactNode;
-}
-
-function ScreenToast(): ReactElement | null {
-  const isFocused = useIsFocused();
-  return !useHasOverlay() && isFocused ? <ToastView style={{ bottom: spacing.sm }} /> : null;
 }
 
 export function Screen({
@@ -59,7 +52,7 @@ export function Screen({
           ) : (
             <ScrollPane contentContainerStyle={columnStyle}>{children}</ScrollPane>
           )}
-          <ScreenToast />
+          <ScreenToast style={{ bottom: spacing.sm }} />
         </View>
         {footer ? (
           <KeyboardAwareFooter style={styles.footer}>

@@ -6,7 +6,7 @@ import { createStyleHook } from "../../theme";
 interface SplitViewProps {
   list: ReactNode;
   detail: ReactNode;
-  /** The share of the width that `list` takes. */
+  /** The fraction of the width that `list` takes. */
   listFraction?: number;
 }
 

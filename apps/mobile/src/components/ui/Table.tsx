@@ -5,7 +5,7 @@ import { useLayout } from "../../layout/useLayout";
 import { createStyleHook, spacing, touchSize } from "../../theme";
 import { AppText, type TextColor } from "./AppText";
 import { Icon } from "./Icon";
-import { Touchable } from "./Touchable";
+import { OptionalTouchable, Touchable } from "./Touchable";
 
 export interface TableColumn<Item> {
   /** The heading, which may be an abbreviation. Unique in its table. */
@@ -119,16 +119,15 @@ export function TableRow<Item>({
       </AppText>
     )
   );
-  if (onPress)
-    return (
-      <Touchable label={rowLabel} testID={testID} onPress={() => onPress(item)} style={style}>
-        {cells}
-      </Touchable>
-    );
   return (
-    <View accessible role="group" aria-label={rowLabel} testID={testID} style={style}>
+    <OptionalTouchable
+      label={rowLabel}
+      testID={testID}
+      onPress={onPress && (() => onPress(item))}
+      style={style}
+    >
       {cells}
-    </View>
+    </OptionalTouchable>
   );
 }
 

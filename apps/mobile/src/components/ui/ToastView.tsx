@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import type { ReactElement } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 
@@ -7,6 +8,7 @@ import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
+import { useHasOverlay } from "./overlays";
 import { Row } from "./Stacks";
 
 /** The current toast. `style` sets its `top` or `bottom`. */
@@ -65,3 +67,9 @@ const useStyles = createStyleHook((colors) => ({
   detail: { paddingRight: spacing.md, paddingBottom: spacing.sm },
   error: { borderColor: colors.danger }
 }));
+
+/** The `ToastView` of a screen. It renders only while no other screen or sheet covers that screen. */
+export function ScreenToast({ style }: { style: StyleProp<ViewStyle> }): ReactElement | null {
+  const isFocused = useIsFocused();
+  return !useHasOverlay() && isFocused ? <ToastView style={style} /> : null;
+}

@@ -4,7 +4,7 @@ import {
   StyleSheet,
   type GestureResponderEvent,
   type StyleProp,
-  type View,
+  View,
   type ViewStyle
 } from "react-native";
 
@@ -59,3 +59,16 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.45 } });
+
+type OptionalTouchableProps = Pick<TouchableProps, "label" | "testID" | "style" | "children"> & {
+  onPress?(): void;
+};
+
+/** A button or, without `onPress`, a group that a screen reader gets as one item. */
+export function OptionalTouchable({ label, onPress, ...viewProps }: OptionalTouchableProps): ReactElement {
+  return onPress ? (
+    <Touchable {...viewProps} label={label} onPress={onPress} />
+  ) : (
+    <View {...viewProps} accessible role="group" aria-label={label} />
+  );
+}

@@ -4,7 +4,7 @@ import type { Size } from "./page";
 export const LINE_HEIGHT = 1.15;
 /** Android's WebView draws no smaller text. */
 const MIN_FONT_SIZE = 8;
-/** The share of its lines that wrapped text fills. */
+/** The fraction of its lines that wrapped text fills. */
 const WRAPPED_FILL_RATIO = 0.8;
 const FIRST_FULL_WIDTH_CHARACTER = "\u2e80";
 

@@ -7,7 +7,7 @@ import { createBlock, type Block } from "./paginate";
 
 export const CELL_PADDING = 6;
 const TEXT_HEIGHT_RATIO = 0.85;
-/** The share of a "bar" cell that the longest bar takes; its value takes the remainder. */
+/** The fraction of a "bar" cell that the longest bar takes; its value takes the remainder. */
 const MAX_BAR_PERCENT = 80;
 
 interface ColumnLayout {

@@ -13,7 +13,7 @@ export const TREE_HEADER_HEIGHT = SECTION_TITLE_HEIGHT + COLUMN_HEADER_HEIGHT;
 /** Pagination uses the minimum. The style sheet then stretches the trees of a page over its free height. */
 const MIN_SLOT_HEIGHT = 68;
 const MAX_SLOT_HEIGHT = 136;
-/** The share of a slot's height that its two sides take. */
+/** The fraction of a slot's height that its two sides take. */
 const SIDES_PERCENT = 74;
 const NAME_BOX = {
   width: MATCH_WIDTH - SCORE_WIDTH - 14,
