@@ -17,7 +17,7 @@ export async function saveNewGroup(
   input: GroupInput,
   players: readonly PlayerInput[] = []
 ): Promise<Group> {
-  const { ids, clock } = app.services;
+  const { ids } = app.services;
   const group = addPlayers(
     createGroup(ids.createId(), getTimestamp(app), input),
     assignPlayerIds(app, players)
