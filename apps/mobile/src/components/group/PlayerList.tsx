@@ -14,6 +14,8 @@ import { PlayerRow } from "./PlayerRow";
 const MAX_FULL_HEADING_FONT_SCALE = 1.05;
 /** Players are added above the first visible row too, and must not appear outside the viewport. */
 const SCROLL_ANCHORING = { disabled: true };
+/** A phone's screenful. By default, FlashList lays out its first rows in several measured passes. */
+const FIRST_BATCH = { initialDrawBatchSize: 9 };
 
 function describeRoster(players: readonly Player[]): string {
   const counts = [
@@ -72,6 +74,7 @@ export function PlayerList({ group }: { group: Group }): ReactElement {
       </Row>
       <FlashList
         data={players}
+        overrideProps={FIRST_BATCH}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <PlayerRow

@@ -11,6 +11,9 @@ import { CONTENT_PADDING } from "../ui";
 import { getRowHeight, LadderCell } from "./LadderCell";
 import { LadderRowCard } from "./LadderRowCard";
 
+/** The header, the group picker and the footer. */
+const SURROUNDING_HEIGHT = 230;
+
 interface LadderListProps {
   rows: readonly LadderRow[];
   selection: LadderSelection;
@@ -43,7 +46,7 @@ export function LadderList({ rows, selection, header }: LadderListProps): ReactE
       data={rows}
       extraData={selection}
       keyExtractor={({ player }) => player.id}
-      initialNumToRender={Math.ceil(height / rowHeight)}
+      initialNumToRender={Math.max(1, Math.ceil((height - SURROUNDING_HEIGHT) / rowHeight))}
       windowSize={7}
       // Android would clip a row that slides in from outside the viewport.
       removeClippedSubviews={false}

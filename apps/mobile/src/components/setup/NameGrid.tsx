@@ -6,7 +6,7 @@ import { useLayout } from "../../layout/useLayout";
 import { Grid } from "../ui";
 
 const CHIP_FRAME_WIDTH = 44;
-const VISIBLE_ROW_COUNTS = { phone: 6, tablet: 12 };
+const VISIBLE_ROW_COUNTS = { phone: 4, tablet: 12 };
 
 interface NameGridProps {
   players: readonly Player[];
