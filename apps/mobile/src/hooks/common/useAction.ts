@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useRef, useState } from "react";
+import { startTransition, useRef, useState } from "react";
 
 import { getErrorMessage } from "../../messages/getErrorMessage";
 import { paths } from "../../navigation/paths";
@@ -45,7 +45,8 @@ export function useAction(errorDisplay: "toast" | "inline" = "toast"): Action {
   async function runAction(task: () => unknown): Promise<boolean> {
     if (isRunningRef.current) return false;
     isRunningRef.current = true;
-    setIsPending(true);
+    // A task that ends before the next frame then never renders its pending state.
+    startTransition(() => setIsPending(true));
     setError(undefined);
     const isSuccess = await new Promise((resolve) => resolve(task())).then(() => true, reportError);
     isRunningRef.current = false;
