@@ -1,4 +1,4 @@
-import type { GroupPart } from "@classcourt/domain";
+import { CodedError, type GroupPart } from "@classcourt/domain";
 
 export interface StorageErrorValues {
   groupTooLarge: { byteCount: number };
@@ -10,14 +10,8 @@ export interface StorageErrorValues {
   backupInconsistent: { groupName?: string; part?: GroupPart };
 }
 
-export class StorageError<Code extends keyof StorageErrorValues = keyof StorageErrorValues> extends Error {
+export class StorageError<
+  Code extends keyof StorageErrorValues = keyof StorageErrorValues
+> extends CodedError<Code, StorageErrorValues[Code]> {
   override readonly name = "StorageError";
-  readonly code: Code;
-  readonly values: StorageErrorValues[Code];
-
-  constructor(code: Code, values: StorageErrorValues[Code], message: string) {
-    super(message);
-    this.code = code;
-    this.values = values;
-  }
 }

@@ -7,6 +7,7 @@ import type { LadderErrorValues } from "../ladder/errors";
 import type { RosterErrorValues } from "../roster/errors";
 import type { ScoreErrorValues } from "../score/errors";
 import type { TournamentErrorValues } from "../tournament/errors";
+import { CodedError } from "./CodedError";
 
 /** Maps every error code to the values that its error carries. Each topic declares its own codes. */
 export type DomainErrorValues = CourtErrorValues &
@@ -21,16 +22,11 @@ export type DomainErrorValues = CourtErrorValues &
 
 export type DomainErrorCode = keyof DomainErrorValues;
 
-export class DomainError<Code extends DomainErrorCode = DomainErrorCode> extends Error {
+export class DomainError<Code extends DomainErrorCode = DomainErrorCode> extends CodedError<
+  Code,
+  DomainErrorValues[Code]
+> {
   override readonly name = "DomainError";
-  readonly code: Code;
-  readonly values: DomainErrorValues[Code];
-
-  constructor(code: Code, values: DomainErrorValues[Code], message: string) {
-    super(message);
-    this.code = code;
-    this.values = values;
-  }
 }
 
 export function throwIfError(error: DomainError | undefined): void {

@@ -1,3 +1,4 @@
+export * from "./CodedError";
 export * from "./arrays";
 export * from "./createInputCache";
 export * from "./dates";
