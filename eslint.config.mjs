@@ -95,5 +95,11 @@ export default defineConfig([
       ]
     }
   },
+  {
+    // The type checker does not read these files.
+    files: ["**/test/**", "e2e/**", "bench/**"].map((pattern) => `${pattern}/*.{ts,tsx}`),
+    languageOptions: { globals: { ...globals.node, ...globals.browser, ...globals.jest } },
+    rules: { "no-undef": "error", "import/named": "error" }
+  },
   { files: ["**/*.{js,cjs,mjs}"], languageOptions: { globals: { ...globals.node, ...globals.jest } } }
 ]);

@@ -13,7 +13,7 @@ test("a double tap on a group edits none of its players", async ({ page }) => {
   const group = createClass();
   await openApp(page, [group]);
   const { y, height } = await getButton(page, /^5B · /).boundingBox();
-  await openGroupFromHome(page, "5B");
+  await getButton(page, /^5B · /).click();
   const genderButtons = getButton(page, /^Gender of/);
   const centers = await Promise.all([0, 1, 2, 3, 4, 5].map((index) => getCenter(genderButtons.nth(index))));
   const center = centers.find((point) => point.y > y && point.y < y + height);

@@ -51,8 +51,8 @@ test("the alarm sounds once, with the display over the board and also on Home", 
   const alarmEvents = [];
   await page.exposeFunction("recordAlarmEvent", (name) => alarmEvents.push(name));
   await page.addInitScript(() => {
-    navigator.vibrate = () => recordAlarmEvent("vibration");
-    HTMLMediaElement.prototype.play = () => recordAlarmEvent("sound");
+    navigator.vibrate = () => window.recordAlarmEvent("vibration");
+    HTMLMediaElement.prototype.play = () => window.recordAlarmEvent("sound");
   });
   await openPairBoard(page, { timeLimitMin: 5 });
   await getButton(page, "Start timer").click();

@@ -1,16 +1,12 @@
-import type { Locator, Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 
 import { expect } from "./test";
 
-/** On a tablet, the first tap on an item selects it and the second opens it. */
-async function openHomeItem(page: Page, item: Locator): Promise<void> {
+/** Opens the newest running tournament. On a tablet, the first tap selects it and the second opens it. */
+export async function openBoardFromHome(page: Page): Promise<void> {
+  const card = page.getByTestId("running-session").first();
   await expect(async () => {
-    if (new URL(page.url()).pathname === "/") await item.click({ timeout: 2_000 });
+    if (new URL(page.url()).pathname === "/") await card.click({ timeout: 2_000 });
     await expect(page).not.toHaveURL("/", { timeout: 500 });
   }).toPass({ timeout: 20_000 });
-}
-
-/** Opens the board of the newest running tournament. */
-export function openBoardFromHome(page: Page): Promise<void> {
-  return openHomeItem(page, page.getByTestId("running-session").first());
 }

@@ -7,13 +7,14 @@ import {
   CYCLE_ID
 } from "../../../../packages/domain/test/support/cycles";
 import { paths } from "../../src/navigation/paths";
+import { pressElement } from "../support/pressControl";
 import { renderApp } from "../support/renderApp";
 import { createTestServices, readStoredState } from "../support/testServices";
 
 const pairGroup = addRankedPair(createCycleGroup(6), "level", ["p3", "p2", "p1"], ["p6", "p5", "p4"]);
 
 async function pressControls(...labels) {
-  for (const label of labels) fireEvent.press((await screen.findAllByLabelText(label)).at(-1));
+  for (const label of labels) await pressElement((await screen.findAllByLabelText(label)).at(-1));
 }
 
 test("a cycle is created, given a session, used for levels and deleted", async () => {
