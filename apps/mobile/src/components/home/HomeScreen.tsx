@@ -1,6 +1,6 @@
 import { listRunningSessions } from "@classcourt/domain";
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 
 import { useGroups, useSelectedGroup } from "../../hooks/common/useGroups";
 import { useLayout } from "../../layout/useLayout";
@@ -17,9 +17,13 @@ import { StartActions } from "./StartActions";
 import { UnreadableDataNotice } from "./UnreadableDataNotice";
 import { Welcome } from "./Welcome";
 
+/** The other rows mount after the first paint. */
+const INITIAL_GROUP_ROW_COUNT = 8;
+
 export function HomeScreen(): ReactElement {
   const { isTablet } = useLayout();
   const groups = useGroups();
+  const groupRowCount = useDeferredValue(Infinity, INITIAL_GROUP_ROW_COUNT);
   const [recentGroup] = useSelectedGroup();
   const sessions = listRunningSessions(groups);
   /** The id of the group or tournament that a tablet shows in its right column. */
@@ -66,7 +70,7 @@ export function HomeScreen(): ReactElement {
           }
         >
           <ListCard>
-            {groups.map((item) => (
+            {groups.slice(0, groupRowCount).map((item) => (
               <GroupRow
                 key={item.id}
                 group={item}
