@@ -24,7 +24,7 @@ async function readAbsentNames(page) {
   return players.filter(({ absent }) => absent).map(({ firstName }) => firstName);
 }
 
-test("a late pupil joins the chosen pool, whose results stand, and is marked present", async ({ page }) => {
+test("a late player joins the chosen pool, whose results stand, and is marked present", async ({ page }) => {
   await openBoard(page, addTournament(createClassWithAbsence(7), { resultCount: 4 }));
   await openBoardOption(page, "Late arrival");
   await getSheet(page).getByRole("radio", { name: "Pool B" }).click();
@@ -43,7 +43,7 @@ test("late arrival says why it is closed after a knockout match", async ({ page 
   await expect(getButton(page, /^Late arrival/)).toBeHidden();
 });
 
-test("an absence forfeits a pupil's matches, and their return reopens them", async ({ page }) => {
+test("an absence forfeits a player's matches, and their return reopens them", async ({ page }) => {
   await openBoard(page, addTournament(createClass({ playerCount: 4 })));
   await openBoardOption(page, "Absence and return");
   await getAttendanceChip(page, "Noé B.").click();
@@ -61,7 +61,7 @@ test("an absence forfeits a pupil's matches, and their return reopens them", asy
   await expect(getMatches(page, "ready")).toHaveCount(6);
 });
 
-test("a tournament of an earlier day offers attendance, in which a returning pupil joins", async ({
+test("a tournament of an earlier day offers attendance, in which a returning player joins", async ({
   page
 }) => {
   await openBoard(page, addTournament(createClassWithAbsence(5), { createdAt: EARLIER_TIMESTAMP }));
@@ -84,13 +84,13 @@ test("a declined attendance offer stays declined after a restart", async ({ page
   await expect(getButton(page, "New day: take attendance")).toBeHidden();
 });
 
-test("the board offers to withdraw a pupil who was marked absent in the group", async ({ page }) => {
+test("the board offers to withdraw a player who was marked absent in the group", async ({ page }) => {
   const group = addTournament(createClass({ playerCount: 4 }));
   await openApp(page, [group], `/groups/${group.id}`);
   await page.getByRole("checkbox", { name: "Léa Martin is present" }).click();
   await getButton(page, "Go back").click();
   await openBoardFromHome(page);
-  await getButton(page, "1 absent pupil still in play").click();
+  await getButton(page, "1 absent player still in play").click();
   await expect(getSheet(page)).toContainText("Out of play: Léa M.");
   await getButton(page, "Save attendance").click();
   await expect(getMatches(page, "done")).toHaveCount(3);

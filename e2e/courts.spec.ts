@@ -94,13 +94,13 @@ test("a finished side's courts go to the other side", async ({ page }) => {
   await expect(getButton(page, /^Give courts/)).toBeHidden();
 });
 
-test("a pupil of the other side is found, and their score is entered", async ({ page }) => {
+test("a player of the other side is found, and their score is entered", async ({ page }) => {
   await openBoard(page, createGymGroup());
   const [name, opponentName] = (await readPairing(getCourt(page, 6))).split(" – ");
-  await getButton(page, "Find a pupil").click();
+  await getButton(page, "Find a player").click();
   const sheet = getSheet(page);
   await sheet.getByRole("textbox").fill("zzz");
-  await expect(sheet).toContainText("No pupil here has this name");
+  await expect(sheet).toContainText("No player here has this name");
   await sheet.getByRole("textbox").fill(name.toUpperCase());
   await getButton(sheet, name).click();
   await expect(sheet).toContainText("Playing on court 6");

@@ -37,7 +37,7 @@ async function toggleAttendance(page, shortNames) {
   await getButton(page, "Save attendance").click();
 }
 
-test("a lesson of 28 pupils on 7 courts runs from attendance to a cycle", async ({ page }) => {
+test("a lesson of 28 players on 7 courts runs from attendance to a cycle", async ({ page }) => {
   test.slow();
   const group = createClass({ playerCount: 28 });
   await openApp(page, [group]);

@@ -126,7 +126,7 @@ test("one tap on a suggestion makes a long tournament fit the lesson", async ({ 
   await openApp(page, [createClass({ playerCount: 8 })], "/setup/quick");
   const estimate = page.getByTestId("estimate");
   await fillField(page, "Courts", 4);
-  await expect(estimate.getByRole("group")).toHaveText(["28matches", "7per pupil", "41minutes"]);
+  await expect(estimate.getByRole("group")).toHaveText(["28matches", "7per player", "41minutes"]);
   await fillField(page, "Lesson minutes", 45);
   await expect(estimate).toContainText("6 min too long");
   await getButton(estimate, /^Matches to 9 points/).click();

@@ -83,7 +83,7 @@ function createPlayerInput(index: number, nameOffset: number, hasLongNames: bool
   };
 }
 
-/** A group of invented pupils: F and M alternate, and levels cycle from 4 down to 1. Ids derive from `groupIndex`. */
+/** A group of invented players: F and M alternate, and levels cycle from 4 down to 1. Ids derive from `groupIndex`. */
 export function createClass(
   { name = "5B", activity = "Badminton", playerCount = 12, hasLongNames = false }: ClassOptions = {},
   groupIndex = 0

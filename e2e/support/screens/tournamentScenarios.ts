@@ -92,7 +92,7 @@ export const TOURNAMENT_SCENARIOS: Record<string, Scenario> = {
     courts: [visitPath(boardPath)],
     "move match": [pressButton(/^Put .* on a court/)],
     "court settings": [closeSheet, ...openOption("Courts")],
-    "find player": [closeSheet, pressButton("Find a pupil")],
+    "find player": [closeSheet, pressButton("Find a player")],
     "player schedule": [pressButton(/^Léa/)],
     "finish now": [closeSheet, ...openOption("Finish now")],
     delete: [closeSheet, ...openOption("Delete")],

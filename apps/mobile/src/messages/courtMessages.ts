@@ -24,13 +24,13 @@ export const courtMessages: ErrorMessages<CourtErrorValues> = {
   tooFewCourts: () => "Two tournaments need a court each. Add a court, or play without courts",
   courtNotFound: ({ court }) => `Court ${court} does not belong to this tournament`,
   courtDuplicated: ({ court }) => `Court ${court} can belong to one tournament only`,
-  playerOnCourt: ({ court }) => `One of these pupils is playing on court ${court}`,
+  playerOnCourt: ({ court }) => `One of these players is playing on court ${court}`,
   matchNotOnCourt: () => "This match is no longer on court",
   noReplacementMatch: ({ court }) => `No other match can start on court ${court}`
 };
 
 export const COURT_OPTION_TEXTS = {
-  hasReferees: { label: "Referees", description: "A pupil who is not playing referees each match" },
+  hasReferees: { label: "Referees", description: "A player who is not playing referees each match" },
   isCourtPerPool: {
     label: "One court per pool",
     description: "Each pool keeps its court until the final phase"

@@ -44,9 +44,9 @@ test("a match is moved, and the court settings are stored", async () => {
   ]);
 });
 
-test("a pupil is found, and their score sheet opens", async () => {
+test("a player is found, and their score sheet opens", async () => {
   await openBoard();
-  await pressControl("Find a pupil");
+  await pressControl("Find a player");
   fireEvent.changeText(await screen.findByLabelText("Search by name"), "lea");
   await pressControl("Léa M.");
   await pressControl("Enter the score");

@@ -56,7 +56,7 @@ test("the Paste button reads the clipboard, and says when it is empty", async ()
   expect(await screen.findByLabelText("Level of Léa MARTIN: 3")).toBeOnTheScreen();
 });
 
-test("a doubtful title starts unticked, and the pupils of one line are ticked one by one", async () => {
+test("a doubtful title starts unticked, and the players of one line are ticked one by one", async () => {
   const group = createClass({ playerCount: 0 });
   const services = createTestServices([group]);
   services.clipboard.readText.mockResolvedValue("Les Aigles\nMARTIN Léa, DIALLO Noé\nPETIT Zoé F 3 Tom");
@@ -64,7 +64,7 @@ test("a doubtful title starts unticked, and the pupils of one line are ticked on
   fireEvent.press(await screen.findByLabelText("Paste"));
   await screen.findByLabelText("Add 3 players");
   expect(screen.getByLabelText(/^Les Aigles.*Tick it if it is/)).not.toBeChecked();
-  expect(screen.getByText(/Read as several pupils: line 2/)).toBeOnTheScreen();
+  expect(screen.getByText(/Read as several players: line 2/)).toBeOnTheScreen();
   expect(screen.getByText(/“Tom” is left out/)).toBeOnTheScreen();
 
   fireEvent.press(screen.getByLabelText(/^Noé DIALLO/));

@@ -24,7 +24,7 @@ async function startSlowApp() {
 
 test("rapid commands on a slow Store each apply once, in order", async () => {
   const app = await startSlowApp();
-  const firstNames = matches.map((_, index) => `Pupil ${index}`);
+  const firstNames = matches.map((_, index) => `Player ${index}`);
   const writes = matches.flatMap((match, index) => [
     saveMatchResult(app, tournament, match, { result: { scoreA: 11, scoreB: index % 11 }, absentSides: [] }),
     saveNewPlayers(app, group.id, [{ firstName: firstNames[index], lastName: "", gender: "X", level: 2 }])

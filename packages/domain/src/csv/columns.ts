@@ -24,24 +24,24 @@ function getColumnKind({ values }: RosterColumn): CellKind {
   return kind === "name" && multiWordCount > Math.max(1, sample.length / 2) ? "fullName" : kind;
 }
 
-/** A pupil and a guardian usually share a last name. */
+/** A player and a guardian usually share a last name. */
 function hasRepeatedName({ cells }: TableRecord): boolean {
   const words = cells.join(" ").split(" ").filter(isNameValue);
   return new Set(words).size < words.length;
 }
 
-/** The number of columns per pupil when the columns repeat, by header or else by kind of value. */
+/** The number of columns per player when the columns repeat, by header or else by kind of value. */
 function findBlockWidth(columns: readonly RosterColumn[], hasHeader: boolean): number | undefined {
   const keys = columns.map((column) => (hasHeader ? foldText(column.header) : getColumnKind(column)));
   const width = keys.findIndex(
     (_, period) => keys.length % period === 0 && keys.every((key, index) => key === keys[index % period])
   );
-  const holdsPupil = hasHeader || keys.includes("fullName") || (width > 1 && keys.includes("name"));
-  return width > 0 && holdsPupil ? width : undefined;
+  const holdsPlayer = hasHeader || keys.includes("fullName") || (width > 1 && keys.includes("name"));
+  return width > 0 && holdsPlayer ? width : undefined;
 }
 
 /**
- * Gives one record per pupil for lists laid out side by side, as in "Nom;Prénom;Nom;Prénom". `labelCount` is the
+ * Gives one record per player for lists laid out side by side, as in "Nom;Prénom;Nom;Prénom". `labelCount` is the
  * number of headings such as "Poule A" on the first line.
  */
 export function stackColumnBlocks(table: RosterTable, labelCount: number): RosterTable {

@@ -17,14 +17,14 @@ export const HEADER_SEARCH_COUNT = 40;
 
 const GUARDIAN_PATTERN =
   /resp|parent|pere|mere|tuteur|tutrice|guardian|father|mother|contact|urgence|prof|enseignant|teacher|rl\d/;
-const PUPIL_PATTERN =
+const PLAYER_PATTERN =
   /(?:del|des?|du|of)?(?:eleve|etudiant|joueur|joueuse|enfant|apprenant|student|pupil|player|participant|child)(?:e?s(?!urname|ex))?/;
 const LAST_NAME_FIRST_PATTERN =
   /^(?:noms?|last(?:name)?|surname)(?:et|and)?(?:prenoms?|first(?:name)?|forename)$/;
 const FIRST_NAME_FIRST_PATTERN =
   /^(?:prenoms?|first(?:name)?|forename)(?:et|and)?(?:noms?|last(?:name)?|surname)$/;
 
-/** In priority order. Each applies to the header's key without the word for a pupil. */
+/** In priority order. Each applies to the header's key without the word for a player. */
 const HEADER_PATTERNS: readonly [HeaderKind, RegExp][] = [
   ["fullName", LAST_NAME_FIRST_PATTERN],
   ["fullName", FIRST_NAME_FIRST_PATTERN],
@@ -54,14 +54,14 @@ export function isGuardianHeader(header: string): boolean {
 export function matchHeader(header: string): HeaderMatch | undefined {
   const key = getHeaderKey(header);
   if (key === "" || GUARDIAN_PATTERN.test(key)) return undefined;
-  const fieldKey = key.replace(PUPIL_PATTERN, "");
+  const fieldKey = key.replace(PLAYER_PATTERN, "");
   const priority = HEADER_PATTERNS.findIndex(([, pattern]) => pattern.test(fieldKey));
   return priority < 0 ? undefined : { kind: HEADER_PATTERNS[priority][0], priority };
 }
 
 /** The order that a header such as "Nom Prénom" states. */
 export function getDeclaredNameOrder(header: string): NameOrder | undefined {
-  const fieldKey = getHeaderKey(header).replace(PUPIL_PATTERN, "");
+  const fieldKey = getHeaderKey(header).replace(PLAYER_PATTERN, "");
   if (LAST_NAME_FIRST_PATTERN.test(fieldKey)) return "lastNameFirst";
   return FIRST_NAME_FIRST_PATTERN.test(fieldKey) ? "firstNameFirst" : undefined;
 }
@@ -73,13 +73,13 @@ function isColumnValue(records: readonly TableRecord[], recordIndex: number, col
   if ([previousCells, nextCells].some((other) => other?.[columnIndex] === cells[columnIndex])) return true;
   if (cells.filter(Boolean).length === 1) return false;
   const kinds = cells.map(getCellKind);
-  const resemblesPupil =
+  const resemblesPlayer =
     kinds.includes("gender") || (kinds[columnIndex] === "upperCaseName" && kinds.includes("name"));
   const signature = getRecordSignature(cells);
   const [matchesPrevious, matchesNext] = [previousCells, nextCells ?? previousCells].map(
     (other) => getRecordSignature(other) === signature
   );
-  return resemblesPupil ? matchesPrevious || matchesNext : matchesPrevious && matchesNext;
+  return resemblesPlayer ? matchesPrevious || matchesNext : matchesPrevious && matchesNext;
 }
 
 function countHeaderKinds(records: readonly TableRecord[], recordIndex: number): number {

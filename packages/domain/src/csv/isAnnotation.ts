@@ -2,17 +2,17 @@ import { foldText } from "../common";
 import { parseGender } from "./cellValues";
 import { isUpperCaseWord } from "./splitFullName";
 
-const PUPIL_WORDS = "eleve|student|pupil|player|joueur|fille|garcon|girl|boy";
+const PLAYER_WORDS = "eleve|student|pupil|player|joueur|fille|garcon|girl|boy";
 const LIST_WORDS =
   "total|effectif|moyenne|average|classe?|groupe?|liste?|equipe|team|poule|pool|terrain|court|niveau|level|year|prenom|etc";
 const ACTIVITY_WORDS =
   "eps|badminton|tennis|pingpong|squash|padel|pickleball|escrime|fencing|lutte|wrestling|judo|boxe|boxing|echecs|chess";
 /** An annotation has one keyword at least, and no word other than keywords, numbers and fillers. */
 const KEYWORD_PATTERN = new RegExp(
-  `\\b(?:${LIST_WORDS}|${ACTIVITY_WORDS}|page \\d+|(?:${PUPIL_WORDS})\\(?s)\\b|^1 (?:${PUPIL_WORDS})$`
+  `\\b(?:${LIST_WORDS}|${ACTIVITY_WORDS}|page \\d+|(?:${PLAYER_WORDS})\\(?s)\\b|^1 (?:${PLAYER_WORDS})$`
 );
 const FILLER_WORD_PATTERN = new RegExp(
-  `^(?:\\d.*|c[em]\\d|${LIST_WORDS}|${ACTIVITY_WORDS}|(?:${PUPIL_WORDS})s?|page|table|nom|sexe|nombre|nb|number|count|grand|generale?|des?|du|la|et|dont|sur|and|of|[a-hs]|)$`
+  `^(?:\\d.*|c[em]\\d|${LIST_WORDS}|${ACTIVITY_WORDS}|(?:${PLAYER_WORDS})s?|page|table|nom|sexe|nombre|nb|number|count|grand|generale?|des?|du|la|et|dont|sur|and|of|[a-hs]|)$`
 );
 /** The opening words of a title, a date, a footer or a greeting. */
 const OPENING_PATTERNS = [
@@ -27,12 +27,12 @@ const HORIZONTAL_RULE_PATTERN = /^[-=_*:. ]{3,}$/;
 const GROUP_LABEL_PATTERN =
   /^(?:filles|garcons|girls|boys|eleves|(?:ab|pre)sente?s?|(?:equipe|team|poule|pool|groupe?|terrain|court|niveau|level) \S+)$/;
 
-/** True for the heading of some of the pupils: "Filles", "Poule A". */
+/** True for the heading of some of the players: "Filles", "Poule A". */
 export function isGroupLabel(text: string): boolean {
   return GROUP_LABEL_PATTERN.test(foldText(text));
 }
 
-/** True for a title, a heading, a total or a footer: a line that describes the list and names no pupil. */
+/** True for a title, a heading, a total or a footer: a line that describes the list and names no player. */
 export function isAnnotation(cells: readonly string[]): boolean {
   const values = cells.filter(Boolean);
   const text = values.join(" ").trim();

@@ -103,13 +103,13 @@ function pickFields(mapping: ColumnMapping, isKept: (field: RosterField) => bool
 }
 
 export function proposeMapping(table: RosterTable, columns: readonly RosterColumn[]): ColumnMapping {
-  const pupilColumns = columns.filter(({ header }) => !isGuardianHeader(header));
+  const playerColumns = columns.filter(({ header }) => !isGuardianHeader(header));
   const names =
-    mapNamesByHeader(pupilColumns) ??
+    mapNamesByHeader(playerColumns) ??
     (table.isTypedList
       ? { fullName: TYPED_COLUMNS.name }
-      : mapNamesByValue(pupilColumns, table.records.length));
-  const otherColumns = pupilColumns.filter(({ index }) => !Object.values(names).includes(index));
+      : mapNamesByValue(playerColumns, table.records.length));
+  const otherColumns = playerColumns.filter(({ index }) => !Object.values(names).includes(index));
   const mapping: ColumnMapping = {
     ...names,
     gender: table.isTypedList ? TYPED_COLUMNS.gender : findGenderColumn(otherColumns)?.index,

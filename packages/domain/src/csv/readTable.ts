@@ -5,7 +5,7 @@ import { detectDelimiter, parseDelimitedRecords } from "./delimitedRecords";
 import { findHeaderIndex, HEADER_SEARCH_COUNT, matchHeader } from "./headers";
 import { isAnnotation, isGroupLabel } from "./isAnnotation";
 import { startsWithOutlier } from "./rowWarnings";
-import { joinAlternatingNames, separatePupils } from "./separatePupils";
+import { joinAlternatingNames, separatePlayers } from "./separatePlayers";
 import { splitTypedLines } from "./typedLines";
 import type { RosterTable, TableRecord, TextLine } from "./types";
 
@@ -28,19 +28,19 @@ function listContentLines(text: string): TextLine[] {
     .flatMap((line, index) => (CONTENT_PATTERN.test(line) ? [{ lineNumber: index + 1, text: line }] : []));
 }
 
-/** The records above a header are titles, except those shaped like the pupils below: a sort moves a header. */
-function listPupilsAbove(above: readonly TableRecord[], below: readonly TableRecord[]): TableRecord[] {
+/** The records above a header are titles, except those shaped like the players below: a sort moves a header. */
+function listPlayersAbove(above: readonly TableRecord[], below: readonly TableRecord[]): TableRecord[] {
   if (above.length === 0) return [];
   const signatures = new Set(
     below.slice(0, HEADER_SEARCH_COUNT).map(({ cells }) => getRecordSignature(cells))
   );
   signatures.delete("");
-  const pupils = above.filter(({ cells }) => signatures.has(getRecordSignature(cells)));
+  const players = above.filter(({ cells }) => signatures.has(getRecordSignature(cells)));
   // One cell is too little evidence: any title is shaped like a name.
-  return pupils.flatMap(({ cells }) => cells.filter(Boolean)).length > 1 ? pupils : [];
+  return players.flatMap(({ cells }) => cells.filter(Boolean)).length > 1 ? players : [];
 }
 
-/** "Child;Lou" above "Martin;Léa" may be a pupil, so it is reported with the ignored lines. */
+/** "Child;Lou" above "Martin;Léa" may be a player, so it is reported with the ignored lines. */
 function isAmbiguousHeader(headers: readonly string[], nextCells: readonly string[] | undefined): boolean {
   return (
     headers.filter(Boolean).length > 1 &&
@@ -62,7 +62,7 @@ function createTable(allRecords: readonly TableRecord[], texts?: readonly string
   );
   const above = candidates.filter(({ lineNumber }) => lineNumber < headerLineNumber);
   const below = candidates.slice(above.length);
-  const records = [...listPupilsAbove(above, below), ...below];
+  const records = [...listPlayersAbove(above, below), ...below];
   const readLineNumbers = new Set(records.map(({ lineNumber }) => lineNumber));
   if (!isAmbiguousHeader(headers, below[0]?.cells)) readLineNumbers.add(headerLineNumber);
   const ignoredLineNumbers = allRecords
@@ -72,7 +72,7 @@ function createTable(allRecords: readonly TableRecord[], texts?: readonly string
 }
 
 function readTypedList(sourceLines: readonly TextLine[]): RosterTable {
-  const lines = separatePupils(joinAlternatingNames(sourceLines));
+  const lines = separatePlayers(joinAlternatingNames(sourceLines));
   return createTable(
     splitTypedLines(lines),
     lines.map(({ text }) => text)
@@ -84,7 +84,7 @@ function readDelimitedTable(text: string, lines: readonly TextLine[], delimiter:
   return stackColumnBlocks(createTable(records), records.at(0)?.cells.filter(isGroupLabel).length ?? 0);
 }
 
-/** Finds the header and the pupils' records in delimited text or in a typed list. */
+/** Finds the header and the players' records in delimited text or in a typed list. */
 export function readTable(sourceText: string): RosterTable {
   const text = sourceText.replace(DIRECTIVE_PATTERN, "");
   const lines = listContentLines(text);
@@ -92,7 +92,7 @@ export function readTable(sourceText: string): RosterTable {
   assertRowCount(lines.length, HEADER_SEARCH_COUNT);
   if (lines.length === 1) assertRowCount(text.split(/[,;] /).length);
 
-  const isInlineList = lines.length === 1 && separatePupils(lines).length > 1;
+  const isInlineList = lines.length === 1 && separatePlayers(lines).length > 1;
   const delimiter = detectDelimiter(lines) ?? DIRECTIVE_PATTERN.exec(sourceText)?.[1];
   const table =
     delimiter && !isInlineList ? readDelimitedTable(text, lines, delimiter) : readTypedList(lines);

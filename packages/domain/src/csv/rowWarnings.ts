@@ -4,11 +4,11 @@ import { removeListMarker, splitTypedLine } from "./typedLines";
 import type { ColumnMapping, RosterColumn, TextLine } from "./types";
 
 const MAX_NAME_WORD_COUNT = 5;
-const MIN_PUPIL_LINE_COUNT = 2;
+const MIN_PLAYER_LINE_COUNT = 2;
 const NON_NAME_PATTERN = /[\d:!?_]|^.$|^(?:M\.|Mme|Mrs?\.?|Monsieur|Madame) /;
 
-/** What the line of a pupil may have, and a title lacks. */
-function listPupilTraits({ text, lineNumber }: TextLine, nextLine: TextLine | undefined): boolean[] {
+/** What the line of a player may have, and a title lacks. */
+function listPlayerTraits({ text, lineNumber }: TextLine, nextLine: TextLine | undefined): boolean[] {
   const [name, gender] = splitTypedLine(text);
   return [
     getCellKind(name) === "fullName" || gender !== "",
@@ -21,9 +21,9 @@ function listPupilTraits({ text, lineNumber }: TextLine, nextLine: TextLine | un
 
 /** True when `lines[0]` has no full name or gender, and lacks a trait that every other line has. */
 export function startsWithOutlier(lines: readonly TextLine[]): boolean {
-  const [traits, ...otherTraits] = lines.map((line, index) => listPupilTraits(line, lines[index + 1]));
+  const [traits, ...otherTraits] = lines.map((line, index) => listPlayerTraits(line, lines[index + 1]));
   return (
-    otherTraits.length >= MIN_PUPIL_LINE_COUNT &&
+    otherTraits.length >= MIN_PLAYER_LINE_COUNT &&
     !traits[0] &&
     traits.some((hasTrait, index) => !hasTrait && otherTraits.every((other) => other[index]))
   );
@@ -37,7 +37,7 @@ export function isUnlikelyName(fullName: string): boolean {
   );
 }
 
-/** The unmapped columns that could hold pupils: those without a header, or with that of a mapped column. */
+/** The unmapped columns that could hold players: those without a header, or with that of a mapped column. */
 export function listUnreadColumns(columns: readonly RosterColumn[], mapping: ColumnMapping): RosterColumn[] {
   const isMapped = ({ index }: RosterColumn): boolean => Object.values(mapping).includes(index);
   const headers = ["", ...columns.filter(isMapped).map(({ header }) => header)];
@@ -46,7 +46,7 @@ export function listUnreadColumns(columns: readonly RosterColumn[], mapping: Col
   );
 }
 
-/** The text of `unreadCells` that could name another pupil than `fullName`. */
+/** The text of `unreadCells` that could name another player than `fullName`. */
 export function findUnreadText(unreadCells: readonly string[], fullName: string): string | undefined {
   const isNameWord = (word: string): boolean =>
     word.length > 1 && !["gender", "other"].includes(getCellKind(word)) && !isRemark(word, fullName);

@@ -53,7 +53,7 @@ export interface RowError {
 }
 
 interface RowOrigin {
-  /** Unique in the roster, unlike `lineNumber`, which the pupils of one line share. */
+  /** Unique in the roster, unlike `lineNumber`, which the players of one line share. */
   id: string;
   lineNumber: number;
 }
@@ -75,7 +75,7 @@ export interface PlayerRosterRow extends RowOrigin {
   hasDefaultLevel: boolean;
   /** The row may be a title or a remark, so it is imported only when the teacher selects it. */
   isDoubtful?: boolean;
-  /** Text of the line that is not imported, and may name another pupil. */
+  /** Text of the line that is not imported, and may name another player. */
   unreadText?: string;
   /** The earlier line with the same names. Undefined for the duplicate of an existing player. */
   originalLineNumber?: number;

@@ -34,7 +34,7 @@ const LAYOUTS_BY_CLEAN_TEXT = {
 
 for (const [cleanText, texts] of Object.entries(LAYOUTS_BY_CLEAN_TEXT)) {
   for (const text of texts) {
-    test(`${JSON.stringify(text)} reads like one pupil per line`, () => {
+    test(`${JSON.stringify(text)} reads like one player per line`, () => {
       assert.deepEqual(summarizeRoster(text), summarizeRoster(cleanText));
       assert.equal(
         parseRoster(text).rows.filter((row) => !row.isDoubtful && !row.unreadText).length,
@@ -44,7 +44,7 @@ for (const [cleanText, texts] of Object.entries(LAYOUTS_BY_CLEAN_TEXT)) {
   }
 }
 
-test("the pupils of one line share its number, and are swapped one by one", () => {
+test("the players of one line share its number, and are swapped one by one", () => {
   const text = "Léa Martin, Durand Tom\nZoé Petit";
   const { rows } = parseRoster(text);
   assert.deepEqual(
@@ -58,7 +58,7 @@ test("the pupils of one line share its number, and are swapped one by one", () =
   ]);
 });
 
-test("a compound name or a status is not a second pupil", () => {
+test("a compound name or a status is not a second player", () => {
   assert.deepEqual(summarizeRoster("Martin Dupont, Anne Marie\nDurand, Tom"), [
     "Anne Marie|Martin Dupont|X|2",
     "Tom|Durand|X|2"
@@ -151,7 +151,7 @@ for (const lastName of ["SEXTON", "GENRE", "CHILD", "LEVEL", "ECOLE", "COURT"]) 
   });
 }
 
-test("a header that may be a pupil is reported", () => {
+test("a header that may be a player is reported", () => {
   assert.deepEqual(parseRoster("Child;Lou\nMartin;Léa").ignoredLineNumbers, [1]);
   assert.deepEqual(parseRoster("Child;Class\nLéa;5B").ignoredLineNumbers, []);
 });

@@ -75,7 +75,7 @@ test("two ditto marks do not hide the row between them", () => {
   ]);
 });
 
-test("the rule under the header of a Markdown table is not a pupil", () => {
+test("the rule under the header of a Markdown table is not a player", () => {
   assert.deepEqual(summarizeRoster("| Nom | Prénom |\n|---|---|\n| MARTIN | Léa |"), ["Léa|MARTIN|X|2"]);
 });
 
@@ -112,7 +112,7 @@ test("titles, repeated headers, totals and footers are ignored and reported", ()
   assert.deepEqual(parseRoster(text).ignoredLineNumbers, [1, 4, 5, 7, 8]);
 });
 
-test("a remark that looks like a heading does not hide its pupil", () => {
+test("a remark that looks like a heading does not hide its player", () => {
   assert.deepEqual(summarizeRoster("Nom;Prénom;Santé\nMARTIN;Léa;Allergies :"), ["Léa|MARTIN|X|2"]);
 });
 

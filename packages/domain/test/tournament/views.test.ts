@@ -154,14 +154,14 @@ test("a summary says why an option has no effect", () => {
     summarizeFormula(playerCount, createFormula(overrides)).noEffectReasons;
   assert.deepEqual(getReasons(12, EVERY_OPTION), {});
   assert.deepEqual(getReasons(3, EVERY_OPTION), {
-    repechage: "A repechage needs 3 qualifiers, and only 2 pupils qualify",
-    consolation: "Only one pupil would be in the consolation",
+    repechage: "A repechage needs 3 qualifiers, and only 2 players qualify",
+    consolation: "Only one player would be in the consolation",
     placement: "The other matches already decide every position"
   });
   assert.match(getReasons(8, { repechage: true, placement: "third" }).placement, /repechage already decides/);
   assert.match(
     getReasons(4, { qualifiersPerPool: 1, placement: "third" }).placement,
-    /only 1 pupil qualifies/
+    /only 1 player qualifies/
   );
   assert.match(getReasons(6, { ...EVERY_OPTION, qualifiersPerPool: 3 }).consolation, /Everyone qualifies/);
 });

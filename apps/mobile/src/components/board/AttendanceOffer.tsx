@@ -34,7 +34,7 @@ export function AttendanceOffer({ tournament, onAccept }: AttendanceOfferProps):
   if (!isNewDay && absentCount === 0) return null;
   const label = isNewDay
     ? "New day: take attendance"
-    : `${formatCount(absentCount, "absent pupil")} still in play`;
+    : `${formatCount(absentCount, "absent player")} still in play`;
   return (
     <Row gap="none" style={[styles.offer, toneStyles.warning]}>
       <Touchable label={label} onPress={onAccept} style={styles.button}>

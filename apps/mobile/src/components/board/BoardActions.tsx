@@ -32,7 +32,7 @@ export function BoardActions({
       {isTablet && isRunning && (
         <Button icon="flag-outline" label="Finish now" onPress={() => onOpenSheet("finish")} />
       )}
-      <IconButton icon="search" label="Find a pupil" onPress={() => onOpenSheet("findPlayer")} />
+      <IconButton icon="search" label="Find a player" onPress={() => onOpenSheet("findPlayer")} />
       <IconButton icon="ellipsis-vertical" label="Options" onPress={() => onOpenSheet("options")} />
     </Row>
   );

@@ -64,7 +64,7 @@ export function CourtSettingsSheet({
     >
       <Stepper
         label="Courts"
-        description={courtCount === 0 ? "None: pupils pick a free one" : "In the whole gym"}
+        description={courtCount === 0 ? "None: players pick a free one" : "In the whole gym"}
         value={courtCount}
         min={0}
         max={MAX_COURT_COUNT}

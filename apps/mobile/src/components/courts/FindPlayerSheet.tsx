@@ -28,7 +28,7 @@ export function FindPlayerSheet({
   const side = findTournament(group, selection?.sideId);
   if (!selection || !side) {
     return (
-      <Sheet title="Find a pupil" onClose={onClose} isWide>
+      <Sheet title="Find a player" onClose={onClose} isWide>
         <PlayerPicker
           sides={listLinkedTournaments(group, tournament)}
           names={names}

@@ -78,7 +78,7 @@ export function MoveMatchSheet({
           </ListCard>
         )}
         {ownCourt === undefined && targets.length === 0 && (
-          <Notice message="Both pupils are on court. Enter one of their scores first." />
+          <Notice message="Both players are on court. Enter one of their scores first." />
         )}
       </Sheet>
     </AccentProvider>

@@ -49,7 +49,7 @@ export function PlayerPicker({ sides, names, deletedPlayerIds, onSelect }: Playe
         onChangeText={setQuery}
       />
       {results.length === 0 && (
-        <AppText color="muted">No pupil here has this name. Check the spelling.</AppText>
+        <AppText color="muted">No player here has this name. Check the spelling.</AppText>
       )}
       {results.map(({ side, playerIds }) => (
         <AccentProvider key={side.id} accentIndex={side.split?.sideIndex}>

@@ -49,7 +49,7 @@ export function SchoolCopySheet({ list, options, onClose }: SchoolCopySheetProps
         />
       </ListCard>
       <Notice
-        message={`Check that the class has ${formatCount(list.rows.length, "pupil")} in your school software, in the same order. One missing line would shift every value below it.`}
+        message={`Check that the class has ${formatCount(list.rows.length, "player")} in your school software, in the same order. One missing line would shift every value below it.`}
       />
     </Sheet>
   );

@@ -36,7 +36,7 @@ export function ImportExportScreen({ groupId }: { groupId?: string }): ReactElem
         subtitle={file.fileName}
         input={file.bytes}
         groupId={importGroupId}
-        emptyMessage="This file lists no pupils. Go back and choose another one."
+        emptyMessage="This file lists no players. Go back and choose another one."
         onBack={closeFile}
       />
     );

@@ -16,7 +16,7 @@ function listAssumptions({ rows, selectedRows, ignoredLineNumbers }: RosterPrevi
     genderCount > 0 &&
       `No gender for ${formatCount(genderCount, "player")}: set to ${DEFAULT_GENDER} (other).`,
     levelCount > 0 && `No level for ${formatCount(levelCount, "player")}: set to ${DEFAULT_LEVEL}.`,
-    sharedLineNumbers.size > 0 && `Read as several pupils: ${formatLineNumbers([...sharedLineNumbers])}.`,
+    sharedLineNumbers.size > 0 && `Read as several players: ${formatLineNumbers([...sharedLineNumbers])}.`,
     ignoredLineNumbers.length > 0 && `Left out as titles or totals: ${formatLineNumbers(ignoredLineNumbers)}.`
   ].filter((sentence) => sentence !== false);
 }

@@ -42,8 +42,8 @@ export function describeRowWarning({
   return [
     status === "duplicate" &&
       (originalLineNumber ? `Duplicate of line ${originalLineNumber}` : "Duplicate: already in the group"),
-    isDoubtful && "This does not look like one pupil's name. Tick it if it is",
-    unreadText && `“${formatExcerpt(unreadText)}” is left out. If it is a pupil, give them their own line`
+    isDoubtful && "This does not look like one player's name. Tick it if it is",
+    unreadText && `“${formatExcerpt(unreadText)}” is left out. If it is a player, give them their own line`
   ]
     .filter(Boolean)
     .join(". ");
@@ -55,7 +55,7 @@ export function describeRowError({ reason, value }: RowError): string {
     case "missingFirstName":
       return "No first name";
     case "severalNames":
-      return "Several names together. Put each pupil on their own line";
+      return "Several names together. Put each player on their own line";
     case "nameTooLong":
       return `A name is longer than ${MAX_PLAYER_NAME_LENGTH} characters`;
     case "unreadableGender":

@@ -16,10 +16,10 @@ interface AbsenceSheetProps extends Pick<SheetProps, "title" | "subtitle" | "bad
 
 function getExplanation(hasDeletedPlayer: boolean, isFinishedEarly: boolean | undefined): string {
   if (hasDeletedPlayer)
-    return "A pupil who was deleted from the group cannot come back, so the forfeit stands.";
+    return "A player who was deleted from the group cannot come back, so the forfeit stands.";
   if (isFinishedEarly)
-    return "To play this match, reopen the tournament, then bring the pupil back from here.";
-  return "Bring the pupil back to reopen their forfeits, except those that a played match depends on.";
+    return "To play this match, reopen the tournament, then bring the player back from here.";
+  return "Bring the player back to reopen their forfeits, except those that a played match depends on.";
 }
 
 /** Stands for the score entry of a match that an absence decided. */

@@ -49,7 +49,7 @@ export function CourtsCard({ form: { draft, setup, updateDraft } }: { form: Setu
         />
       )}
       {!hasCourts && setup.refereeOnlyIds.length > 0 && (
-        <Notice message="Set the number of courts, so that the pupils marked “referee only” get matches to referee" />
+        <Notice message="Set the number of courts, so that the players marked “referee only” get matches to referee" />
       )}
     </Card>
   );

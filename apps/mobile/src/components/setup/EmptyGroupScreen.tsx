@@ -19,7 +19,7 @@ export function EmptyGroupScreen({
       <EmptyState
         icon="people-outline"
         title={`${group.name} has no players`}
-        message="Add the pupils, then come back to start."
+        message="Add the players, then come back to start."
       >
         <Button
           variant="primary"

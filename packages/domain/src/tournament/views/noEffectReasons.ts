@@ -13,15 +13,15 @@ export function listNoEffectReasons(
   matchCounts: Record<MatchPhase, number>
 ): NoEffectReasons {
   const reasons: NoEffectReasons = {};
-  const qualifierText = `only ${formatCount(qualifierCount, "pupil qualifies", "pupils qualify")}`;
+  const qualifierText = `only ${formatCount(qualifierCount, "player qualifies", "players qualify")}`;
   if (repechage && matchCounts.repechage === 0) {
     reasons.repechage = `A repechage needs ${MIN_REPECHAGE_QUALIFIER_COUNT} qualifiers, and ${qualifierText}`;
   }
   if (consolation && matchCounts.consolation === 0) {
     reasons.consolation =
       playerCount === qualifierCount
-        ? "Everyone qualifies, which leaves too few pupils for a consolation"
-        : "Only one pupil would be in the consolation";
+        ? "Everyone qualifies, which leaves too few players for a consolation"
+        : "Only one player would be in the consolation";
   }
   if (placement === "all" && matchCounts.placement === 0) {
     reasons.placement = "The other matches already decide every position";

@@ -37,7 +37,7 @@ export function AttendanceSheet({ group, tournament, names, onClose }: Tournamen
   return (
     <Sheet
       title="Absence and return"
-      subtitle="An absent pupil forfeits their matches"
+      subtitle="An absent player forfeits their matches"
       isWide
       hasUnsavedChanges={attendance !== initialAttendance}
       onClose={onClose}

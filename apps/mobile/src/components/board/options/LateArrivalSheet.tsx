@@ -91,7 +91,7 @@ export function LateArrivalSheet({ group, tournament, names, onClose }: Tourname
             onSelect={(playerId) => setChoice({ playerId })}
           />
         ) : (
-          <Notice message="Every pupil of the group is already entered. To bring one back, use Absence and return." />
+          <Notice message="Every player of the group is already entered. To bring one back, use Absence and return." />
         )}
         {player && sides.length > 1 && (
           <ChipChoice
@@ -111,7 +111,7 @@ export function LateArrivalSheet({ group, tournament, names, onClose }: Tourname
         )}
         <Button
           icon="person-add-outline"
-          label="New pupil in the group"
+          label="New player in the group"
           onPress={() => router.push(paths.toGroup(group.id))}
         />
       </Sheet>

@@ -41,7 +41,7 @@ export function EstimateCard({ form }: { form: SetupForm }): ReactElement {
         />
         <EstimateFigure
           value={estimate && formatRange(estimate.minMatchesPerPlayer, estimate.maxMatchesPerPlayer)}
-          label="per pupil"
+          label="per player"
         />
         <EstimateFigure value={estimate?.durationMin} label="minutes" />
       </Row>

@@ -15,7 +15,7 @@ export function PoolSelectionBar({
     <AccentProvider accentIndex={selectedZone.sideIndex}>
       <Card isHighlighted padding="none" style={styles.bar}>
         <AppText role="alert" aria-live="polite" variant="label" flex>
-          Tap a pupil to swap with {names.getShortName(selectedZone.playerId)}, or tap “Move here”
+          Tap a player to swap with {names.getShortName(selectedZone.playerId)}, or tap “Move here”
         </AppText>
         <IconButton icon="close" label="Cancel the move" onPress={clearSelection} />
       </Card>

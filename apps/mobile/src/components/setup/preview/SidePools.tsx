@@ -51,9 +51,9 @@ export function SidePools({ side, editor }: { side: SetupSide; editor: PoolEdito
         />
       )}
       {hasCrossLevelExchange && (
-        <Notice message="To even out girls and boys, pupils of the nearest levels had to be exchanged" />
+        <Notice message="To even out girls and boys, players of the nearest levels had to be exchanged" />
       )}
-      {isEditable && <AppText color="muted">Drag or tap a pupil to change their pool</AppText>}
+      {isEditable && <AppText color="muted">Drag or tap a player to change their pool</AppText>}
       <Grid
         columnCount={Math.ceil(pools.length / rowCount)}
         gap="sm"

@@ -53,7 +53,7 @@ export function usePoolEditor({ group, setup, updateDraft }: SetupForm): PoolEdi
       haptics.signalRefusal();
       return showToast({
         tone: "danger",
-        message: "To move a pupil to the other tournament, go back to Players"
+        message: "To move a player to the other tournament, go back to Players"
       });
     }
     const side = setup.sides[sideIndex];

@@ -7,7 +7,7 @@ import { describePhaseMatches, PLACEMENT_LABELS } from "../setupText";
 import { FormulaOption } from "./FormulaOption";
 import { OptionGroup } from "./OptionGroup";
 import { RouteDiagram } from "./RouteDiagram";
-import { describeMatchesPerPupil, type SideEditor } from "./sideEditor";
+import { describeMatchesPerPlayer, type SideEditor } from "./sideEditor";
 
 function describePhase(
   summary: FormulaSummary,
@@ -22,7 +22,7 @@ function describePhase(
 
 function describePlacement(summary: FormulaSummary): string {
   const positions = summary.isEveryPositionDecided ? "every position decided" : "some positions shared";
-  return describePhase(summary, "placement", `${positions} · ${describeMatchesPerPupil(summary)}`);
+  return describePhase(summary, "placement", `${positions} · ${describeMatchesPerPlayer(summary)}`);
 }
 
 export function FinalPhaseStep({ editor }: { editor: SideEditor }): ReactElement {
@@ -46,7 +46,7 @@ export function FinalPhaseStep({ editor }: { editor: SideEditor }): ReactElement
             field="consolation"
             value
             describeEffect={(summary) =>
-              describePhase(summary, "consolation", `${summary.consolationPlayerCount} pupils keep playing`)
+              describePhase(summary, "consolation", `${summary.consolationPlayerCount} players keep playing`)
             }
           />
           {editor.sides.map(({ sideIndex, shortName, players, formula }) => (

@@ -16,7 +16,7 @@ const POOL_SIZE_OPTIONS = listIntegers(MIN_POOL_SIZE, MAX_POOL_SIZE).map((value)
 
 const SEEDING_DESCRIPTIONS = {
   snake: "Pools of equal strength",
-  level: "Pupils of similar level play together",
+  level: "Players of similar level play together",
   random: "Levels are ignored"
 };
 

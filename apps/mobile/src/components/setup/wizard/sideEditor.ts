@@ -39,9 +39,9 @@ export function summarizeSide(
   return summarizeFormula(players.length, { ...formula, ...changes });
 }
 
-export function describeMatchesPerPupil({
+export function describeMatchesPerPlayer({
   minMatchesPerPlayer: min,
   maxMatchesPerPlayer: max
 }: FormulaSummary): string {
-  return `each pupil plays ${formatRange(min, max, " to ")} matches`;
+  return `each player plays ${formatRange(min, max, " to ")} matches`;
 }

@@ -66,8 +66,8 @@ function getLineKind(segments: readonly Segment[], hasGroupLabel: boolean): Line
   return separators.every((separator) => DELIMITER_PATTERN.test(separator)) ? "likelyList" : "single";
 }
 
-/** Splits each line that names several pupils, as in "Léa, Tom et Zoé". The parts keep its line number. */
-export function separatePupils(lines: readonly TextLine[]): readonly TextLine[] {
+/** Splits each line that names several players, as in "Léa, Tom et Zoé". The parts keep its line number. */
+export function separatePlayers(lines: readonly TextLine[]): readonly TextLine[] {
   if (lines.reduce((length, { text }) => length + text.length, 0) > MAX_TEXT_LENGTH) return lines;
   const parsedLines = lines.map((line) => {
     const [, label, names] = LABELED_LINE_PATTERN.exec(line.text) ?? [];
