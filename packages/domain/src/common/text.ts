@@ -1,4 +1,6 @@
 const ORDINAL_SUFFIXES = ["th", "st", "nd", "rd"];
+/** The letters that Unicode does not decompose. */
+const BASE_LETTERS: Record<string, string> = { œ: "oe", æ: "ae", ß: "ss", ø: "o", ł: "l", đ: "d", ı: "i" };
 
 /** 1 → "1st", 12 → "12th", 23 → "23rd". */
 export function formatOrdinal(value: number): string {
@@ -35,12 +37,13 @@ export function formatByteCount(byteCount: number): string {
   return `${Math.max(Math.sign(byteCount), Math.round(byteCount / 1_000))} kB`;
 }
 
-/** Comparison key that ignores case, accents and spacing. */
+/** Comparison key that ignores case, accents, ligatures and spacing. */
 export function foldText(text: string): string {
   return text
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")
     .replace(/\s+/g, " ")
     .trim()
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[œæßøłđı]/g, (letter) => BASE_LETTERS[letter]);
 }

@@ -1,4 +1,4 @@
-import { foldText, memoizeByIdentity } from "../common";
+import { foldText, memoizeByIdentity, sortByKeys } from "../common";
 import type { Player } from "./schema";
 
 export const DELETED_PLAYER_NAME = "deleted player";
@@ -59,22 +59,20 @@ function createPlayerNames(players: readonly Player[]): PlayerNames {
 /** Memoized on the identity of `players`. */
 export const getPlayerNames = memoizeByIdentity(createPlayerNames);
 
-function getSortKey(player: Player): string {
-  return `${foldText(player.lastName || player.firstName)}\u0000${foldText(player.firstName)}`;
+/** `foldText` in which a hyphen or an apostrophe, however it is typed, is a space. */
+function foldName(name: string): string {
+  return foldText(name.replace(/[-‐‑–'’ʼ]/g, " "));
 }
 
 /** The players who are not deleted, by last name, then first name. Memoized on the identity of `players`. */
 export const listRosterPlayers = memoizeByIdentity((players: readonly Player[]): readonly Player[] =>
-  players
-    .filter((player) => !player.deleted)
-    .map((player) => ({ player, sortKey: getSortKey(player) }))
-    .sort((first, second) => Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey))
-    .map(({ player }) => player)
+  sortByKeys(
+    players.filter((player) => !player.deleted),
+    ({ firstName, lastName }) => [foldName(lastName || firstName), foldName(firstName)]
+  )
 );
 
 /** Equal for two spellings of a name that differ in case, accents, ligatures, hyphens or apostrophes. */
 export function getNameKey({ firstName, lastName = "" }: Pick<Player, "firstName" | "lastName">): string {
-  return foldText(`${firstName} ${lastName}`.replace(/[-‐‑–'’ʼ]/g, " "))
-    .replace(/œ/g, "oe")
-    .replace(/æ/g, "ae");
+  return foldName(`${firstName} ${lastName}`);
 }

@@ -41,3 +41,12 @@ test("the roster sorts by last name, whatever the case and accents", () => {
     ["p3", "p2", "p4", "p1"]
   );
 });
+
+test("ligatures, stroked letters and typographic apostrophes sort as in a school's class list", () => {
+  const lastNames = ["D’ARC", "D'ORVANCEL", "DUPONT", "LEBŒUF", "LEBON", "ŁUKASIK", "MARTIN"];
+  const players = createNamedPlayers(lastNames.map((lastName) => ["Léa", lastName])).reverse();
+  assert.deepEqual(
+    listRosterPlayers(players).map(({ lastName }) => lastName),
+    lastNames
+  );
+});
