@@ -5,10 +5,13 @@ import {
   addLatePlayer,
   clearResult,
   findLateArrivalError,
+  listBookings,
+  listCourtNumbers,
   listMatches,
   listReadyMatches,
   recordResult,
   returnPlayers,
+  setLiveScore,
   withdrawPlayers
 } from "../../src";
 import { createPlayers } from "../support/players";
@@ -127,4 +130,20 @@ test("a quick round robin stays one, and a quick bracket takes a late player up 
     listMatches(addLatePlayer(drawTestTournament(playerCount, QUICK_FORMULA), LATE_PLAYER).tournament).length;
   assert.deepEqual([countMatches(8), countMatches(16)], [36, 17]);
   assert.equal(findLateArrivalError(drawTestTournament(400, QUICK_FORMULA)).code, "tooManyPlayers");
+});
+
+test("a 17th player in a quick bracket interrupts only the match whose pairing changes", () => {
+  const drawn = drawTestTournament(16, QUICK_FORMULA, { courtNumbers: listCourtNumbers(8) });
+  const live = setLiveScore(drawn, listBookings(drawn)[7].match.id, { scoreA: 6, scoreB: 4 });
+  const { tournament } = addLatePlayer(live, createPlayers(17).at(-1));
+  const [courtsBefore, courtsAfter] = [live, tournament].map((current) =>
+    listBookings(current).map(({ court, match }) => [
+      court,
+      match.playerAId,
+      match.playerBId,
+      match.liveScore
+    ])
+  );
+  // Seeds 1 and 16 had court 1, where seed 16 now meets the late player.
+  assert.deepEqual(courtsAfter, [[1, getSeededId(drawn, 16), "p17", undefined], ...courtsBefore.slice(1)]);
 });

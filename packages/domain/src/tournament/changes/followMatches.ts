@@ -1,27 +1,24 @@
 import type { CourtAssignment } from "../../courts/schema";
 import type { Score } from "../../score";
 import { findMatchState } from "../derive/deriveTournament";
-import { getPairKey, type MatchState, type Pairing, type ResolvedPlan } from "../derive/resolvePlan";
+import { getPairKey, type MatchState, type ResolvedPlan } from "../derive/resolvePlan";
 import { swapScoreSides } from "../outcomes";
 
-function isSameMatch(
-  state: MatchState | undefined,
-  { node, entrantIndexA, entrantIndexB }: Pairing
-): boolean {
-  return (
-    state?.node.stagePrefix === node.stagePrefix &&
-    state.status !== "pending" &&
-    getPairKey(state.entrantIndexA, state.entrantIndexB) === getPairKey(entrantIndexA, entrantIndexB)
-  );
-}
-
-/** The match of `target` in which the two players of `state` meet at the same stage. */
+/**
+ * The match of `target` in which the two players of `state` meet at the same stage. Without a repechage they
+ * meet once in the main bracket, so its round is ignored: a late arrival can add a round before theirs.
+ */
 export function findSameMatch(target: ResolvedPlan, state: MatchState | undefined): MatchState | undefined {
   if (!state || state.status === "pending") return undefined;
-  const sameSlotState = findMatchState(target, state.node.id);
-  return isSameMatch(sameSlotState, state)
-    ? sameSlotState
-    : target.states.find((other) => isSameMatch(other, state));
+  const { id, phase, stagePrefix } = state.node;
+  const pairKey = getPairKey(state.entrantIndexA, state.entrantIndexB);
+  const ignoresRound = phase === "main" && !target.plan.repechage;
+  const isSameMatch = (other: MatchState): boolean =>
+    (ignoresRound ? other.node.phase === phase : other.node.stagePrefix === stagePrefix) &&
+    other.status !== "pending" &&
+    getPairKey(other.entrantIndexA, other.entrantIndexB) === pairKey;
+  const sameSlotState = findMatchState(target, id);
+  return sameSlotState && isSameMatch(sameSlotState) ? sameSlotState : target.states.find(isSameMatch);
 }
 
 /** Translates `liveScores` from the match ids and sides of `origin` to the ready matches of `target`. */
