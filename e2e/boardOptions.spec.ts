@@ -66,6 +66,9 @@ test("Finish now takes the typed scores of the matches on court, except a tied o
   await expect(getRankingHeading(page)).toBeVisible();
   await getButton(page, "Match board").click();
   await expect(getMatches(page, "done")).toHaveAccessibleName(/ 6 versus .+ 4, Done/);
+  await getMatches(page, "done").click();
+  await enterScore(page, 4, 6);
+  await expect(getMatches(page, "done")).toHaveAccessibleName(/ 4 versus .+ 6, Done/);
 });
 
 test("a tournament is renamed, and an invalid name is refused", async ({ page }) => {

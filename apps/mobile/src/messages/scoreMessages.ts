@@ -60,7 +60,7 @@ export function describeEntry({ result, absentSides }: ScoreEntry, sideNames: Si
 export function describeDraftEntry(
   entry: ScoreEntry,
   sideNames: SideNames,
-  scoring: Scoring,
+  scoring: Scoring | undefined,
   isKnockout: boolean
 ): string | undefined {
   const { result, absentSides } = entry;

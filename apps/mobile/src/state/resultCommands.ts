@@ -1,11 +1,11 @@
 import {
-  applyLiveScores,
   applyScoreEntry,
   clearResult,
   copyWithdrawals,
   getTournament,
   putTournament,
   returnPlayers,
+  setLiveScore,
   setPlayerAbsence,
   undoChange,
   type CorrectionOptions,
@@ -30,13 +30,15 @@ export async function saveMatchResult(
   let change!: UndoableChange;
   await app.updateGroup(groupId, (group) => {
     const before = getTournament(group, id);
-    const { tournament: after } = entry
+    const { tournament } = entry
       ? applyScoreEntry(before, match, entry, options)
       : clearResult(before, match.id, options);
+    const nextGroup = putTournament(group, tournament);
+    const after = getTournament(nextGroup, id);
     change = { before, after };
     const timestamp = getTimestamp(app);
     return {
-      ...copyWithdrawals(putTournament(group, after), before, after, timestamp),
+      ...copyWithdrawals(nextGroup, before, after, timestamp),
       lastResultAt: timestamp
     };
   });
@@ -60,7 +62,7 @@ export async function saveLiveScore(
   await updateTournament(
     app,
     reference,
-    (tournament) => applyLiveScores(tournament, { [matchId]: score }),
+    (tournament) => setLiveScore(tournament, matchId, score),
     `liveScore/${reference.id}/${matchId}`
   );
 }

@@ -9,10 +9,8 @@ import {
   removeTournaments,
   reopenTournament,
   titleSchema,
-  withdrawDeletedPlayers,
   type Attendance,
   type FinishOptions,
-  type Group,
   type LateArrival,
   type Tournament
 } from "@classcourt/domain";
@@ -27,14 +25,14 @@ export type TournamentReference = Pick<Tournament, "id" | "groupId">;
 export async function updateTournament(
   app: App,
   { id, groupId }: TournamentReference,
-  reduce: (tournament: Tournament, group: Group) => Tournament,
+  reduce: (tournament: Tournament) => Tournament,
   coalesceKey?: string
 ): Promise<Tournament> {
   const savedGroup = await app.updateGroup(
     groupId,
     (group) => {
       const tournament = getTournament(group, id);
-      const nextTournament = reduce(tournament, group);
+      const nextTournament = reduce(tournament);
       return nextTournament === tournament ? group : putTournament(group, nextTournament);
     },
     coalesceKey
@@ -73,9 +71,7 @@ export async function finishTournament(
 }
 
 export async function resumeTournament(app: App, reference: TournamentReference): Promise<void> {
-  await updateTournament(app, reference, (tournament, { players }) =>
-    withdrawDeletedPlayers(reopenTournament(tournament).tournament, players)
-  );
+  await updateTournament(app, reference, (tournament) => reopenTournament(tournament).tournament);
 }
 
 export async function saveLateArrival(app: App, groupId: string, arrival: LateArrival): Promise<void> {

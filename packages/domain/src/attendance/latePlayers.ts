@@ -1,5 +1,5 @@
 import { sortByKeys, sumBy } from "../common";
-import { removeRefereeOnlyPlayer } from "../courts/refereeOnly";
+import { removeRefereeOnlyPlayer } from "../courts/removeRefereeOnlyPlayer";
 import type { Group } from "../group/schema";
 import { getTournament, listSides, putTournament } from "../group/tournaments";
 import { setPlayerAbsence } from "../roster/attendance";

@@ -1,7 +1,6 @@
 import { sortByKeys } from "../common";
 import type { Group } from "../group/schema";
 import { listSides } from "../group/tournaments";
-import { applyCourtPlan } from "../tournament/changes/settleChange";
 import { isActiveEntrant, isEntrant } from "../tournament/entrants";
 import type { Tournament } from "../tournament/types";
 import { updateCourtPlans } from "./updateCourtPlans";
@@ -48,12 +47,4 @@ export function setRefereeOnlyPlayers(
   return updateCourtPlans(group, tournamentId, (_, sideIndex) => ({
     refereeOnlyIds: shares[sideIndex].refereeOnlyIds
   }));
-}
-
-/** Returns `tournament` itself when `playerId` is not one of its referee-only players. */
-export function removeRefereeOnlyPlayer(tournament: Tournament, playerId: string): Tournament {
-  const { courtPlan } = tournament;
-  if (!courtPlan.refereeOnlyIds?.includes(playerId)) return tournament;
-  const refereeOnlyIds = courtPlan.refereeOnlyIds.filter((id) => id !== playerId);
-  return applyCourtPlan(tournament, { ...courtPlan, refereeOnlyIds });
 }

@@ -2,6 +2,7 @@ import { DomainError } from "../common";
 import { decodeTournament, encodeTournamentBody } from "../tournament/codec";
 import type { Tournament } from "../tournament/types";
 import type { Group, TournamentEntry } from "./schema";
+import { withdrawDeletedPlayers } from "./withdrawDeletedPlayers";
 
 const tournamentCache = new WeakMap<TournamentEntry, Tournament>();
 
@@ -67,11 +68,16 @@ export function listSides(group: Group, tournamentId: string): Tournament[] {
   return listLinkedTournaments(group, getTournament(group, tournamentId));
 }
 
-/** Inserts `tournament`, or replaces the tournament with its id. */
+/**
+ * Inserts `tournament`, or replaces the tournament with its id. If it is running again, after a correction, a
+ * return, a late arrival or a reopening, the players who were deleted while it was finished are withdrawn.
+ */
 export function putTournament(group: Group, tournament: Tournament): Group {
   const tournamentEntries = [...group.tournamentEntries];
   const index = tournamentEntries.findIndex(({ id }) => id === tournament.id);
-  tournamentEntries[index < 0 ? tournamentEntries.length : index] = createEntry(tournament);
+  tournamentEntries[index < 0 ? tournamentEntries.length : index] = createEntry(
+    withdrawDeletedPlayers(tournament, group.players)
+  );
   return { ...group, tournamentEntries };
 }
 

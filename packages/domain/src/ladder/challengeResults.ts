@@ -2,7 +2,7 @@ import { DomainError, memoizeByIdentity, throwIfError } from "../common";
 import type { Group } from "../group/schema";
 import { getPlayerNames } from "../roster/names";
 import { findRosterPlayer } from "../roster/players";
-import { findScoreError, type Score } from "../score";
+import { findScoreError, getEntryScoring, type Score } from "../score";
 import { applyChallenge, getLadderRank, swapIfChallengerWon } from "./applyChallenge";
 import { findChallengeError } from "./eligibility";
 import { getLadder, listOpenChallenges, listRankedPlayerIds, updateLadder } from "./ladderState";
@@ -79,7 +79,7 @@ function getEditableChallenge(group: Group, challengeId: string): Challenge {
 export function correctChallenge(group: Group, challengeId: string, { scoreA, scoreB }: Score): Group {
   const challenge = getEditableChallenge(group, challengeId);
   const correctedChallenge = { ...challenge, scoreA, scoreB };
-  throwIfError(findScoreError(correctedChallenge, getLadder(group).scoring));
+  throwIfError(findScoreError(correctedChallenge, getEntryScoring(getLadder(group).scoring, challenge)));
   const previousOrder = swapIfChallengerWon(listRankedPlayerIds(group), challenge);
   return {
     ...updateLadder(group, { rankedPlayerIds: applyChallenge(previousOrder, correctedChallenge) }),

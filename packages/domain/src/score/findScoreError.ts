@@ -1,5 +1,5 @@
 import { DomainError, MAX_SCORE } from "../common";
-import type { Score, Scoring } from "./schema";
+import type { MatchResult, Score, Scoring } from "./schema";
 
 /** The only rule that also applies to a live score. */
 export function findScoreRangeError({ scoreA, scoreB }: Score): DomainError | undefined {
@@ -31,4 +31,13 @@ export function findScoreError({ scoreA, scoreB }: Score, scoring?: Scoring): Do
     );
   }
   return undefined;
+}
+
+/**
+ * The scoring that a score replacing `previousResult` must meet. Undefined, for no minimum, when that result
+ * is itself below the points to win: "Finish now" took it, or a ladder's scoring has changed since.
+ */
+export function getEntryScoring(scoring: Scoring, previousResult?: MatchResult): Scoring | undefined {
+  const isExempt = previousResult && "scoreA" in previousResult && findScoreError(previousResult, scoring);
+  return isExempt ? undefined : scoring;
 }

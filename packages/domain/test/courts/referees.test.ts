@@ -9,11 +9,11 @@ import {
   moveMatchToCourt,
   putTournament,
   recordResult,
-  removeRefereeOnlyPlayer,
   setRefereeOnlyPlayers,
   undoChange,
   withdrawPlayers
 } from "../../src";
+import { removeRefereeOnlyPlayer } from "../../src/courts/removeRefereeOnlyPlayer";
 import {
   createPairGroup,
   drawOnCourts,

@@ -49,6 +49,13 @@ test("a score follows the ladder's scoring", () => {
   assert.equal(formatOrder(playChallenge(timedGroup, "p2", "p1", score)), "p2 p1 p3 p4 p5 p6");
 });
 
+test("a timed score can still be corrected once the ladder is played to points", () => {
+  const timedGroup = setLadderScoring(initialGroup, { timeLimitMin: 3 });
+  const playedGroup = playChallenge(timedGroup, "p2", "p1", { scoreA: 9, scoreB: 7 });
+  const group = setLadderScoring(playedGroup, { pointsToWin: 11 });
+  assert.equal(formatOrder(correctChallenge(group, "p2-p1", { scoreA: 7, scoreB: 9 })), "p1 p2 p3 p4 p5 p6");
+});
+
 test("an absent player keeps their rank and cannot play", () => {
   const group = patchPlayer(initialGroup, "p3", { absent: true });
   assert.deepEqual(listOpponentIds(group, "p5"), ["p2", "p4"]);

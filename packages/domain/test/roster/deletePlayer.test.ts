@@ -2,6 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import {
+  admitLatePlayer,
+  clearResult,
   deletePlayer,
   finalizeTournament,
   getPlayerNames,
@@ -10,8 +12,7 @@ import {
   listMatches,
   previewPlayerDeletion,
   putTournament,
-  reopenTournament,
-  withdrawDeletedPlayers
+  reopenTournament
 } from "../../src";
 import { createPlayers, createTestGroup } from "../support/players";
 import {
@@ -57,13 +58,17 @@ test("a deleted player referees no longer", () => {
   assert.notEqual(courtPlan.assignments[0].refereeId, "p5");
 });
 
-test("a player deleted while a tournament was finished is withdrawn once it is reopened", () => {
-  const nextGroup = deletePlayer(
-    putTournament(group, finalizeTournament(runningTournament).tournament),
-    "p1"
-  );
-  const { tournament } = reopenTournament(getTournament(nextGroup, "running"));
-  assert.deepEqual(withdrawDeletedPlayers(tournament, nextGroup.players).withdrawnPlayerIds, ["p1"]);
+test("a player deleted while a tournament was finished is withdrawn whenever it runs again", () => {
+  const finishedEarly = finalizeTournament(runningTournament).tournament;
+  const nextGroup = deletePlayer(putTournament(group, finishedEarly), "p1");
+  const cleared = clearResult(finishedTournament, finishedTournament.results[0].matchId).tournament;
+  for (const [tournamentId, changedGroup] of [
+    ["running", putTournament(nextGroup, reopenTournament(finishedEarly).tournament)],
+    ["finished", putTournament(nextGroup, cleared)],
+    ["finished", admitLatePlayer(nextGroup, { tournamentId: "finished", playerId: "p5" }, group.createdAt)]
+  ]) {
+    assert.deepEqual(getTournament(changedGroup, tournamentId).withdrawnPlayerIds, ["p1"]);
+  }
 });
 
 test("the preview counts the matches that stay and names the running tournaments", () => {

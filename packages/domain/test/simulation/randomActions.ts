@@ -2,10 +2,10 @@ import {
   addLatePlayer,
   clearResult,
   finalizeTournament,
-  findClearResultError,
   findFinishError,
   findLateArrivalError,
-  listMatches,
+  findMatch,
+  listAbsentPlayerIds,
   listReadyMatches,
   previewCorrection,
   recordResult,
@@ -43,7 +43,8 @@ const ACTIONS = {
     // Recent results are the likeliest, so that the final phase gets as many corrections as the pools.
     const candidates = getRandomInteger(3) === 0 ? tournament.results : tournament.results.slice(-12);
     const matchId = pickItem(candidates, getRandomInteger)?.matchId;
-    if (!matchId || findClearResultError(tournament, matchId)) return undefined;
+    const correctedMatch = findMatch(tournament, matchId);
+    if (!correctedMatch || listAbsentPlayerIds(tournament, correctedMatch).length > 0) return undefined;
     const result = getRandomInteger(5) === 0 ? undefined : createRandomResult(getRandomInteger);
     const preview = previewCorrection(tournament, matchId, result);
     const options = { keepsBracket: preview.canKeepBracket && getRandomInteger(2) === 0 };
@@ -54,7 +55,7 @@ const ACTIONS = {
       ...change,
       ...options,
       preview,
-      correctedMatch: listMatches(tournament).find(({ id }) => id === matchId)
+      correctedMatch
     };
   },
   withdraw(tournament, getRandomInteger) {

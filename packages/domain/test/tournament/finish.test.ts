@@ -3,7 +3,6 @@ import { test } from "node:test";
 
 import {
   applyLiveScores,
-  clearLiveScore,
   finalizeTournament,
   listMatches,
   listRankingRows,
@@ -14,7 +13,7 @@ import {
   setLiveScore,
   withdrawPlayers
 } from "../../src";
-import { drawTestTournament, getPosition, listPositions } from "../support/tournaments";
+import { drawTestTournament, getPosition, hasPlayer, listPositions } from "../support/tournaments";
 import {
   drawNamedPools,
   getSeed,
@@ -48,6 +47,15 @@ test("during the pools, points per match rank the players, with 2 for a player w
   assert.deepEqual(previewFinalRanking(started), listRankingRows(tournament));
 });
 
+test("during the pools, a withdrawn player is ranked by their results, forfeits included", () => {
+  const finishWithoutA = (wins) =>
+    finalizeTournament(withdrawPlayers(playWins(drawNamedPools([[..."ABCD"]]), wins), ["A"]).tournament)
+      .tournament;
+  assert.equal(getPosition(finishWithoutA(["AB", "AC", "AD"]), "A"), 1);
+  // Two forfeits leave A with 1 point per match, like B, whom A beat.
+  assert.equal(getPosition(finishWithoutA(["AB"]), "A"), 3);
+});
+
 test("in the final phase, a withdrawn player forfeits and the better seed wins, for the ranking only", () => {
   const started = playSeedWins(reachFinalPhase(24, { poolSize: 3, qualifiersPerPool: 1, placement: "all" }), [
     [1, 8],
@@ -77,10 +85,22 @@ test("Finish now can take each live score that has a leader", () => {
   );
   assert.equal(getPosition(tournament, led.playerBId), 1);
   assert.throws(() => finalizeTournament(live), { code: "noPlayedMatch" });
-  assert.throws(() => finalizeTournament(clearLiveScore(live, led.id), { takesLiveScores: true }), {
-    code: "noPlayedMatch"
-  });
+  const cleared = setLiveScore(live, led.id, { scoreA: 0, scoreB: 0 });
+  assert.throws(() => finalizeTournament(cleared, { takesLiveScores: true }), { code: "noPlayedMatch" });
   assert.throws(() => setLiveScore(drawn, led.id, { scoreA: -1, scoreB: 0 }), { code: "scoreOutOfRange" });
+});
+
+test("only a score that Finish now took below the points to win is corrected below them", () => {
+  const started = playWins(drawNamedPools([[..."ABCD"]]), ["CD"]);
+  const { id } = listReadyMatches(started).find((match) => hasPlayer(match, "A") && hasPlayer(match, "B"));
+  const live = setLiveScore(started, id, { scoreA: 7, scoreB: 5 });
+  const { tournament } = finalizeTournament(live, { takesLiveScores: true });
+  assert.deepEqual(listRankedIds(tournament), [..."CABD"]);
+  assert.deepEqual(listRankedIds(reverseResult(tournament, id).tournament), [..."CBAD"]);
+  assert.throws(() => recordResult(tournament, id, { scoreA: 7, scoreB: 7 }), { code: "scoreDrawn" });
+  assert.throws(() => recordResult(tournament, started.results[0].matchId, { scoreA: 7, scoreB: 5 }), {
+    code: "winnerScoreTooLow"
+  });
 });
 
 test("applyLiveScores clears the live score of a match at 0–0", () => {

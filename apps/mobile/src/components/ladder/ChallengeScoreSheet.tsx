@@ -1,5 +1,6 @@
 import {
   formatOrdinal,
+  getEntryScoring,
   getLadderRank,
   getPlayerNames,
   listOpenChallenges,
@@ -107,7 +108,7 @@ export function ChallengeScoreSheet({
       title={title}
       subtitle={`${openChallenge ? `Court ${openChallenge.court} · ` : ""}${describeScoring(scoring)}`}
       sideNames={sideNames}
-      scoring={scoring}
+      scoring={getEntryScoring(scoring, previousResult)}
       initialResult={previousResult ?? openChallenge?.liveScore}
       action={getAction()}
       onLiveScore={

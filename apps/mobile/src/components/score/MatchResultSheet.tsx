@@ -1,4 +1,5 @@
 import {
+  getEntryScoring,
   getMatchResult,
   listCourtCalls,
   previewCorrection,
@@ -44,6 +45,7 @@ export function MatchResultSheet({
   const app = useApp();
   const [correction, setCorrection] = useState<PendingCorrection>();
   const sideNames = getSideNames(match, names);
+  const previousResult = getMatchResult(match);
   const isDone = match.status === "done";
 
   async function saveEntry(entry: ScoreEntry | undefined, options?: CorrectionOptions): Promise<void> {
@@ -73,8 +75,8 @@ export function MatchResultSheet({
       <ScoreSheet
         {...sheetProps}
         sideNames={sideNames}
-        scoring={tournament.scoring}
-        initialResult={getMatchResult(match) ?? match.liveScore}
+        scoring={getEntryScoring(tournament.scoring, previousResult)}
+        initialResult={previousResult ?? match.liveScore}
         forfeitReasons={isDone ? CORRECTION_FORFEIT_REASONS : FORFEIT_REASONS}
         isKnockout={match.phase !== "pool"}
         action={

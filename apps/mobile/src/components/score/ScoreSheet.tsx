@@ -53,7 +53,8 @@ export function ScoreSheet({
   const { draft, editDraft, stepScore, validateDraft, requestClose, runAction, isPending, error } =
     useScoreDraft(draftOptions);
   const [isKeypadRequested, setIsKeypadRequested] = useState(false);
-  const hasLosingScores = "pointsToWin" in scoring && canShowLosingScores(scoring.pointsToWin, layout);
+  const hasLosingScores =
+    scoring !== undefined && "pointsToWin" in scoring && canShowLosingScores(scoring.pointsToWin, layout);
   const pointsToWin = hasLosingScores && !isKeypadRequested ? scoring.pointsToWin : undefined;
   const isKeypadVisible = pointsToWin === undefined;
   const entry = getDraftEntry(draft);

@@ -21,7 +21,8 @@ import { showErrorToast, useAction, type Action } from "../common/useAction";
 import { useStableCallback } from "../common/useStableCallback";
 
 export interface ScoreDraftOptions {
-  scoring: Scoring;
+  /** Undefined accepts any score that has a winner. */
+  scoring: Scoring | undefined;
   /** The live score, or the result to correct. It is read once. */
   initialResult?: MatchResult;
   /** Saves each stepper change. Without it, nothing is written before validation. */

@@ -29,9 +29,9 @@ function updateSeedOrder(
     isStale ||= result !== previousStates[node.index].result;
   }
   if (!isStale) return undefined;
-  const seeds = rankSeeds(tournament, derivation);
-  if (isJsonEqual(seeds, seedOrder?.seeds)) return undefined;
   const demotedEntrantIndexes = listDemotedEntrantIndexes(tournament);
+  const seeds = rankSeeds(tournament, derivation, demotedEntrantIndexes);
+  if (isJsonEqual(seeds, seedOrder?.seeds)) return undefined;
   return { ...tournament, seedOrder: { seeds, demotedEntrantIndexes, isLocked: false } };
 }
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { DomainError, throwIfError } from "../../common";
-import { findScoreError } from "../../score/findScoreError";
+import { findScoreError, getEntryScoring } from "../../score/findScoreError";
 import type { MatchResult, Score } from "../../score/schema";
 import { deriveTournament, getMatchState } from "../derive/deriveTournament";
 import { listTargetPairs, type TargetPair } from "../derive/repechageTargets";
@@ -26,7 +26,9 @@ function createPlayedResult(tournament: Tournament, state: MatchState, outcome: 
   const { forfeit } = parseInput(outcomeSchema, outcome, "outcome");
   if (forfeit) return createResult(state, { forfeit });
   const { scoreA, scoreB } = outcome as Score;
-  throwIfError(findScoreError({ scoreA, scoreB }, tournament.scoring));
+  throwIfError(
+    findScoreError({ scoreA, scoreB }, getEntryScoring(tournament.scoring, state.result?.outcome))
+  );
   return createResult(state, { scoreA, scoreB });
 }
 
@@ -84,18 +86,13 @@ export function recordResults(
   return settleChange(tournament, { ...tournament, results });
 }
 
-/** Returns why the result of `matchId` cannot be cleared or changed, or undefined when it can. */
-export function findClearResultError(tournament: Tournament, matchId: string): DomainError | undefined {
-  const state = getMatchState(tournament, matchId);
-  if (state.result) return findAbsenceError(tournament, state);
-  return new DomainError("matchNotPlayed", { matchId }, `matchId ${matchId} has no result`);
-}
-
 export function clearResult(
   tournament: Tournament,
   matchId: string,
   options: CorrectionOptions = {}
 ): TournamentChange {
-  throwIfError(findClearResultError(tournament, matchId));
-  return correctResult(tournament, getMatchState(tournament, matchId), undefined, options);
+  const state = getMatchState(tournament, matchId);
+  if (!state.result) throw new DomainError("matchNotPlayed", { matchId }, `matchId ${matchId} has no result`);
+  throwIfError(findAbsenceError(tournament, state));
+  return correctResult(tournament, state, undefined, options);
 }

@@ -3,9 +3,8 @@ import { getEntrantIndex } from "../entrants";
 import type { Seed, Tournament } from "../types";
 import { compareSeeding, getMeanPoolPoints, getTotalPoolPoints, rankPool, type PoolRecord } from "./rankPool";
 
-/** The entrants who count as last of their pool. A round robin has no final phase, so it has none. */
+/** The entrants whom the final phase seeds as last of their pool, or would if it were generated now. */
 export function listDemotedEntrantIndexes(tournament: Tournament): number[] {
-  if (tournament.formula.kind === "quick") return [];
   return (
     tournament.seedOrder?.demotedEntrantIndexes ??
     tournament.withdrawnPlayerIds.map((playerId) => getEntrantIndex(tournament, playerId))
@@ -26,9 +25,9 @@ export function moveDemotedLast(
 export function rankSeeds(
   tournament: Tournament,
   resolvedPlan: ResolvedPlan,
+  demotedIndexes: readonly number[],
   getPoints = getTotalPoolPoints
 ): Seed[] {
-  const demotedIndexes = listDemotedEntrantIndexes(tournament);
   return tournament.pools
     .flatMap((pool) =>
       moveDemotedLast(rankPool(tournament, resolvedPlan, pool, getPoints), demotedIndexes).map(

@@ -55,8 +55,9 @@ function listTierRows(tournament: Tournament, { plan, states }: ResolvedPlan, ti
     }));
 }
 
+/** No final phase was generated, so a withdrawn player is not demoted: their results alone rank them. */
 function listPoolPhaseRows(tournament: Tournament): RankingRow[] {
-  return rankSeeds(tournament, deriveTournament(tournament), getMeanPoolPoints).map((seed, index) => ({
+  return rankSeeds(tournament, deriveTournament(tournament), [], getMeanPoolPoints).map((seed, index) => ({
     playerId: tournament.entrants[seed.entrantIndex].playerId,
     position: index + 1,
     isShared: false,
