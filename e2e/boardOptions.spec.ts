@@ -11,7 +11,7 @@ import {
 } from "./support/board";
 import { openBoard } from "./support/boardSetup";
 import { getButton, getSheet, getText } from "./support/locators";
-import { addPoints } from "./support/score";
+import { addPoints, enterScore } from "./support/score";
 import { fillField } from "./support/setup";
 import { fillStorageQuota, readStoredGroups, releaseStorageQuota } from "./support/storage";
 import { expect, test } from "./support/test";

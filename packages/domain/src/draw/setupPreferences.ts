@@ -5,6 +5,7 @@ import { scoringSchema } from "../score";
 import { fullFormulaSchema, SPLIT_CRITERIA } from "./schema";
 
 export const MAX_LESSON_MIN = 480;
+export const MAX_CHANGEOVER_MIN = 10;
 
 const matchSettingsSchema = z.object({
   /** Absent when the setup used the default points to win, so that it follows a later change of the default. */
@@ -22,7 +23,8 @@ export const setupPreferencesSchema = z
     isCourtPerPool: z.boolean(),
     hasReferees: z.boolean(),
     lessonMin: z.int().min(1).max(MAX_LESSON_MIN),
-    warmUpMin: z.int().min(0).max(MAX_LESSON_MIN)
+    warmUpMin: z.int().min(0).max(MAX_LESSON_MIN),
+    changeoverMin: z.int().min(0).max(MAX_CHANGEOVER_MIN)
   })
   .partial();
 

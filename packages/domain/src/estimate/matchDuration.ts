@@ -1,7 +1,7 @@
 import type { Tournament } from "../tournament/types";
 
 export const DEFAULT_WARM_UP_MIN = 10;
-const DEFAULT_CHANGEOVER_MIN = 1;
+export const DEFAULT_CHANGEOVER_MIN = 1;
 
 /** A planning figure: the loser scores two points in three, and a rally with its pause takes 16 seconds. */
 const MINUTES_PER_POINT_TO_WIN = ((1 + 2 / 3) * 16) / 60;

@@ -13,5 +13,5 @@ export function getRemainingDurationMin(tournament: Tournament, nowMs: number): 
   const { status, elapsedMs } = getTimerState(tournament, nowMs);
   // An expired timer stays on show while the next rotation is called.
   const elapsedMin = status === "expired" ? 0 : elapsedMs / MS_PER_MINUTE;
-  return getPlayDurationMin(rotationCount, tournament) - elapsedMin;
+  return getPlayDurationMin(rotationCount, tournament, tournament.changeoverMin) - elapsedMin;
 }

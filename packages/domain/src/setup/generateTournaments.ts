@@ -30,6 +30,7 @@ export function generateTournaments(
       formula: lessonPlan.sides[sideIndex].formula,
       scoring,
       matchDurationMin,
+      changeoverMin: draft.changeoverMin,
       randomSeed,
       courtNumbers: estimate.sides[sideIndex].courtNumbers,
       isCourtPerPool: draft.isCourtPerPool && estimate.canUseCourtPerPool,

@@ -58,7 +58,7 @@ function findCourtError(courtCount: number, sideCount: number): Error | undefine
 
 /** Applies `draft` to the current roster of `group`. The draft's attendance overrides the absent flags. */
 export function resolveSetup(group: Group, draft: SetupDraft, timestamp: string): ResolvedSetup {
-  const { kind, attendance, courtCount, isCourtPerPool, lessonMin, warmUpMin } = draft;
+  const { kind, attendance, courtCount, isCourtPerPool, lessonMin, warmUpMin, changeoverMin } = draft;
   // Ordering the whole roster keeps the sides stable while the attendance changes.
   const rosterOrder = getDrawOrder(
     listRosterPlayers(group.players).map((player) => (player.absent ? { ...player, absent: false } : player)),
@@ -84,7 +84,7 @@ export function resolveSetup(group: Group, draft: SetupDraft, timestamp: string)
   return {
     sides,
     refereeOnlyIds: listPlayers("refereeOnly").map(({ id }) => id),
-    lessonPlan: { sides: lessonSides, courtCount, isCourtPerPool, lessonMin, warmUpMin },
+    lessonPlan: { sides: lessonSides, courtCount, isCourtPerPool, lessonMin, warmUpMin, changeoverMin },
     sidesError,
     error: sidesError ?? findCourtError(courtCount, sides.length)
   };

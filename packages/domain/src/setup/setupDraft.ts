@@ -6,7 +6,7 @@ import {
   type SplitCriterion
 } from "../draw/schema";
 import type { SetupPreferences } from "../draw/setupPreferences";
-import { DEFAULT_WARM_UP_MIN } from "../estimate";
+import { DEFAULT_CHANGEOVER_MIN, DEFAULT_WARM_UP_MIN } from "../estimate/matchDuration";
 import type { Group } from "../group/schema";
 import { listRosterPlayers } from "../roster/names";
 import type { Scoring } from "../score/schema";
@@ -43,6 +43,7 @@ export interface SetupDraft {
   hasReferees: boolean;
   lessonMin: number;
   warmUpMin: number;
+  changeoverMin: number;
 }
 
 export interface SetupEnvironment {
@@ -93,19 +94,29 @@ export function createSetupDraft(
     isCourtPerPool: preferences.isCourtPerPool ?? false,
     hasReferees: preferences.hasReferees ?? false,
     lessonMin: preferences.lessonMin ?? DEFAULT_LESSON_MIN,
-    warmUpMin: preferences.warmUpMin ?? DEFAULT_WARM_UP_MIN
+    warmUpMin: preferences.warmUpMin ?? DEFAULT_WARM_UP_MIN,
+    changeoverMin: preferences.changeoverMin ?? DEFAULT_CHANGEOVER_MIN
   };
 }
 
 /** The preferences that `draft` sets. Those of the other kind of setup are left out. */
 export function getSetupPreferences(draft: SetupDraft, defaultPointsToWin: number): SetupPreferences {
-  const { kind, sides, splitCriterion, courtCount, isCourtPerPool, hasReferees, lessonMin, warmUpMin } =
-    draft;
+  const {
+    kind,
+    sides,
+    splitCriterion,
+    courtCount,
+    isCourtPerPool,
+    hasReferees,
+    lessonMin,
+    warmUpMin,
+    changeoverMin
+  } = draft;
   const getMatchSettings = ({ scoring, matchDurationMin }: SideDraft): SetupPreferences["quickSettings"] => ({
     scoring: "pointsToWin" in scoring && scoring.pointsToWin === defaultPointsToWin ? undefined : scoring,
     matchDurationMin
   });
-  const sharedPreferences = { courtCount, isCourtPerPool, hasReferees, lessonMin, warmUpMin };
+  const sharedPreferences = { courtCount, isCourtPerPool, hasReferees, lessonMin, warmUpMin, changeoverMin };
   if (kind === "quick") return { ...sharedPreferences, quickSettings: getMatchSettings(sides[0]) };
   const fullSettings = sides.map((side) => ({ ...getMatchSettings(side), formula: side.formula }));
   return { ...sharedPreferences, fullSettings, splitCriterion };

@@ -41,6 +41,7 @@ const bodySchema = z.object({
   courtPlan: storedCourtPlanSchema,
   timer: matchTimerSchema.optional(),
   matchDurationMin: z.number().optional(),
+  changeoverMin: z.int().min(0).optional(),
   attendanceAt: z.iso.datetime().optional(),
   seedOrder: z
     .object({

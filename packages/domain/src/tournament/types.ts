@@ -94,6 +94,8 @@ export interface Tournament {
   timer?: MatchTimer;
   /** Expected minutes per match in points mode, when the teacher has edited the estimate. */
   matchDurationMin?: number;
+  /** Expected minutes between two rotations. */
+  changeoverMin?: number;
   /** ISO timestamp of the latest attendance after the draw. */
   attendanceAt?: string;
   /** Present once the pools of a full tournament have generated its final phase. */
@@ -167,6 +169,7 @@ export interface DrawTournamentInput
       | "linkedTournamentId"
       | "split"
       | "matchDurationMin"
+      | "changeoverMin"
     > {
   /** Absent and deleted players are left out. */
   players: readonly Player[];

@@ -1,8 +1,17 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { changeScoring, changeSplitCriterion, mergeAbsenceChanges, updateSides } from "../../src";
-import { createPlayers, createTestGroup } from "../support/players";
+import {
+  changeScoring,
+  changeSplitCriterion,
+  estimateLesson,
+  getRemainingDurationMin,
+  listTournaments,
+  mergeAbsenceChanges,
+  resolveSetup,
+  updateSides
+} from "../../src";
+import { CREATED_AT, createPlayers, createTestGroup } from "../support/players";
 import { applyDraft, createDraft, resolveSides } from "./setupFixtures";
 
 const GROUP = createTestGroup(createPlayers(12));
@@ -23,6 +32,16 @@ test("each kind of setup preselects its own last settings, and both share the co
   assert.deepEqual([splitCriterion, courtCount, sides[0].scoring], ["none", 6, { pointsToWin: 7 }]);
   assert.equal(createDraft(group).splitCriterion, "gender");
   assert.deepEqual(listScorings(createDraft(group)), [{ pointsToWin: 11 }, { timeLimitMin: 3 }]);
+});
+
+test("changeoverMin reaches the estimate, the projected finish and the next setup", () => {
+  const group = createTestGroup(createPlayers(4));
+  const draft = createDraft(group, { kind: "quick", courtCount: 2, changeoverMin: 2 });
+  const nextGroup = applyDraft(group, draft);
+  // 3 rotations of 5 minutes, and 2 changeovers.
+  assert.equal(estimateLesson(resolveSetup(group, draft, CREATED_AT).lessonPlan).durationMin, 19);
+  assert.equal(getRemainingDurationMin(listTournaments(nextGroup)[0], 0), 19);
+  assert.equal(createDraft(nextGroup).changeoverMin, 2);
 });
 
 test("a group that used the default points follows a change of the default", () => {

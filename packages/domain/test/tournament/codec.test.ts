@@ -35,6 +35,7 @@ test("the optional fields survive a round trip", () => {
     split: { criterion: "level", sideIndex: 1 },
     timer: { elapsedMs: 1500 },
     matchDurationMin: 6,
+    changeoverMin: 0,
     attendanceAt: CREATED_AT
   });
 });

@@ -1,5 +1,6 @@
 import {
   getMatchDurationMin,
+  MAX_CHANGEOVER_MIN,
   MAX_LESSON_MIN,
   MAX_TIME_LIMIT_MIN,
   SIDE_INDEXES,
@@ -50,6 +51,13 @@ export function TimingFields({ form: { draft, setup, updateDraft } }: { form: Se
         max={MAX_LESSON_MIN}
         step={LESSON_STEP_MIN}
         onChange={(warmUpMin) => updateDraft(() => ({ warmUpMin }))}
+      />
+      <Stepper
+        label="Changeover minutes"
+        value={draft.changeoverMin}
+        min={0}
+        max={MAX_CHANGEOVER_MIN}
+        onChange={(changeoverMin) => updateDraft(() => ({ changeoverMin }))}
       />
     </>
   );
