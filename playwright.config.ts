@@ -24,5 +24,6 @@ export default defineConfig({
     { name: "phone", use: { viewport: PHONE_VIEWPORT, colorScheme: "dark" } },
     { name: "tablet", use: { viewport: TABLET_VIEWPORT, colorScheme: "light" } }
   ],
-  webServer: { command: `npm run serve:web -- --port ${port}`, port }
+  // sirv-cli gives the variables PORT and HOST precedence over its flags.
+  webServer: { command: "npm run serve:web", env: { PORT: String(port), HOST: "localhost" }, port }
 });

@@ -11,7 +11,7 @@ import { createDemoGroups } from "./demo/createDemoGroups";
 // The demo lives in memory: it never touches real data, and a reload resets it.
 registerApp({
   ...deviceServices,
-  store: createMemoryStore(encodeStoreEntries(createDemoGroups())),
+  store: createMemoryStore(encodeStoreEntries(createDemoGroups(new Date().toISOString()))),
   backupStore: createMemoryBackupStore(),
   instanceLock: { acquireLock: () => Promise.resolve() }
 });

@@ -6,6 +6,7 @@ import { createClass } from "../dev/demo/createClass";
 import { addTournament } from "../dev/demo/createTournament";
 import { confirmRestore, pickBackupFile } from "./support/backups";
 import { playBoardMatches, readPositions, openBoardOption } from "./support/board";
+import { installTestClock } from "./support/clock";
 import { openBoardFromHome } from "./support/home";
 import { getButton, getSheet, getText } from "./support/locators";
 import { fillStorageQuota, openApp, readStoredGroups } from "./support/storage";
@@ -55,6 +56,7 @@ test("a shared backup continues on another device", async ({ page, browser }) =>
   expect(download.suggestedFilename()).toMatch(/^ClassCourt backup \d{4}-\d\d-\d\d \d\dh\d\d\.json$/);
 
   const otherPage = await browser.newPage();
+  await installTestClock(otherPage.context());
   await otherPage.goto("/backups");
   await pickBackupFile(otherPage, await readFile(await download.path(), "utf8"));
   await confirmRestore(otherPage);

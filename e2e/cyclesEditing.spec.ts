@@ -1,11 +1,6 @@
 import { paths } from "../apps/mobile/src/navigation/paths";
 import { createClass } from "../dev/demo/createClass";
-import {
-  addRankedSessions,
-  createCycleGroup,
-  CYCLE_ID,
-  getJanuaryTimestamp
-} from "../packages/domain/test/support/cycles";
+import { addRankedSessions, createCycleGroup, CYCLE_ID } from "../packages/domain/test/support/cycles";
 import { getAtpRow, getFigure } from "./support/cycles";
 import { getButton, getSheet, getText } from "./support/locators";
 import { fillStorageQuota, openApp, readStoredGroups, releaseStorageQuota } from "./support/storage";
@@ -19,7 +14,6 @@ async function selectDate(page, fieldLabel, dateLabel) {
 test("a cycle is created, edited and deleted, and an end before its start is refused", async ({ page }) => {
   const readCycles = async () => (await readStoredGroups(page)).flatMap(({ cycles }) => cycles);
   const groups = [createClass(), createClass({ name: "4A", activity: "Judo" }, 1)];
-  await page.clock.setSystemTime(getJanuaryTimestamp(7));
   await openApp(page, groups, paths.toCycles(groups[0].id));
   await expect(getText(page, "No cycle yet")).toBeVisible();
   await getButton(page, "New cycle").click();

@@ -1,4 +1,5 @@
 import { paths } from "../apps/mobile/src/navigation/paths";
+import { runSuspendedTimeouts } from "./support/clock";
 import { createGymGroup, finishFirstSide, getCourt, readPairing } from "./support/courts";
 import { getButton, getToast } from "./support/locators";
 import { enterWin } from "./support/score";
@@ -57,11 +58,10 @@ test("tapping a court enters its score, calls the next match and updates the sta
 });
 
 test("the standings turn their pages, and a finished side's courts are handed over", async ({ page }) => {
-  await page.clock.install();
   await openDisplay(page, finishFirstSide(createGymGroup()));
   const standings = page.getByRole("region", { name: "Standings" });
   await expect(standings).toContainText(/1\/\d.*Green · Final ranking/);
-  await page.clock.fastForward(8_000);
+  await runSuspendedTimeouts(page, 8_000);
   await expect(standings).toContainText(/2\/\d/);
 
   await getButton(page, /^Court 2: free/).click();

@@ -1,6 +1,7 @@
 import { createClass } from "../dev/demo/createClass";
 import { addFinishedCycle } from "../dev/demo/createHistory";
 import { PHONE_VIEWPORT } from "./support/browser";
+import { doubleTapPoint } from "./support/clock";
 import { getButton, getSheet } from "./support/locators";
 import { getCenter } from "./support/setup";
 import { openApp, readStoredGroups } from "./support/storage";
@@ -20,7 +21,7 @@ test("a double tap on a group edits none of its players", async ({ page }) => {
   await getButton(page, "Go back").click();
   await expect(getButton(page, /^5B · /)).toBeVisible();
 
-  await page.mouse.dblclick(center.x, center.y, { delay: 60 });
+  await doubleTapPoint(page, center);
   await expect(genderButtons.first()).toBeVisible();
   expect((await readStoredGroups(page))[0].players).toEqual(group.players);
 });
@@ -28,8 +29,7 @@ test("a double tap on a group edits none of its players", async ({ page }) => {
 test("a double tap that opens a sheet does not confirm it", async ({ page }) => {
   const group = addFinishedCycle(createClass(), 1);
   await openApp(page, [group], `/cycles/${group.cycles[0].id}`);
-  const { x, y } = await getCenter(getButton(page, "Update levels from this ranking"));
-  await page.mouse.dblclick(x, y, { delay: 60 });
+  await doubleTapPoint(page, await getCenter(getButton(page, "Update levels from this ranking")));
   await expect(getSheet(page)).toHaveAccessibleName("Update levels");
   expect((await readStoredGroups(page))[0].players).toEqual(group.players);
 });

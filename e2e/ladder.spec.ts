@@ -10,6 +10,7 @@ import {
 import { createClass } from "../dev/demo/createClass";
 import { addChallenges } from "../dev/demo/createHistory";
 import { addTournament } from "../dev/demo/createTournament";
+import { LESSON_TIMESTAMP } from "../dev/demo/lessonTimestamp";
 import { getButton, getSheet, getText, getToast } from "./support/locators";
 import { addPoints, enterScore, enterWin, expectDraftScore, selectLosingScore } from "./support/score";
 import { openApp, readStoredGroups } from "./support/storage";
@@ -26,8 +27,9 @@ function getHistoryCards(page) {
 }
 
 async function readOrder(page) {
-  await expect(getRow(page, 1)).toBeVisible();
-  return getButton(page, /^Rank \d/).evaluateAll((rows) => rows.map((row) => row.ariaLabel.split(", ")[1]));
+  const rows = getButton(page, /^Rank \d/);
+  await expect(rows).toHaveCount(group.players.length);
+  return rows.evaluateAll((elements) => elements.map((row) => row.ariaLabel.split(", ")[1]));
 }
 
 async function tapRows(page, ...ranks) {
@@ -182,11 +184,11 @@ test("selecting a challenger scrolls their opponents into view", async ({ page }
 for (const reducedMotion of ["no-preference", "reduce"] as const) {
   test(`the swap follows the motion preference "${reducedMotion}"`, async ({ page }) => {
     await page.emulateMedia({ reducedMotion });
-    await page.clock.install();
+    await page.clock.install({ time: LESSON_TIMESTAMP });
     await openApp(page, [group], "/challenges");
     await tapRows(page, 3, 1);
     await selectLosingScore(page, "B", 7);
-    await page.clock.pauseAt(Date.now() + 60_000);
+    await page.clock.pauseAt(Date.parse(LESSON_TIMESTAMP) + test.info().timeout);
     await getButton(page, "Validate").click();
     await expect(getRow(page, 1)).toHaveAccessibleName(/up 2$/);
     const isWinnerOnTop = async () =>

@@ -1,6 +1,7 @@
 import { createClass } from "../dev/demo/createClass";
 import { addTournament } from "../dev/demo/createTournament";
 import { getMatches, openReadyMatch, playBoardMatches } from "./support/board";
+import { installTestClock } from "./support/clock";
 import { openBoardFromHome } from "./support/home";
 import { addPoints, expectDraftScore } from "./support/score";
 import { openApp } from "./support/storage";
@@ -16,6 +17,7 @@ test("acceptance 10: scores entered offline remain after the browser restarts", 
       serviceWorkers: "allow",
       offline: isOffline
     });
+    await installTestClock(context);
     return context.pages()[0];
   }
 

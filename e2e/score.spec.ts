@@ -1,7 +1,8 @@
 import { createClass } from "../dev/demo/createClass";
 import { addTournamentPair } from "../dev/demo/createTournament";
-import { getMatches, getStandingRows, openReadyMatch } from "./support/board";
+import { getMatches, getStandingRows, openReadyMatch, playBoardMatches } from "./support/board";
 import { openNewBoard } from "./support/boardSetup";
+import { doubleTapPoint, runSuspendedTimeouts } from "./support/clock";
 import { getButton, getSheet, getToast } from "./support/locators";
 import {
   addPoints,
@@ -83,6 +84,20 @@ test("a live score survives a restart, and Undo brings it back", async ({ page }
   expect(await readOutcomes(page)).toEqual([]);
 });
 
+test("a toast stays for 12 s when it offers Undo, and otherwise for 5 s", async ({ page }) => {
+  await openNewBoard(page);
+  await playBoardMatches(page, { maxMatchCount: 1 });
+  await runSuspendedTimeouts(page, 12_000);
+  await expect(getToast(page)).toBeEmpty();
+
+  await playBoardMatches(page, { maxMatchCount: 1 });
+  await runSuspendedTimeouts(page, 11_999);
+  await getButton(page, "Undo").click();
+  await expect(getToast(page)).toContainText("Change undone");
+  await runSuspendedTimeouts(page, 5_000);
+  await expect(getToast(page)).toBeEmpty();
+});
+
 test("one side or both can forfeit", async ({ page }) => {
   await openNewBoard(page);
   const [, winnerName] = await openReadyMatch(page);
@@ -132,7 +147,7 @@ test("a double tap on Validate saves once and reaches nothing under the sheet", 
     await openReadyMatch(page);
     await selectLosingScore(page, "B", 7);
     const { x, y, width, height } = await getButton(page, "Validate").boundingBox();
-    await page.mouse.dblclick(x + width * widthFraction, y + height / 2, { delay: 40 });
+    await doubleTapPoint(page, { x: x + width * widthFraction, y: y + height / 2 });
     await expect(getToast(page)).toContainText("wins 11–7");
     await expect(getSheet(page)).toBeHidden();
     expect(await readOutcomes(page)).toHaveLength(index + 1);

@@ -1,8 +1,10 @@
 import { STANDARD_FORMULA } from "../dev/demo/createTournament";
 import { getMatches, getStandingRows, getTab, playBoardMatches } from "./support/board";
 import { enterAlphabeticalWin, openNewBoard } from "./support/boardSetup";
+import { doubleTapPoint } from "./support/clock";
 import { getButton, getSheet, getToast } from "./support/locators";
 import { addPoints, enterWin, expectDraftScore, validateScore } from "./support/score";
+import { getCenter } from "./support/setup";
 import { readOutcomes, readStoredGroups } from "./support/storage";
 import { expect, test } from "./support/test";
 
@@ -61,7 +63,8 @@ test("a correction lists the results that it discards, and Undo restores them", 
   await getButton(page, "Cancel").click();
   expect(await readOutcomes(page)).toEqual(outcomes);
   // The second tap lands where the warning puts its confirmation.
-  await getButton(page, "Validate").dblclick({ delay: 40 });
+  await getButton(page, "Validate").hover();
+  await doubleTapPoint(page, await getCenter(getButton(page, "Validate")));
   expect(await readOutcomes(page)).toEqual(outcomes);
   await getButton(page, "Discard 2 results").click();
   await expect.poll(() => readOutcomes(page)).toHaveLength(RESULT_COUNT - 2);

@@ -114,6 +114,7 @@ test("Redraw replaces edited pools, and Undo restores them", async ({ page }) =>
   await getFirstRow(poolB).tap();
   await expect(poolB).toContainText(namesA[0]);
   const rows = page.getByRole("checkbox");
+  await expect(rows).toHaveCount(32);
   const editedTexts = await rows.allTextContents();
   await getButton(page, /^Redraw/).click();
   await expect(rows).not.toHaveText(editedTexts);

@@ -18,28 +18,29 @@ import {
   simulateScore,
   STANDARD_FORMULA
 } from "./createTournament";
+import { LESSON_TIMESTAMP } from "./lessonTimestamp";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const CHALLENGES_PER_LESSON = 25;
 
 export const COURT_NUMBERS = [1, 2, 3, 4, 5, 6, 7];
 
-function getPastTimestamp(weekCount: number): string {
-  return new Date(Date.now() - weekCount * 7 * DAY_MS).toISOString();
+function getPastTimestamp(weekCount: number, timestamp = LESSON_TIMESTAMP): string {
+  return new Date(Date.parse(timestamp) - weekCount * 7 * DAY_MS).toISOString();
 }
 
-/** Adds a cycle of weekly sessions that ends last week. Each has absences, and every fourth is a pair. */
-export function addFinishedCycle(group: Group, sessionCount: number): Group {
+/** Adds a cycle of weekly sessions that ends a week before `timestamp`. Each has absences; every fourth is a pair. */
+export function addFinishedCycle(group: Group, sessionCount: number, timestamp?: string): Group {
   const cycleId = `${group.id.slice(0, 4)}c${String(group.cycles.length).padStart(7, "0")}`;
   let current = addCycle(group, cycleId, {
     name: `${group.activity} cycle`.trim(),
-    startDate: getCalendarDate(getPastTimestamp(sessionCount))
+    startDate: getCalendarDate(getPastTimestamp(sessionCount, timestamp))
   });
   for (let sessionIndex = 0; sessionIndex < sessionCount; sessionIndex++) {
     const tournamentId = getNextTournamentId(current);
     const isPair = sessionIndex % 4 === 3;
     current = (isPair ? addTournamentPair : addTournament)(current, {
-      createdAt: getPastTimestamp(sessionCount - sessionIndex),
+      createdAt: getPastTimestamp(sessionCount - sessionIndex, timestamp),
       players: group.players.filter((_, index) => (index + sessionIndex * 5) % 17 !== 16),
       formula: sessionIndex % 2 === 0 ? HEAVIEST_FORMULA : STANDARD_FORMULA,
       resultCount: Infinity,
@@ -50,8 +51,8 @@ export function addFinishedCycle(group: Group, sessionCount: number): Group {
   return current;
 }
 
-/** Adds scored challenges, spread over weekly lessons that end today. */
-export function addChallenges(group: Group, challengeCount: number): Group {
+/** Adds scored challenges, spread over weekly lessons that end at `timestamp`. */
+export function addChallenges(group: Group, challengeCount: number, timestamp?: string): Group {
   const getRandomInteger = createRandomSource(challengeCount);
   let current = group;
   for (let index = 0; index < challengeCount; index++) {
@@ -62,7 +63,7 @@ export function addChallenges(group: Group, challengeCount: number): Group {
       id: `${group.id.slice(0, 4)}d${String(current.challenges.length).padStart(7, "0")}`,
       challengerId,
       defenderId: opponentIds[getRandomInteger(opponentIds.length)],
-      date: getPastTimestamp(Math.floor((challengeCount - 1 - index) / CHALLENGES_PER_LESSON)),
+      date: getPastTimestamp(Math.floor((challengeCount - 1 - index) / CHALLENGES_PER_LESSON), timestamp),
       ...simulateScore(0, getRandomInteger)
     });
   }

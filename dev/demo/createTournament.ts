@@ -13,6 +13,8 @@ import {
   type Tournament
 } from "@classcourt/domain";
 
+import { LESSON_TIMESTAMP } from "./lessonTimestamp";
+
 export const STANDARD_FORMULA: FullFormula = {
   kind: "full",
   poolSize: 4,
@@ -85,7 +87,7 @@ export function addTournament(
     id: getNextTournamentId(group),
     groupId: group.id,
     name: `Lesson ${group.tournamentEntries.length + 1}`,
-    createdAt: new Date().toISOString(),
+    createdAt: LESSON_TIMESTAMP,
     players: group.players,
     formula: STANDARD_FORMULA,
     scoring: { pointsToWin: POINTS_TO_WIN },

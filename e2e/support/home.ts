@@ -1,12 +1,10 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
-import { expect } from "./test";
+import { getButton } from "./locators";
 
-/** Opens the newest running tournament. On a tablet, the first tap selects it and the second opens it. */
+/** Opens the newest running tournament, which a tablet selects by default. */
 export async function openBoardFromHome(page: Page): Promise<void> {
-  const card = page.getByTestId("running-session").first();
-  await expect(async () => {
-    if (new URL(page.url()).pathname === "/") await card.click({ timeout: 2_000 });
-    await expect(page).not.toHaveURL("/", { timeout: 500 });
-  }).toPass({ timeout: 20_000 });
+  await page.getByTestId("running-session").first().click();
+  await expect(page).toHaveURL(/\/tournaments\//);
+  await expect(getButton(page, "Options")).toBeVisible();
 }

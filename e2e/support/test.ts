@@ -1,7 +1,13 @@
 import { test as baseTest, expect } from "@playwright/test";
 
+import { installTestClock } from "./clock";
+
 /** Every test fails on an uncaught exception, and on any request that leaves the app's origin. */
 export const test = baseTest.extend<{ pageGuard: void }>({
+  context: async ({ context }, runTest) => {
+    await installTestClock(context);
+    await runTest(context);
+  },
   pageGuard: [
     async ({ context, baseURL }, runTest) => {
       const violations: string[] = [];

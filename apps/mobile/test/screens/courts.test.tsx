@@ -3,20 +3,18 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { createClass } from "../../../../dev/demo/createClass";
 import { addTournamentPair } from "../../../../dev/demo/createTournament";
+import { LESSON_TIMESTAMP } from "../../../../dev/demo/lessonTimestamp";
 import { paths } from "../../src/navigation/paths";
 import { pressControl } from "../support/pressControl";
 import { renderApp } from "../support/renderApp";
 import { createTestServices, readStoredState } from "../support/testServices";
 
-const CREATED_AT = "2027-01-07T09:00:00.000Z";
-
 async function openBoard() {
   const group = addTournamentPair(createClass({ playerCount: 16 }), {
-    createdAt: CREATED_AT,
     courtNumbers: listCourtNumbers(3),
     scoring: { timeLimitMin: 2 }
   });
-  let nowMs = Date.parse(CREATED_AT);
+  let nowMs = Date.parse(LESSON_TIMESTAMP);
   const services = createTestServices([group], { clock: { getNow: () => new Date(nowMs) } });
   await renderApp(services, paths.toBoard(group.tournamentEntries[0].id));
   /** Moves the clock in one jump, as a suspended app sees it. */

@@ -5,6 +5,7 @@ import { AccessibilityInfo, Appearance, Keyboard } from "react-native";
 
 import { createClass } from "../../../../dev/demo/createClass";
 import { addTournament } from "../../../../dev/demo/createTournament";
+import { LESSON_TIMESTAMP } from "../../../../dev/demo/lessonTimestamp";
 import { paths } from "../../src/navigation/paths";
 import { pressControl } from "../support/pressControl";
 import { renderApp } from "../support/renderApp";
@@ -69,9 +70,8 @@ test("a dashed border returns to an explicit solid style", async () => {
 });
 
 test("a running timer holds a wake lock on Home until its deadline", async () => {
-  const createdAt = "2027-01-07T09:00:00.000Z";
-  const group = addTournament(createClass({ playerCount: 6 }), { createdAt, scoring: { timeLimitMin: 2 } });
-  let nowMs = Date.parse(createdAt);
+  const group = addTournament(createClass({ playerCount: 6 }), { scoring: { timeLimitMin: 2 } });
+  let nowMs = Date.parse(LESSON_TIMESTAMP);
   const services = createTestServices([group], { clock: { getNow: () => new Date(nowMs) } });
   await renderApp(services, paths.toBoard(group.tournamentEntries[0].id));
   await pressControl("Start timer");

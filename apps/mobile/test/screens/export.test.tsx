@@ -18,12 +18,12 @@ test("every report of the panel reaches its service, and none writes to the stor
   await pressControl("Pool sheets as PDF");
   const calls = [...services.files.shareTextFile.mock.calls, ...services.printer.sharePdf.mock.calls];
   expect(calls.map(([{ fileName }]) => fileName)).toEqual([
-    "5B_Players_2027-01-07.csv",
-    "5B_All-time_Statistics_2027-01-07.csv",
-    "5B_Ladder_2027-01-07.csv",
+    "5B_Players_2027-01-08.csv",
+    "5B_All-time_Statistics_2027-01-08.csv",
+    "5B_Ladder_2027-01-08.csv",
     "5B_Winter_Final-ranking_2027-01-06.csv",
     "5B_Winter_Match-results_2027-01-06.csv",
-    "5B_Winter_ATP-ranking_2027-01-07.csv",
+    "5B_Winter_ATP-ranking_2027-01-08.csv",
     "5B_Winter_Pool-sheets_2027-01-04.pdf"
   ]);
   expect(setSpy).not.toHaveBeenCalled();

@@ -26,7 +26,7 @@ test("quick setup stores the attendance, the points and the courts", async () =>
   const group = await readGroupAfterStart(services);
   expect(group.players.filter(({ absent }) => absent)).toMatchObject([{ firstName: "Léa" }]);
   expect(listTournaments(group)).toMatchObject([
-    { name: "Badminton 7 Jan", scoring: { pointsToWin: 12 }, courtPlan: { courtNumbers: [1] } }
+    { name: "Badminton 8 Jan", scoring: { pointsToWin: 12 }, courtPlan: { courtNumbers: [1] } }
   ]);
 });
 
@@ -48,7 +48,7 @@ test("the wizard generates a pair with the pools that were edited by tapping", a
   const [first, second] = listTournaments(await readGroupAfterStart(services));
   expect(first.pools.map(({ playerIds }) => playerIds.length)).toEqual([3, 4]);
   expect(second).toMatchObject({
-    name: "Boys 7 Jan",
+    name: "Boys 8 Jan",
     linkedTournamentId: first.id,
     formula: { seeding: "random", qualifiersPerPool: 1, consolation: true },
     scoring: { timeLimitMin: 4 }

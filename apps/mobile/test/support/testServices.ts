@@ -1,3 +1,4 @@
+import { LESSON_TIMESTAMP } from "../../../../dev/demo/lessonTimestamp";
 import { createApp } from "../../src/state/createApp";
 import { createMemoryBackupStore, createMemoryStore, encodeStoreEntries } from "./memoryStore";
 
@@ -8,7 +9,7 @@ export function createTestServices(groups = [], overrides = {}) {
     store: createMemoryStore(encodeStoreEntries(groups)),
     backupStore: createMemoryBackupStore(),
     instanceLock: { acquireLock: async () => undefined },
-    clock: { getNow: () => new Date("2027-01-07T09:00:00.000Z") },
+    clock: { getNow: () => new Date(LESSON_TIMESTAMP) },
     ids: { createId: () => `id${String(++idCount).padStart(10, "0")}`, createRandomSeed: () => 7 },
     haptics: { signalSuccess: jest.fn(), signalRefusal: jest.fn() },
     alarm: { playAlarm: jest.fn() },
@@ -42,6 +43,6 @@ export async function readStoredGroup(services) {
 /** The app's data as plain JSON, with groups in id order. */
 export function readAppData(app) {
   const { settings, groups, unreadableRecords } = app.state.getState();
-  const sortedGroups = [...groups].sort((first, second) => first.id.localeCompare(second.id));
+  const sortedGroups = [...groups].sort((first, second) => first.id.localeCompare(second.id, "en"));
   return JSON.parse(JSON.stringify({ settings, groups: sortedGroups, unreadableRecords }));
 }

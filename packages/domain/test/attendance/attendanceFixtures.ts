@@ -1,8 +1,9 @@
 import { putTournament, setAttendance, splitPlayers } from "../../src";
 import { CREATED_AT, createPlayers, createTestGroup } from "../support/players";
+import { getJanuaryTimestamp } from "../support/timestamps";
 import { createFormula, drawTestTournament } from "../support/tournaments";
 
-export const NEXT_WEEK = "2027-01-11T09:00:00.000Z";
+export const NEXT_WEEK = getJanuaryTimestamp(11);
 export const EVERYONE_PRESENT = { absentPlayerIds: [], refereeOnlyIds: [] };
 
 function createAttendedGroup(playerCount, absentIds) {

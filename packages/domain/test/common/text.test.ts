@@ -24,7 +24,9 @@ test("formatByteCount never rounds a positive size to zero", () => {
   ]);
 });
 
-test("a calendar date keeps its day west of UTC", () => {
+test("a calendar date keeps its day west of UTC", (context) => {
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  context.after(() => (process.env.TZ = timeZone));
   process.env.TZ = "America/Los_Angeles";
   assert.equal(formatDate("2027-01-07"), "7 Jan 2027");
   assert.equal(getCalendarDate("2027-01-07T03:00:00.000Z"), "2027-01-06");

@@ -27,7 +27,8 @@ test("on any valid scale, points never increase with the position or fall below 
     fc.property(scaleArbitrary, fc.integer({ min: 1, max: 60 }), (atpScale, position) => {
       const nextPoints = getAtpPoints(position + 1, atpScale);
       assert.ok(nextPoints >= 10 && nextPoints <= getAtpPoints(position, atpScale));
-    })
+    }),
+    { seed: 1 }
   );
 });
 

@@ -13,7 +13,7 @@ function getFileStem(overrides) {
 test("a file is named after its group, subject, report and date", () => {
   assert.equal(getFileStem({}), "5B_Final-ranking_2027-01-07");
   assert.equal(
-    getFileStem({ groupName: "6ème 二班", subjectName: "Coupe d'été!", date: "2026-06-30T12:00:00.000Z" }),
+    getFileStem({ groupName: "6ème 二班", subjectName: "Coupe d'été!", date: "2026-06-30T12:00" }),
     "6ème-二班_Coupe-d-été_Final-ranking_2026-06-30"
   );
 });

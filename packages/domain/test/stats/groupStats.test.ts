@@ -83,7 +83,10 @@ const historyArbitrary = fc.record({
 });
 
 function assertForAnyGroup(assertProperty) {
-  fc.assert(fc.property(historyArbitrary, (history) => void assertProperty(createRandomGroup(history))));
+  fc.assert(
+    fc.property(historyArbitrary, (history) => void assertProperty(createRandomGroup(history))),
+    { seed: 1 }
+  );
 }
 
 /** The oracle reads the engine's derived matches, which statistics never use. */
@@ -165,6 +168,7 @@ test("byes count nowhere: N players in a bracket have no win at the draw, and N 
       const countWins = (tournament) => sumField(getGroupStats(putTournament(group, tournament)), "winCount");
       const tournament = drawTestTournament(playerCount, QUICK_FORMULA);
       assert.deepEqual([countWins(tournament), countWins(playAllMatches(tournament))], [0, playerCount]);
-    })
+    }),
+    { seed: 1 }
   );
 });

@@ -10,7 +10,8 @@ import {
   setPlayerLevels,
   withdrawPlayers
 } from "../../src";
-import { addRankedSessions, createCycleGroup, getJanuaryTimestamp } from "../support/cycles";
+import { addRankedSessions, createCycleGroup } from "../support/cycles";
+import { getJanuaryTimestamp } from "../support/timestamps";
 import { drawTestTournament, playAllMatches, playMatch, QUICK_FORMULA } from "../support/tournaments";
 
 // p1 and p2 have level 4, p3 and p4 level 3, p5 level 2.

@@ -2,13 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { getGroupStats, resolveScope, updateCycle } from "../../src";
-import {
-  addRankedSessions,
-  addRankedTournament,
-  createCycleGroup,
-  CYCLE_ID,
-  getJanuaryTimestamp
-} from "../support/cycles";
+import { addRankedSessions, addRankedTournament, createCycleGroup, CYCLE_ID } from "../support/cycles";
+import { getJanuaryTimestamp } from "../support/timestamps";
 
 const RANKING = ["p1", "p2"];
 const PERIOD = { name: "Winter", startDate: "2027-01-10", endDate: "2027-01-20" };

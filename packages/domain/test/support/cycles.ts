@@ -1,6 +1,7 @@
 import { addCycle, addCycleSession, findCycle, getAtpTable, putTournament } from "../../src";
 import { SIDE_IDS } from "./courts";
 import { createPlayers, createTestGroup } from "./players";
+import { getJanuaryTimestamp } from "./timestamps";
 import { drawTestTournament, playToRanking, QUICK_FORMULA } from "./tournaments";
 
 export const CYCLE_ID = "cycle";
@@ -9,11 +10,6 @@ export const CYCLE_ID = "cycle";
 export function createCycleGroup(playerCount, atpScale?) {
   const input = { name: "Winter", startDate: "2027-01-01" };
   return addCycle(createTestGroup(createPlayers(playerCount)), CYCLE_ID, input, atpScale);
-}
-
-/** Local noon on a day of January 2027, so that its calendar date is the same in every time zone. */
-export function getJanuaryTimestamp(day) {
-  return new Date(2027, 0, day, 12).toISOString();
 }
 
 /** Adds a finished quick tournament in which each of `rankedIds` beats the later ones 11–5. */

@@ -1,7 +1,8 @@
 import { createGroup } from "../../src";
+import { getJanuaryTimestamp } from "./timestamps";
 
 export const GROUP_ID = "group";
-export const CREATED_AT = "2027-01-04T09:00:00.000Z";
+export const CREATED_AT = getJanuaryTimestamp(4);
 
 /** Players p1 to p<count>, alternating F and M, with levels cycling from 4 to 1. */
 export function createPlayers(count, getOverrides = (_index) => ({})) {

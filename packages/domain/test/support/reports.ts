@@ -3,9 +3,10 @@ import Papa from "papaparse";
 import { addCycle, addCycleSession, listTournaments, putTournament } from "../../src";
 import * as report from "../../src/report";
 import { createPlayers, createTestGroup } from "./players";
+import { getJanuaryTimestamp } from "./timestamps";
 import { drawTestTournament, playToRanking, QUICK_FORMULA } from "./tournaments";
 
-export const EXPORTED_AT = "2027-01-07T12:00:00.000Z";
+export const EXPORTED_AT = getJanuaryTimestamp(7);
 
 /** The lines of the report's CSV, without the byte order mark. */
 export function listCsvLines(builtReport, options) {
@@ -31,8 +32,8 @@ export function playRoundRobin(id, rankedPlayers, overrides = {}) {
 export function createReportGroup(players = createPlayers(5), name = "Winter") {
   const [first, second, third, fourth] = players;
   const tournaments = [
-    playRoundRobin("t1", [first, second, third, fourth], { name, createdAt: "2027-01-04T12:00:00.000Z" }),
-    playRoundRobin("t2", [third, second, fourth], { name, createdAt: "2027-01-06T12:00:00.000Z" })
+    playRoundRobin("t1", [first, second, third, fourth], { name, createdAt: getJanuaryTimestamp(4) }),
+    playRoundRobin("t2", [third, second, fourth], { name, createdAt: getJanuaryTimestamp(6) })
   ];
   return tournaments.reduce(
     (group, tournament) => addCycleSession(putTournament(group, tournament), "cycle", tournament.id),
