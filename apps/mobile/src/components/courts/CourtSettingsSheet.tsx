@@ -1,6 +1,7 @@
 import {
   canUseCourtPerPool,
   getCourtSettings,
+  isJsonEqual,
   listBookings,
   listLinkedTournaments,
   MAX_COURT_COUNT,
@@ -25,7 +26,8 @@ export function CourtSettingsSheet({
   onClose
 }: TournamentSheetProps): ReactElement {
   const sides = listLinkedTournaments(group, tournament);
-  const [settings, setSettings] = useState(() => getCourtSettings(sides));
+  const [initialSettings] = useState(() => getCourtSettings(sides));
+  const [settings, setSettings] = useState(initialSettings);
   // Each count resizes `settings` afresh: typing "12" passes through 1, which must not reassign courts.
   const [courtCount, setCourtCount] = useState(settings.courtCount);
   const { runCommand, isPending, error } = useCourtCommand(names, onClose);
@@ -42,6 +44,7 @@ export function CourtSettingsSheet({
   return (
     <Sheet
       title="Court settings"
+      hasUnsavedChanges={!isJsonEqual({ ...settings, courtCount }, initialSettings)}
       onClose={onClose}
       footer={
         <>

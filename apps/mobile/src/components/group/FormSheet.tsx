@@ -15,19 +15,16 @@ interface FormSheetProps extends Omit<ComponentProps<typeof Sheet>, "footer"> {
 /** A sheet around a form, which asks before it closes with unsaved changes. */
 export function FormSheet({
   action,
-  hasUnsavedChanges,
   closeLabel,
   submitLabel,
   onSubmit,
-  onClose,
   ...sheetProps
 }: FormSheetProps): ReactElement {
-  const requestClose = (): Promise<void> => requestDiscard(hasUnsavedChanges, onClose);
+  const requestClose = (): Promise<void> => requestDiscard(sheetProps.hasUnsavedChanges, sheetProps.onClose);
 
   return (
     <Sheet
       {...sheetProps}
-      onClose={requestClose}
       footer={
         <>
           <ErrorNotice error={action.error} />

@@ -1,4 +1,4 @@
-import type { Scoring } from "@classcourt/domain";
+import { isJsonEqual, type Scoring } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
 import { useApp } from "../../providers/AppProvider";
@@ -25,6 +25,7 @@ export function LadderScoringSheet({ groupId, scoring, onClose }: LadderScoringS
     <Sheet
       title="Scoring"
       subtitle="For this group’s challenges, from now on"
+      hasUnsavedChanges={!isJsonEqual(draft, scoring)}
       onClose={onClose}
       footer={<SubmitFooter label="Save" onSubmit={saveScoring} />}
     >

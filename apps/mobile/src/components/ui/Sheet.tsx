@@ -2,6 +2,7 @@ import { useIsFocused } from "expo-router";
 import type { ReactElement } from "react";
 
 import { requestDiscard } from "../../hooks/common/requestDiscard";
+import { useUnloadGuard } from "../../hooks/common/useUnloadGuard";
 import { AccentProvider, useTheme } from "../../theme";
 import { OverlayPortal } from "./overlays";
 import { SheetFrame, type SheetProps } from "./SheetFrame";
@@ -21,6 +22,7 @@ export function Sheet({
   ...frameProps
 }: GuardedSheetProps): ReactElement | null {
   const { accentIndex } = useTheme();
+  useUnloadGuard(hasUnsavedChanges);
   if (!useIsFocused()) return null;
   return (
     <OverlayPortal>

@@ -4,6 +4,7 @@ import { useRef } from "react";
 
 import { requestDiscard } from "./requestDiscard";
 import { useNavigatorBack } from "./useHardwareBack";
+import { useUnloadGuard } from "./useUnloadGuard";
 
 /**
  * Asks before the screen is left while `hasUnsavedChanges`. Returns a function that disables the guard: call
@@ -13,6 +14,7 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
   const navigation = useNavigation();
   const isDisabledRef = useRef(false);
 
+  useUnloadGuard(hasUnsavedChanges);
   useNavigatorBack(useIsFocused() && hasUnsavedChanges);
   usePreventRemove(hasUnsavedChanges, ({ data }) =>
     requestDiscard(!isDisabledRef.current, () => navigation.dispatch(data.action))

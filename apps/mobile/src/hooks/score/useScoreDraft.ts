@@ -19,6 +19,7 @@ import { useApp } from "../../providers/AppProvider";
 import { requestDiscard } from "../common/requestDiscard";
 import { showErrorToast, useAction, type Action } from "../common/useAction";
 import { useStableCallback } from "../common/useStableCallback";
+import { useUnloadGuard } from "../common/useUnloadGuard";
 
 export interface ScoreDraftOptions {
   /** Undefined accepts any score that has a winner. */
@@ -57,6 +58,8 @@ export function useScoreDraft({
   const [draftError, setDraftError] = useState<unknown>();
   const writeCountRef = useRef(0);
   const isClosedRef = useRef(false);
+  const isSaved = savedDraft !== undefined && isJsonEqual(getDraftEntry(savedDraft), getDraftEntry(draft));
+  useUnloadGuard(!isSaved);
 
   function reportDraftError(thrown: unknown): void {
     haptics.signalRefusal();
@@ -101,7 +104,6 @@ export function useScoreDraft({
   async function requestClose(): Promise<void> {
     // The draft must outlive a validation that may still fail.
     if (isPending) return;
-    const isSaved = savedDraft !== undefined && isJsonEqual(getDraftEntry(savedDraft), getDraftEntry(draft));
     await requestDiscard(!isSaved, () => {
       isClosedRef.current = true;
       onClose();
