@@ -1,3 +1,4 @@
+import { paths } from "../apps/mobile/src/navigation/paths";
 import { getGroupKey, INITIAL_GENERATION } from "../apps/mobile/src/storage/records";
 import { encodeStoreEntries } from "../apps/mobile/test/support/memoryStore";
 import { createClass } from "../dev/demo/createClass";
@@ -68,4 +69,12 @@ test("a second tab waits for the first, then reads what the first saved", async 
   await page.getByRole("radio", { name: "Dark" }).click();
   await page.close();
   await expect(secondPage.getByRole("radio", { name: "Dark" })).toBeChecked();
+});
+
+test("no page title, and so no history entry, names a player", async ({ page }) => {
+  const playerId = group.players[0].id;
+  await openApp(page, [group], paths.toPlayerEditor(group.id, playerId));
+  await expect(page).toHaveTitle("Edit player – ClassCourt");
+  await page.goto(paths.toPlayerStats(group.id, playerId));
+  await expect(page).toHaveTitle("Player statistics – ClassCourt");
 });

@@ -46,6 +46,7 @@ function PlayerEditor({ group, player, onDelete }: PlayerEditorProps): ReactElem
   return (
     <Screen
       title={formatFullName(player)}
+      documentTitle="Edit player"
       subtitle={group.name}
       footer={
         <>

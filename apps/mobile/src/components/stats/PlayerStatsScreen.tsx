@@ -25,6 +25,7 @@ export function PlayerStatsScreen({ groupId, playerId, initialScope }: PlayerSta
   return (
     <Screen
       title={formatFullName(player)}
+      documentTitle="Player statistics"
       subtitle={`${group.name} · Level ${player.level}`}
       layout="wide"
       actions={<ExportButton subject={{ kind: "player", groupId, playerId, scope }} />}

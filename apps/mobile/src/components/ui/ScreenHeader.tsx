@@ -15,6 +15,8 @@ const MAX_LARGE_TITLE_LENGTH = 17;
 
 export interface ScreenHeaderProps {
   title: string;
+  /** Replaces `title` in the browser's history, which outlives the data and may be synced to an account. */
+  documentTitle?: string;
   subtitle?: string;
   /** Replaces the back button. */
   leading?: ReactNode;
@@ -25,6 +27,7 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  documentTitle = title,
   subtitle,
   leading,
   actions,
@@ -45,7 +48,7 @@ export function ScreenHeader({
           </AppText>
         ) : null}
       </Column>
-      <DocumentEffects title={title} />
+      <DocumentEffects title={documentTitle} />
       <SavingIndicator />
       {actions}
     </Row>
