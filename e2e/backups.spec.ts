@@ -105,3 +105,19 @@ test("Erase all data leaves no record and no backup", async ({ page }) => {
   await expect(getText(page, "No backup yet")).toBeVisible();
   expect(await page.evaluate(() => Object.keys(localStorage))).toEqual(["generation"]);
 });
+
+test("a backup is saved after the browser has closed the database connection", async ({ page, baseURL }) => {
+  await openApp(page, [group], "/backups");
+  await expect(getText(page, "No backup yet")).toBeVisible();
+  // The browser closes this second connection together with the app's.
+  const observer = await page.evaluateHandle(async () => {
+    const request = indexedDB.open("classcourt-backups");
+    await new Promise((resolve) => (request.onsuccess = resolve));
+    return { request, closure: new Promise((resolve) => (request.result.onclose = () => resolve(null))) };
+  });
+  const session = await page.context().newCDPSession(page);
+  await session.send("Storage.clearDataForOrigin", { origin: baseURL, storageTypes: "indexeddb" });
+  await observer.evaluate(({ closure }) => closure);
+  await getButton(page, "Save now").click();
+  await expect(page.getByTestId("backup")).toBeVisible();
+});

@@ -42,7 +42,9 @@ test("the backup reminder goes once a backup has been shared", async ({ page }) 
   await openApp(page, [{ ...createClass(), lastResultAt: "2026-09-16T08:00:00.000Z" }]);
   await getButton(page, /^Share a backup/).click();
   await getButton(page, /^Share current data/).click();
-  await expect(getText(page, "Last shared on")).toBeVisible();
+  await expect(
+    getText(page, /^Last share started on 8 Jan 2027, .+ Check that the file arrived/)
+  ).toBeVisible();
   await getButton(page, "Go back").click();
   await expect(getText(page, "5B · 12")).toBeVisible();
   await expect(getButton(page, /^Share a backup/)).toBeHidden();

@@ -10,6 +10,7 @@ export const storageMessages: ErrorMessages<StorageErrorValues> = {
   groupTooLarge: () =>
     `A group holds ${formatByteCount(MAX_GROUP_RECORD_BYTES)} at most. Delete some of its old tournaments.`,
   settingsUnreadable: () => "Your settings could not be read. Restore a backup to change them.",
+  restoreInterrupted: () => "The restore did not finish. Your earlier data is in the newest backup.",
   backupTooLarge: ({ byteCount }) =>
     `This file is ${formatByteCount(byteCount)}; a backup is ${formatByteCount(MAX_BACKUP_BYTES)} at most. Nothing was changed.`,
   backupTruncated: () => "This backup is incomplete or damaged. Transfer it again. Nothing was changed.",

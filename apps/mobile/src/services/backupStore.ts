@@ -20,8 +20,9 @@ export const backupStore: BackupStore = {
       .map((file) => ({ fileName: file.name, byteCount: file.size ?? 0 })),
   readFile: async (fileName) => new File(openDirectory(), fileName).text(),
   async writeFile(fileName, text) {
-    // The file enters the directory by a rename, so an interrupted write is never listed.
-    const temporaryFile = new File(Paths.document, TEMPORARY_FILE_NAME);
+    // Only a complete file gets `fileName`. What an interrupted write leaves is in the same directory, so it
+    // is excluded from iCloud and erased with the backups.
+    const temporaryFile = new File(openDirectory(), TEMPORARY_FILE_NAME);
     try {
       temporaryFile.write(text);
       await temporaryFile.move(new File(openDirectory(), fileName));

@@ -11,13 +11,20 @@ interface BackupDatabase {
 
 let connection: Promise<IDBPDatabase<BackupDatabase>> | undefined;
 
+/** A browser can refuse or close the connection, and the next call must then open another. */
+function resetConnection(): void {
+  connection = undefined;
+}
+
 function openDatabase(): Promise<IDBPDatabase<BackupDatabase>> {
   connection ??= openDB<BackupDatabase>("classcourt-backups", 1, {
     upgrade(database) {
       database.createObjectStore("files", { keyPath: "fileName" });
       database.createObjectStore("texts");
-    }
+    },
+    terminated: resetConnection
   });
+  connection.catch(resetConnection);
   return connection;
 }
 

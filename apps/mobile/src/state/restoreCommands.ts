@@ -1,5 +1,6 @@
 import { MAX_BACKUP_BYTES } from "@classcourt/domain";
 
+import type { PickedFile } from "../services/Services";
 import type { AppData } from "../storage/repository";
 import { DEFAULT_SETTINGS } from "../storage/settings";
 import { decodeSnapshot, type Snapshot } from "../storage/snapshot";
@@ -29,10 +30,7 @@ export async function readBackup(app: App, { fileName }: Backup): Promise<Snapsh
   };
 }
 
-/** Resolves to undefined when the pick is cancelled. A picked snapshot counts as shared. */
-export async function pickBackupFile(app: App): Promise<Snapshot | undefined> {
-  const file = await app.services.files.pickFile();
-  if (!file) return undefined;
+async function readPickedSnapshot(file: PickedFile): Promise<Snapshot> {
   const { byteCount } = file;
   if (byteCount > MAX_BACKUP_BYTES) {
     throw new StorageError(
@@ -41,7 +39,16 @@ export async function pickBackupFile(app: App): Promise<Snapshot | undefined> {
       `byteCount ${byteCount} is above ${MAX_BACKUP_BYTES}`
     );
   }
-  const snapshot = decodeSnapshot(await file.readText());
+  return decodeSnapshot(await file.readText());
+}
+
+/** Resolves to undefined when the pick is cancelled. A picked snapshot counts as shared. */
+export async function pickBackupFile(app: App): Promise<Snapshot | undefined> {
+  const { files } = app.services;
+  const file = await files.pickFile();
+  if (!file) return undefined;
+  // The picker's copy would keep names that are later deleted, or a foreign file.
+  const snapshot = await readPickedSnapshot(file).finally(() => files.clearCache());
   const lastShare = { sharedAt: snapshot.createdAt, snapshotAt: snapshot.createdAt };
   return { ...snapshot, settings: { ...snapshot.settings, lastShare } };
 }
@@ -63,18 +70,32 @@ export function eraseAndRestoreSnapshot(app: App, snapshot: Snapshot): Promise<v
     try {
       await replaceData(app, snapshot);
     } catch (error) {
-      await replaceData(app, previousData);
+      await replaceData(app, previousData).catch((rollbackError) => {
+        throw new StorageError(
+          "restoreInterrupted",
+          {},
+          `rollback after "${error}" failed: ${rollbackError}`
+        );
+      });
       throw error;
     }
   });
 }
 
-/** Erases the records, the backups and the cached exports. */
+/**
+ * True when `data` is what `eraseAndRestoreSnapshot` leaves between its two steps. A restore that completes
+ * stores settings, and only their absence loads as the `DEFAULT_SETTINGS` instance.
+ */
+export function isRestoreInterrupted(data: AppData, newestBackup: Backup): boolean {
+  return newestBackup.kind === "automatic" && data.groups.length === 0 && data.settings === DEFAULT_SETTINGS;
+}
+
+/** Erases the records last, so that the app never looks empty while a backup or a cached export remains. */
 export function eraseAllData(app: App): Promise<void> {
   const { backupStore, files } = app.services;
   return app.enqueueWrite(async () => {
-    await replaceData(app, {}, true);
     for (const { fileName } of await backupStore.listFiles()) await backupStore.deleteFile(fileName);
     await files.clearCache();
+    await replaceData(app, {}, true);
   });
 }

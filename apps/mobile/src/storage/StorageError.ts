@@ -3,6 +3,7 @@ import { CodedError, type GroupPart } from "@classcourt/domain";
 export interface StorageErrorValues {
   groupTooLarge: { byteCount: number };
   settingsUnreadable: { key: string };
+  restoreInterrupted: object;
   backupTooLarge: { byteCount: number };
   backupTruncated: object;
   backupForeign: object;

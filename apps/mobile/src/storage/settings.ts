@@ -10,7 +10,7 @@ export const settingsSchema = z.object({
   theme: z.enum(["system", "light", "dark"]),
   defaultPointsToWin: pointsToWinSchema,
   atpScale: atpScaleSchema,
-  /** The latest share of a backup, and the date of the newest snapshot that has left this device. */
+  /** The latest share that was not known to be cancelled, and the date of the newest snapshot in one. */
   lastShare: z.object({ sharedAt: z.iso.datetime(), snapshotAt: z.iso.datetime() }).optional()
 });
 

@@ -1,6 +1,7 @@
 import { createClass } from "../../../../dev/demo/createClass";
 import { listBackups, saveBackup, shareBackup, shareCurrentData } from "../../src/state/backupCommands";
 import {
+  eraseAllData,
   eraseAndRestoreSnapshot,
   pickBackupFile,
   readBackup,
@@ -39,13 +40,31 @@ test("erase and restore rolls back when the snapshot does not fit by itself", as
   expect(readAppData(await startApp(app.services)).groups).toEqual([group]);
 });
 
-test("a cancelled pick gives nothing, and an oversized file is refused unread", async () => {
+test("a rollback that fails is reported as an interruption, and the backup has the data", async () => {
+  const app = await startApp(createTestServices([group]));
+  const { set } = app.services.store;
+  app.services.store.set = (key, value) =>
+    key.includes("/group/") ? Promise.reject(new StorageFull(key)) : set(key, value);
+  await expect(eraseAndRestoreSnapshot(app, snapshot)).rejects.toMatchObject({ code: "restoreInterrupted" });
+  expect((await readBackup(app, (await listBackups(app))[0])).groups).toEqual([group]);
+});
+
+test("an erase that cannot delete a backup leaves the groups in view", async () => {
+  const app = await startApp(createTestServices([group]));
+  await saveBackup(app);
+  jest.spyOn(app.services.backupStore, "deleteFile").mockRejectedValueOnce(new Error("EIO"));
+  await expect(eraseAllData(app)).rejects.toThrow("EIO");
+  expect(readAppData(await startApp(app.services)).groups).toEqual([group]);
+});
+
+test("a cancelled pick gives nothing, and an oversized file is refused unread and its copy deleted", async () => {
   const app = await startApp(createTestServices());
   await expect(pickBackupFile(app)).resolves.toBeUndefined();
   const readText = jest.fn();
   app.services.files.pickFile.mockResolvedValueOnce({ byteCount: 50_000_001, readText });
   await expect(pickBackupFile(app)).rejects.toMatchObject({ code: "backupTooLarge" });
   expect(readText).not.toHaveBeenCalled();
+  expect(app.services.files.clearCache).toHaveBeenCalledTimes(1);
 });
 
 test("lastShare keeps the date of the newest snapshot that was shared", async () => {

@@ -59,7 +59,9 @@ export function BackupsScreen(): ReactElement {
     <Section
       title="Another device"
       description={
-        sharedAt ? `Last shared on ${formatDateTime(sharedAt)}` : "No backup has left this device yet"
+        sharedAt
+          ? `Last share started on ${formatDateTime(sharedAt)}. Check that the file arrived.`
+          : "No backup has left this device yet"
       }
     >
       <ListCard>

@@ -10,6 +10,7 @@ import { Button, IconButton, ListCard, Screen, ScrollPane, Section, SplitView } 
 import { BackupReminder } from "./BackupReminder";
 import { GroupDetail } from "./GroupDetail";
 import { GroupRow } from "./GroupRow";
+import { RecoveryNotice } from "./RecoveryNotice";
 import { RunningSessionCard } from "./RunningSessionCard";
 import { SessionDetail } from "./SessionDetail";
 import { ShortcutBar } from "./ShortcutBar";
@@ -42,6 +43,7 @@ export function HomeScreen(): ReactElement {
   const list = (
     <>
       <UnreadableDataNotice />
+      {!group && <RecoveryNotice />}
       {sessions.length > 0 && (
         <Section title="In play">
           {sessions.map((item) => (

@@ -8,11 +8,11 @@ import { useApp } from "../../providers/AppProvider";
 import { requestConfirmation, showToast } from "../../state/feedback";
 import { eraseAllData } from "../../state/restoreCommands";
 import { countData } from "../../storage/snapshot";
-import { ListCard, ListRow, Section } from "../ui";
+import { ErrorNotice, ListCard, ListRow, Section } from "../ui";
 
 export function DataSection(): ReactElement {
   const app = useApp();
-  const { runAction } = useAction();
+  const { runAction, error } = useAction("inline");
 
   async function confirmErase(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -43,6 +43,7 @@ export function DataSection(): ReactElement {
           onPress={confirmErase}
         />
       </ListCard>
+      <ErrorNotice error={error} defaultMessage="Not everything was erased. Try again." />
     </Section>
   );
 }
