@@ -2,8 +2,8 @@ import { foldText } from "../common";
 import type { Gender, Level } from "../roster/schema";
 
 const GENDER_PATTERNS: readonly [Gender, RegExp][] = [
-  ["F", /^(?:f|fem|feminine?|femme|fille|female|girl|woman|mme|mlle|♀)$/],
-  ["M", /^(?:m|g|h|masc|masculine?|garcon|homme|male|boy|man|♂)$/],
+  ["F", /^(?:f|fem|feminine?|femme|(?:une )?fille|female|girl|woman|mme|madame|mlle|♀)$/],
+  ["M", /^(?:m|g|h|masc|masculine?|(?:un )?garcon|homme|male|boy|man|monsieur|♂)$/],
   ["X", /^(?:x|autre|neutre|other|non[ -]?binaire|non[ -]?binary)$/]
 ];
 
@@ -16,7 +16,8 @@ const MASTERY_PATTERNS: readonly [Level, RegExp][] = [
 
 /** "3", "03", "3,0", "3/4", "N3", "niveau 3". A school year such as "4e" does not match. */
 const NUMERIC_LEVEL_PATTERN = /^(?:(?:niveau|niv\.?|level|n) ?)?0?([1-4])(?:[.,]0+|\/4)?$/;
-const PLACEHOLDER_PATTERN = /^(?:[-–—]*|#?n\/?a|null|ne|nr|non (?:evaluee?|renseignee?))$/;
+const PLACEHOLDER_PATTERN =
+  /^(?:[-–—]*|#?n\/?a|null|ne|nr|non (?:evaluee?|renseignee?)|abs(?:ente?)?|disp(?:ensee?)?|inapte|not specified|prefer not to say)$/;
 
 function getValueKey(cell: string): string {
   return foldText(cell.normalize("NFKC")).replace(/\.$/, "");

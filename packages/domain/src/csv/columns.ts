@@ -41,24 +41,30 @@ function findBlockWidth(columns: readonly RosterColumn[], hasHeader: boolean): n
 }
 
 /**
- * Gives one record per player for lists laid out side by side, as in "Nom;Prénom;Nom;Prénom". `labelCount` is the
- * number of headings such as "Poule A" on the first line.
+ * Gives one record per player for lists laid out side by side, as in "Nom;Prénom;Nom;Prénom". `labels` are the
+ * headings such as "Poule A" on the first line.
  */
-export function stackColumnBlocks(table: RosterTable, labelCount: number): RosterTable {
+export function stackColumnBlocks(table: RosterTable, labels: readonly string[]): RosterTable {
   const columns = listColumns(table);
   const hasHeader = table.headers.length > 0;
-  const hasLabels = !hasHeader && labelCount > 1 && columns.length % labelCount === 0;
-  const width = hasLabels ? columns.length / labelCount : findBlockWidth(columns, hasHeader);
+  const hasLabels = !hasHeader && labels.length > 1 && columns.length % labels.length === 0;
+  const width = hasLabels ? columns.length / labels.length : findBlockWidth(columns, hasHeader);
   if (!width || table.records.filter(hasRepeatedName).length > table.records.length / 2) return table;
   const splitCells = (cells: readonly string[]): string[][] =>
     Array.from({ length: columns.length / width }, (_, blockIndex) =>
       columns.slice(blockIndex * width, (blockIndex + 1) * width).map(({ index }) => cells[index] ?? "")
-    ).filter((block) => block.some(Boolean));
+    );
   return {
     ...table,
-    headers: splitCells(table.headers)[0] ?? [],
+    headers: hasHeader ? splitCells(table.headers)[0] : [],
     records: table.records.flatMap((record) =>
-      splitCells(record.cells).map((cells) => ({ ...record, cells }))
+      splitCells(record.cells)
+        .map((cells, blockIndex) => ({
+          ...record,
+          cells,
+          heading: hasLabels ? labels[blockIndex] : record.heading
+        }))
+        .filter(({ cells }) => cells.some(Boolean))
     )
   };
 }

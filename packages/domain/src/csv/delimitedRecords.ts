@@ -9,13 +9,13 @@ import type { TableRecord, TextLine } from "./types";
 /** In order of preference: a comma also occurs inside names and titles. */
 const DELIMITERS = ["\t", ";", "|", ","];
 const MAX_COLUMN_COUNT = 256;
-/** Papa Parse reads quotes that follow a space, as in `a, "b"`, as part of the value. */
-const PADDED_QUOTES_PATTERN = /^ +"([^"]*)" *$/;
+/** Papa Parse reads the quotes of `a, "b"` and of Excel's text cell `="b"` as part of the value. */
+const PREFIXED_QUOTES_PATTERN = /^(?: +|=)"([^"]*)" *$/;
 
 function normalizeCells(cells: readonly string[]): string[] {
   return cells
     .slice(0, MAX_COLUMN_COUNT)
-    .map((cell) => unescapeFormula(normalizeText(cell.replace(PADDED_QUOTES_PATTERN, "$1"))));
+    .map((cell) => unescapeFormula(normalizeText(cell.replace(PREFIXED_QUOTES_PATTERN, "$1"))));
 }
 
 function parseEachLine(lines: readonly TextLine[], delimiter: string): TableRecord[] {

@@ -19,32 +19,40 @@ const GUARDIAN_PATTERN =
   /resp|parent|pere|mere|tuteur|tutrice|guardian|father|mother|contact|urgence|prof|enseignant|teacher|rl\d/;
 const PLAYER_PATTERN =
   /(?:del|des?|du|of)?(?:eleve|etudiant|joueur|joueuse|enfant|apprenant|student|pupil|player|participant|child)(?:e?s(?!urname|ex))?/;
+/** An online form's question: "What is your first name?". */
+const QUESTION_PATTERN = /^(?:what(?:is|s)|quel(?:le)?est)?(?:your|ton|votre)(?=.)/;
 const LAST_NAME_FIRST_PATTERN =
   /^(?:noms?|last(?:name)?|surname)(?:et|and)?(?:prenoms?|first(?:name)?|forename)$/;
 const FIRST_NAME_FIRST_PATTERN =
   /^(?:prenoms?|first(?:name)?|forename)(?:et|and)?(?:noms?|last(?:name)?|surname)$/;
 
-/** In priority order. Each applies to the header's key without the word for a player. */
+/** In priority order. Each applies to the result of `getFieldKey`. */
 const HEADER_PATTERNS: readonly [HeaderKind, RegExp][] = [
   ["fullName", LAST_NAME_FIRST_PATTERN],
   ["fullName", FIRST_NAME_FIRST_PATTERN],
-  ["fullName", /^(?:nomcomplet|fullname|identite|)$/],
-  ["firstName", /^(?:(?:premier|1er)?prenoms?1?|first|(?:legal)?(?:first|given|fore)names?)$/],
-  ["lastName", /^(?:noms?(?:de)?famille|patronyme|last|(?:legal)?(?:last|family|sur)names?)$/],
+  ["fullName", /^(?:nomcomplet|(?:full|display)name|identite|)$/],
+  ["firstName", /^(?:(?:premier|1er)?prenoms?1?|first|(?:legal)?(?:first|given|fore|f)names?)$/],
+  ["lastName", /^(?:noms?(?:de)?famille|patronyme|last|(?:legal)?(?:last|family|sur|l)names?)$/],
   ["name", /^(?:noms?|names?)$/],
   ["firstName", /^(?:prenom|preferred(?:first|fore)?name)/],
+  // "Prénom" mistyped, or with its accent damaged by an earlier conversion.
+  ["firstName", /^p(?:r[^o]?|er?)noms?$/],
   ["lastName", /^nom(?:d?usage|usuel|(?:de)?naissance|patronymique|legal)$/],
   [
     "gender",
-    /^(?:(?:code|legal)?(?:sexe?|genre|gender)s?(?:code|identity|facultatif|optional|(?:[fghmx\d]|o[ru]|fille|garcon|masculin|feminin|e?male)*)|f[gmh]|[gmh]f|fillegarcon|garconfille|civilite)$/
+    /^(?:(?:code|legal)?(?:sexe?|genre|gender)s?(?:code|identity|facultatif|optional|(?:[fghmx\d]|o[ru]|fille|garcon|masculin|feminin|e?male)*)|f[gmh]|[gmh]f|fillegarcon|garconfille|boy(?:or)?girl|girl(?:or)?boy|civilite)$/
   ],
   ["level", /maitrise|mastery/],
-  ["level", /niveau|level|^(?:niv|lvl|skill|ability)$/]
+  ["level", /^(?!year|grade|niveau(?:de)?(?:classe|scolaire)).*(?:niveau|level)|^(?:niv|lvl|skill|ability)$/]
 ];
 
 /** Letters and digits only, so that case, accents, spacing and punctuation make no difference. */
 function getHeaderKey(header: string): string {
   return foldText(header).replace(/[^a-z0-9]/g, "");
+}
+
+function getFieldKey(headerKey: string): string {
+  return headerKey.replace(QUESTION_PATTERN, "").replace(PLAYER_PATTERN, "");
 }
 
 export function isGuardianHeader(header: string): boolean {
@@ -54,14 +62,14 @@ export function isGuardianHeader(header: string): boolean {
 export function matchHeader(header: string): HeaderMatch | undefined {
   const key = getHeaderKey(header);
   if (key === "" || GUARDIAN_PATTERN.test(key)) return undefined;
-  const fieldKey = key.replace(PLAYER_PATTERN, "");
+  const fieldKey = getFieldKey(key);
   const priority = HEADER_PATTERNS.findIndex(([, pattern]) => pattern.test(fieldKey));
   return priority < 0 ? undefined : { kind: HEADER_PATTERNS[priority][0], priority };
 }
 
 /** The order that a header such as "Nom Prénom" states. */
 export function getDeclaredNameOrder(header: string): NameOrder | undefined {
-  const fieldKey = getHeaderKey(header).replace(PLAYER_PATTERN, "");
+  const fieldKey = getFieldKey(getHeaderKey(header));
   if (LAST_NAME_FIRST_PATTERN.test(fieldKey)) return "lastNameFirst";
   return FIRST_NAME_FIRST_PATTERN.test(fieldKey) ? "firstNameFirst" : undefined;
 }
@@ -99,4 +107,20 @@ export function findHeaderIndex(records: readonly TableRecord[]): number | undef
     .map((_, index) => countHeaderKinds(records, index));
   const maximumCount = Math.max(0, ...kindCounts);
   return maximumCount > 0 ? kindCounts.indexOf(maximumCount) : undefined;
+}
+
+/** Merges a second header row, such as "Nom;Prénom;" below "Élève;;Sexe", into the one at `headerIndex`. */
+export function mergeHeaderRows(
+  records: readonly TableRecord[],
+  headerIndex: number
+): readonly TableRecord[] {
+  const header = records[headerIndex];
+  const nextCells = records.at(headerIndex + 1)?.cells ?? [];
+  const matchIndexes = [...nextCells.keys()].filter((index) => matchHeader(nextCells[index]));
+  if (matchIndexes.length < 2 || matchIndexes.every((index) => header.cells[index])) return records;
+  const cells = Array.from(
+    { length: Math.max(header.cells.length, nextCells.length) },
+    (_, index) => nextCells[index] || header.cells[index] || ""
+  );
+  return [...records.slice(0, headerIndex), { ...header, cells }, ...records.slice(headerIndex + 2)];
 }

@@ -1,7 +1,7 @@
 import { hasRepeatedValues, isNameValue, LETTER_PATTERN } from "./cellKinds";
 import { isMissingValue, parseGender, parseLevel, parseMasteryLabel } from "./cellValues";
 import { isGuardianHeader, matchHeader, type HeaderKind } from "./headers";
-import { isUpperCaseName, splitByLetterCase } from "./splitFullName";
+import { countNameWords, isUpperCaseName, splitByLetterCase } from "./splitFullName";
 import { TYPED_COLUMNS } from "./typedLines";
 import {
   ROSTER_FIELDS,
@@ -27,6 +27,16 @@ function listHeaderColumns(columns: readonly RosterColumn[], ...kinds: HeaderKin
     .map(({ column }) => column);
 }
 
+/** A header merged over both name columns is saved above the one at `headerIndex`, and the next has none. */
+function mapMergedHeader(columns: readonly RosterColumn[], headerIndex?: number): ColumnMapping | undefined {
+  const leading = columns.find(({ index }) => index === headerIndex);
+  const trailing = columns.find(({ index, header }) => index - 1 === headerIndex && header === "");
+  if (!leading || !trailing || getMatchRatio(leading, (value) => countNameWords(value) > 1) > 0.5)
+    return undefined;
+  const mapping = mapNamesByValue([leading, trailing], leading.values.length);
+  return mapping.firstName === undefined ? undefined : mapping;
+}
+
 function mapNamesByHeader(columns: readonly RosterColumn[]): ColumnMapping | undefined {
   function findIndex(...kinds: HeaderKind[]): number | undefined {
     const candidates = listHeaderColumns(columns, ...kinds);
@@ -43,6 +53,8 @@ function mapNamesByHeader(columns: readonly RosterColumn[]): ColumnMapping | und
   if (name !== undefined && name !== lastName) return { firstName: name, lastName };
 
   const fullName = findIndex("fullName", "name");
+  const mergedMapping = mapMergedHeader(columns, fullName);
+  if (mergedMapping) return mergedMapping;
   // A "Nom" column of single upper-case words lacks the first names.
   const hasLastNamesOnly = columns.some(
     (column) =>
@@ -88,10 +100,21 @@ function hasLevels(column: RosterColumn): boolean {
   return !hasSchoolYears && getMatchRatio(column, parseLevel) >= 0.5;
 }
 
+/** True when `column` is the first digit of a column of classes: "4" beside "4B". */
+function isClassPrefix({ values }: RosterColumn, columns: readonly RosterColumn[]): boolean {
+  return columns.some(
+    (other) =>
+      /^(?:class|division)/i.test(other.header) &&
+      values.every((value, index) => value === other.values[index]?.[0])
+  );
+}
+
 /** Numbers under another header, or before the names, are team or row numbers. */
 function findLevelColumn(columns: readonly RosterColumn[], nameIndex: number): RosterColumn | undefined {
   return (
-    listHeaderColumns(columns, "level").find(hasLevels) ??
+    listHeaderColumns(columns, "level").find(
+      (column) => hasLevels(column) && !isClassPrefix(column, columns)
+    ) ??
     columns.find((column) => getMatchRatio(column, parseMasteryLabel) > 0.5) ??
     columns.find((column) => column.header === "" && column.index > nameIndex && hasLevels(column))
   );

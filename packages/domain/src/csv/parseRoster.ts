@@ -5,9 +5,10 @@ import { createGenderParser, isMissingValue, parseLevel } from "./cellValues";
 import { listColumns } from "./columns";
 import { decodeRoster } from "./decodeRoster";
 import { getDeclaredNameOrder, matchHeader } from "./headers";
+import { listHeadingValues, type HeadingValues } from "./headings";
 import { proposeMapping } from "./mapping";
 import { readTable } from "./readTable";
-import { findUnreadText, isUnlikelyName, listUnreadColumns } from "./rowWarnings";
+import { findUnreadText, hasDamagedLetter, isUnlikelyName, listUnreadColumns } from "./rowWarnings";
 import { hasSeveralNames, orderNamePair, splitFullName, type NameSplit } from "./splitFullName";
 import type {
   ColumnMapping,
@@ -49,11 +50,12 @@ function createNameReader(
 interface RowContext {
   mapping: ColumnMapping;
   unreadColumns: readonly RosterColumn[];
+  headingValues: HeadingValues;
   parseGender(cell: string): Gender | undefined;
 }
 
 function createRow(id: string, record: TableRecord, name: NameSplit, context: RowContext): RosterRow {
-  const { mapping, unreadColumns, parseGender } = context;
+  const { mapping, unreadColumns, headingValues, parseGender } = context;
   const fullName = formatFullName(name);
   const { lineNumber, cells } = record;
   const { firstName, lastName } = name;
@@ -67,8 +69,8 @@ function createRow(id: string, record: TableRecord, name: NameSplit, context: Ro
   const fullNameCell = getCell(cells, mapping.fullName);
   const genderCell = getCell(cells, mapping.gender);
   const levelCell = getCell(cells, mapping.level);
-  const gender = parseGender(genderCell);
-  const level = parseLevel(levelCell);
+  const gender = parseGender(genderCell) ?? (isMissingValue(genderCell) ? headingValues.gender : undefined);
+  const level = parseLevel(levelCell) ?? (isMissingValue(levelCell) ? headingValues.level : undefined);
   const longName = [firstName, lastName].find(({ length }) => length > MAX_PLAYER_NAME_LENGTH);
 
   if (record.hasQuoteError) return createInvalidRow("unbalancedQuote", cells[cells.length - 1]);
@@ -85,6 +87,7 @@ function createRow(id: string, record: TableRecord, name: NameSplit, context: Ro
     isNameOrderGuessed: name.isGuessed,
     hasDefaultGender: !gender,
     hasDefaultLevel: !level,
+    hasDamagedLetter: hasDamagedLetter(fullName),
     unreadText: findUnreadText(
       unreadColumns.map(({ index }) => getCell(cells, index)),
       fullName
@@ -93,12 +96,13 @@ function createRow(id: string, record: TableRecord, name: NameSplit, context: Ro
 }
 
 /** A header vouches for its rows, and so does a majority: "Player 1" is no exception in a list of such names. */
-function flagDoubtfulRows(rows: RosterRow[], { headers, startsWithOutlier }: RosterTable): RosterRow[] {
+function flagDoubtfulRows(rows: RosterRow[], { headers, outlierLineNumbers = [] }: RosterTable): RosterRow[] {
   if (headers.length > 0) return rows;
   const unlikelyRows = new Set(rows.filter(({ player }) => player && isUnlikelyName(formatFullName(player))));
   if (unlikelyRows.size > Math.max(1, rows.length / 2)) unlikelyRows.clear();
-  if (startsWithOutlier) unlikelyRows.add(rows[0]);
-  return rows.map((row) => (row.player && unlikelyRows.has(row) ? { ...row, isDoubtful: true } : row));
+  const isDoubtful = (row: RosterRow): boolean =>
+    unlikelyRows.has(row) || outlierLineNumbers.includes(row.lineNumber);
+  return rows.map((row) => (row.player && isDoubtful(row) ? { ...row, isDoubtful: true } : row));
 }
 
 function flagDuplicates(
@@ -131,11 +135,13 @@ export function parseRoster(input: Uint8Array | string, options: ParseRosterOpti
   const readName = createNameReader(table.headers, mapping, mapping.firstName === proposedMapping.firstName);
   const genderCells = table.records.map(({ cells }) => getCell(cells, mapping.gender));
   const parseGender = createGenderParser(getCell(table.headers, mapping.gender), genderCells);
-  const context = { mapping, parseGender, unreadColumns: listUnreadColumns(columns, mapping) };
+  const unreadColumns = listUnreadColumns(columns, mapping);
+  const headingValues = listHeadingValues(table.records);
   let indexInLine = 0;
   const recordRows = table.records.map((record, index) => {
     indexInLine = record.lineNumber === table.records[index - 1]?.lineNumber ? indexInLine + 1 : 0;
     const id = `${record.lineNumber}:${indexInLine}`;
+    const context = { mapping, parseGender, unreadColumns, headingValues: headingValues[index] };
     return createRow(id, record, readName(record.cells, swappedRowIds.has(id)), context);
   });
   const rows = flagDuplicates(flagDoubtfulRows(recordRows, table), existingPlayers);

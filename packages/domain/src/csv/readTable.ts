@@ -2,9 +2,9 @@ import { DomainError, MAX_ROSTER_ROW_COUNT } from "../common";
 import { getRecordSignature } from "./cellKinds";
 import { stackColumnBlocks } from "./columns";
 import { detectDelimiter, parseDelimitedRecords } from "./delimitedRecords";
-import { findHeaderIndex, HEADER_SEARCH_COUNT, matchHeader } from "./headers";
+import { findHeaderIndex, HEADER_SEARCH_COUNT, matchHeader, mergeHeaderRows } from "./headers";
 import { isAnnotation, isGroupLabel } from "./isAnnotation";
-import { startsWithOutlier } from "./rowWarnings";
+import { listLeadingOutliers } from "./rowWarnings";
 import { joinAlternatingNames, separatePlayers } from "./separatePlayers";
 import { splitTypedLines } from "./typedLines";
 import type { RosterTable, TableRecord, TextLine } from "./types";
@@ -49,16 +49,30 @@ function isAmbiguousHeader(headers: readonly string[], nextCells: readonly strin
   );
 }
 
+/** The other records, each with the nearest annotation above it as its default `heading`. */
+function removeAnnotations(records: readonly TableRecord[], texts?: readonly string[]): TableRecord[] {
+  let heading: string | undefined;
+  return records.flatMap((record, index) => {
+    const cells = texts ? [texts[index]] : record.cells;
+    if (!isAnnotation(cells)) return { ...record, heading: record.heading ?? heading };
+    heading = cells.join(" ");
+    return [];
+  });
+}
+
 /** `texts` is the source of each record of a typed list. */
-function createTable(allRecords: readonly TableRecord[], texts?: readonly string[]): RosterTable {
+function createTable(sourceRecords: readonly TableRecord[], texts?: readonly string[]): RosterTable {
   // Without its number, the closing "8 élèves" of a typed list would read as a header.
   const headerIndex = findHeaderIndex(
-    allRecords.map((record, index) => (texts && /\d/.test(texts[index]) ? { ...record, cells: [] } : record))
+    sourceRecords.map((record, index) =>
+      texts && /\d/.test(texts[index]) ? { ...record, cells: [] } : record
+    )
   );
+  const allRecords = headerIndex === undefined ? sourceRecords : mergeHeaderRows(sourceRecords, headerIndex);
   const { cells: headers = [], lineNumber: headerLineNumber = 0 } = allRecords[headerIndex ?? -1] ?? {};
   const headerText = headerIndex === undefined ? undefined : headers.join("");
-  const candidates = allRecords.filter(
-    ({ cells }, index) => cells.join("") !== headerText && !isAnnotation(texts ? [texts[index]] : cells)
+  const candidates = removeAnnotations(allRecords, texts).filter(
+    ({ cells }) => cells.join("") !== headerText
   );
   const above = candidates.filter(({ lineNumber }) => lineNumber < headerLineNumber);
   const below = candidates.slice(above.length);
@@ -81,12 +95,17 @@ function readTypedList(sourceLines: readonly TextLine[]): RosterTable {
 
 function readDelimitedTable(text: string, lines: readonly TextLine[], delimiter: string): RosterTable {
   const records = parseDelimitedRecords(text, lines, delimiter);
-  return stackColumnBlocks(createTable(records), records.at(0)?.cells.filter(isGroupLabel).length ?? 0);
+  return stackColumnBlocks(createTable(records), records.at(0)?.cells.filter(isGroupLabel) ?? []);
+}
+
+/** A spreadsheet that expects semicolons opens a comma-separated file in one column, and may save empty ones. */
+function removeEmptyColumns(text: string): string {
+  return text.includes(",") && !/;[^;\n]/.test(text) ? text.replace(/;/g, "") : text;
 }
 
 /** Finds the header and the players' records in delimited text or in a typed list. */
 export function readTable(sourceText: string): RosterTable {
-  const text = sourceText.replace(DIRECTIVE_PATTERN, "");
+  const text = removeEmptyColumns(sourceText.replace(DIRECTIVE_PATTERN, ""));
   const lines = listContentLines(text);
   // Refuses before parsing; titles and the header are not rows.
   assertRowCount(lines.length, HEADER_SEARCH_COUNT);
@@ -97,9 +116,15 @@ export function readTable(sourceText: string): RosterTable {
   const table =
     delimiter && !isInlineList ? readDelimitedTable(text, lines, delimiter) : readTypedList(lines);
   assertRowCount(table.records.length);
+  // Below a header, or the first of several headings, the leading records are players.
+  const headings = new Set(table.records.map(({ heading }) => heading));
+  if (table.headers.length > 0 || (headings.size > 1 && !headings.has(undefined))) return table;
 
   const sampleLines = lines
     .slice(0, HEADER_SEARCH_COUNT)
     .filter(({ lineNumber }) => !table.ignoredLineNumbers.includes(lineNumber));
-  return { ...table, startsWithOutlier: table.headers.length === 0 && startsWithOutlier(sampleLines) };
+  return {
+    ...table,
+    outlierLineNumbers: listLeadingOutliers(sampleLines).map(({ lineNumber }) => lineNumber)
+  };
 }

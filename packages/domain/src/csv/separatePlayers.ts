@@ -69,12 +69,12 @@ function getLineKind(segments: readonly Segment[], hasGroupLabel: boolean): Line
 /** Splits each line that names several players, as in "Léa, Tom et Zoé". The parts keep its line number. */
 export function separatePlayers(lines: readonly TextLine[]): readonly TextLine[] {
   if (lines.reduce((length, { text }) => length + text.length, 0) > MAX_TEXT_LENGTH) return lines;
-  const parsedLines = lines.map((line) => {
-    const [, label, names] = LABELED_LINE_PATTERN.exec(line.text) ?? [];
+  const parsedLines = lines.map((sourceLine) => {
+    const [, label, names] = LABELED_LINE_PATTERN.exec(sourceLine.text) ?? [];
     const hasGroupLabel = label !== undefined && isGroupLabel(label);
-    const text = hasGroupLabel ? names : line.text;
-    const segments = listSegments(text);
-    return { lineNumber: line.lineNumber, text, segments, kind: getLineKind(segments, hasGroupLabel) };
+    const line = hasGroupLabel ? { ...sourceLine, text: names, heading: label } : sourceLine;
+    const segments = listSegments(line.text);
+    return { line, segments, kind: getLineKind(segments, hasGroupLabel) };
   });
   const listExtraNames = (lineKind: LineKind): string[] =>
     parsedLines.flatMap(({ kind, segments }) => (kind === lineKind ? segments.slice(1) : [])).map(getName);
@@ -82,10 +82,10 @@ export function separatePlayers(lines: readonly TextLine[]): readonly TextLine[]
   const isInlineList =
     listExtraNames("likelyList").length > listExtraNames("pair").length &&
     !hasRepeatedValues(parsedLines.flatMap(({ segments }) => segments.slice(-1)).map(getName));
-  return parsedLines.flatMap(({ lineNumber, text, segments, kind }) =>
+  return parsedLines.flatMap(({ line, segments, kind }) =>
     kind === "list" || (isInlineList && kind !== "single")
-      ? segments.map((segment) => ({ lineNumber, text: segment.text }))
-      : { lineNumber, text }
+      ? segments.map((segment) => ({ ...line, text: segment.text }))
+      : line
   );
 }
 

@@ -10,10 +10,14 @@ const PARTICLE_PATTERN =
   /^(?:a[iï]t|al|ben|bin|da|das|de|del|della|den|der|des|di|do|dos|du|el|la|le|les|mac|mc|ould|saint|st|ten|ter|van|von)$/i;
 /** The part of an upper-case last name that keeps lower-case letters: "McDONALD", "d'ORVANCEL". */
 const LOWER_CASE_PREFIX_PATTERN = /^(?:Ma?c|[dl]['’]|[AaEe]l-)/;
+const SUFFIX_PATTERN = /^(?:[JS]r\.?|III?|IV)$/;
+/** "AJ", "TJ". */
+const INITIALS_PATTERN = /^[A-Z]J$/;
 const DASH_PATTERN = /^[-–—]+$/;
 
-/** False for an initial, and for scripts that have no letter case. */
+/** False for initials, for a suffix such as "III", and for scripts that have no letter case. */
 export function isUpperCaseWord(word: string): boolean {
+  if (SUFFIX_PATTERN.test(word) || INITIALS_PATTERN.test(word)) return false;
   const stem = word.replace(LOWER_CASE_PREFIX_PATTERN, "");
   return stem.length > 1 && !stem.endsWith(".") && stem === stem.toUpperCase() && stem !== stem.toLowerCase();
 }
@@ -76,6 +80,7 @@ function splitLastNameFirst(words: readonly string[]): PlayerName {
 
 function splitFirstNameFirst(words: readonly string[]): PlayerName {
   let index = words.length - 1;
+  if (index > 1 && SUFFIX_PATTERN.test(words[index])) index--;
   while (index > 2 && DASH_PATTERN.test(words[index - 1])) index -= 2;
   while (index > 1 && PARTICLE_PATTERN.test(words[index - 1])) index--;
   return { firstName: joinWords(words.slice(0, index)), lastName: joinWords(words.slice(index)) };

@@ -14,8 +14,9 @@ export const DECIMAL_COMMA_PATTERN = /( \d),(\d)$/;
 const MIN_SERIES_LENGTH = 3;
 const BULLET_PATTERN = /^\s*(?:[-–—*•◦▪■●○·‣⁃➢►→☐☑✓✔\uf0a7\uf0b7]+|[+>](?=\s))\s*(?:\[[ x]?\]\s*)?/i;
 const NUMBERING_PATTERN = /^\s*(?:(?:[(#]|n°\s?)?\d{1,4}(?:\s?[-–—.,):/]+(?!\d)\s*|°?\s+)|[a-z]\) )/i;
-/** Emoji and Markdown emphasis. */
-const DECORATION_PATTERN = /[\ud83c-\ud83e][\udc00-\udfff]|[\u2643-\u27bf\u2b50]|\ufe0f|\*\*/g;
+/** Emoji, with the joiner and gender sign of a sequence, and asterisks. */
+const DECORATION_PATTERN =
+  /(?:[\ud83c-\ud83e][\udc00-\udfff]|[\u2643-\u27bf\u2b50]|\ufe0f)(?:\u200d[♀♂]?)?|\*/g;
 const SEPARATOR_PATTERN = /^[-–—,/:]+$/;
 const NUMBER_PATTERN = /^-?\d+(?:[./]\d+)?[+-]?$/;
 /** A date, a class such as "5B" or "4ème", or an e-mail address. */
@@ -127,8 +128,9 @@ export function splitTypedLines(lines: readonly TextLine[]): TableRecord[] {
   // Beside "Tom B" and "Zoé D", the letter of "Léa M" is an initial.
   const letters = tokenLists.map((tokens) => tokens[1] ?? "").filter((token) => /^[a-z]$/i.test(token));
   const hasInitials = letters.filter(parseGender).length <= letters.length / 2;
-  return lines.map(({ lineNumber }, index) => ({
+  return lines.map(({ lineNumber, heading }, index) => ({
     lineNumber,
+    heading,
     cells: splitTokens(tokenLists[index], hasInitials)
   }));
 }

@@ -11,12 +11,16 @@ export interface TextLine {
   /** Starts at 1 and counts blank lines. */
   lineNumber: number;
   text: string;
+  /** The label that opened the line: "Filles" in "Filles : Léa, Zoé". */
+  heading?: string;
 }
 
 export interface TableRecord {
   /** The line on which the record starts. */
   lineNumber: number;
   cells: string[];
+  /** The label of the line or the column, or else the nearest annotation above. */
+  heading?: string;
   hasQuoteError?: boolean;
 }
 
@@ -28,8 +32,8 @@ export interface RosterTable {
   ignoredLineNumbers: number[];
   /** True when the cells were cut from free text by `splitTypedLines`. */
   isTypedList: boolean;
-  /** True when the first record is unlike the others, and may be a title. */
-  startsWithOutlier?: boolean;
+  /** The leading lines that are unlike the others, and may be titles. */
+  outlierLineNumbers?: number[];
 }
 
 export interface RosterColumn {
@@ -73,6 +77,7 @@ export interface PlayerRosterRow extends RowOrigin {
   isNameOrderGuessed: boolean;
   hasDefaultGender: boolean;
   hasDefaultLevel: boolean;
+  hasDamagedLetter: boolean;
   /** The row may be a title or a remark, so it is imported only when the teacher selects it. */
   isDoubtful?: boolean;
   /** Text of the line that is not imported, and may name another player. */

@@ -29,6 +29,26 @@ const LAYOUTS_BY_CLEAN_TEXT = {
     "Poule A\tPoule B\nLéa\tTom\nZoé\tNoé",
     "Léa\nTom\nÉlèves\nZoé\nNoé"
   ],
+  "MARTIN Léa F\nDURAND Tom M": [
+    ...[
+      "Élève;;Sexe",
+      "Élève;;Sexe\nNom;Prénom;",
+      "Nom;Pénom;Sexe",
+      "Nom;PrÃ©nom;Sexe",
+      "lname;fname;Boy/Girl",
+      "What is your last name?;Your first name;Gender"
+    ].map((header) => `${header}\nMARTIN;Léa;F\nDURAND;Tom;M`),
+    "Quel est ton nom ?,Ton prénom,Tu es\nMARTIN,Léa,Une fille\nDURAND,Tom,Un garçon",
+    'Civilité;Nom;Prénom;Niveau\nMadame;="MARTIN";="Léa";2\nMonsieur;="DURAND";="Tom";Disp',
+    "Prénom,Nom,Sexe;;\nLéa,MARTIN,F;;\nTom,DURAND,M;;"
+  ],
+  "Léa F\nTom M\nNoé M": [
+    "Filles :\nLéa\n\nGarçons (2) :\nTom\nNoé",
+    "Girls: Léa\nBoys: Tom, Noé",
+    "Filles\tGarçons\nLéa\tTom\n\tNoé"
+  ],
+  "Léa F\nTom M\nZoé": ["Filles\nLéa\nGarçons\nTom\nDispensés\nZoé"],
+  "Léa 1\nTom 3\nZoé 4": ["Niveau 1\nLéa\nNiveau 3\nTom\nZoé 4"],
   "Léa F 3\nTom M 1": ["Léa F 3, Tom M 1", "Léa (F, 3) / Tom (M, 1)"]
 };
 
@@ -114,6 +134,13 @@ const DOUBTFUL_LINE_NUMBERS = [
   ["Kinball 5B\nLéa\nTom", [1]],
   ["Les Aigles\nLéa F 3\nTom M 2", [1]],
   ["Aigles\n\nLéa\nTom", [1]],
+  ["Winter Cup\nEmma Smith\nJack Jones", [1]],
+  ["Les Aigles\nLéa Martin\nTom Durand", [1]],
+  ["AS Badminton\nMARTIN Léa\nDURAND Tom", [1]],
+  ["JEAN MOULIN\nLéa Martin\nTom Durand", [1]],
+  ["Jean Moulin\nGymnase Nord\n\nLéa Martin\nTom Durand\nZoé Petit", [1, 2]],
+  ["Débutants\nLéa\nTom\n\nConfirmés\nZoé\nNoé", [1, 5]],
+  ["Benjamin Winter\nTom Court\nZoé Cadet\nLeslie Page", []],
   ["MARTIN Léa\nDURAND Tom\nMme DUPONT", [3]],
   ["Léa Tom Zoé Noé Eva Max", [1]],
   ["Sara Do\nTom Durand\nZoé Petit", []],

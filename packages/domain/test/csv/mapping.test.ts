@@ -17,6 +17,11 @@ const PROPOSED_MAPPINGS = [
     "Nom;Prénom;S;Badminton\nMARTIN;Léa;F;MS\nDURAND;Tom;G;MI",
     { lastName: 0, firstName: 1, gender: 2, level: 3 }
   ],
+  ["First name,Year level\nEmma,3\nJack,4", { firstName: 0 }],
+  ["Prénom;Niveau;Classe\nLéa;4;4B\nTom;3;3A", { firstName: 0 }],
+  ["Prénom;Niveau;Classe\nLéa;4;4B\nTom;3;4B", { firstName: 0, level: 1 }],
+  ["Nom;Pronoms\nMARTIN Léa;elle", { fullName: 0 }],
+  ["Name,\nEmma Smith,Asthma\nJack Jones,Glasses", { fullName: 0 }],
   ["Prénom;Niveau\nLéa;4e\nTom;CM2", { firstName: 0 }],
   ["Prénom;Niveau\nLéa;3\nTom;4\nZoé;5\nNoé;6", { firstName: 0 }],
   [

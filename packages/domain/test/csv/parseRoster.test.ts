@@ -41,6 +41,15 @@ test("a missing gender or level takes the default and is flagged", () => {
   );
 });
 
+test("a name with a damaged accent is flagged", () => {
+  const names = ["LÃ©a", "Ã‰lise", "L\ufffda", "ZoŽ", "JOÃO", "Ana Žagar", "BOŽIĆ"];
+  const rows = parseRoster(["Prénom", ...names].join("\n")).rows.filter((row) => row.hasDamagedLetter);
+  assert.deepEqual(
+    rows.map(({ player }) => player.firstName),
+    names.slice(0, 4)
+  );
+});
+
 test("G is a girl beside B, and a boy beside F", () => {
   assert.deepEqual(summarizeRoster("Name,Gender\nTom,B\nZoé,G"), ["Tom||M|2", "Zoé||F|2"]);
   assert.deepEqual(summarizeRoster("Name,Gender\nTom,G\nZoé,F\nNoé,B"), [

@@ -21,6 +21,9 @@ const GUESSED_NAMES = [
   ["Timéo van der Klouven", "Timéo", "van der Klouven"],
   ["Le Guervazec Loïc", "Loïc", "Le Guervazec"],
   ["MORZELIN - TAVRIOT ANNE CHARLOTTE", "ANNE CHARLOTTE", "MORZELIN - TAVRIOT"],
+  ["Robert Lee II", "Robert", "Lee II"],
+  ["Sam Brown Jr.", "Sam", "Brown Jr."],
+  ["TJ Watson", "TJ", "Watson"],
   ["LE ZOÉ", "ZOÉ", "LE"],
   ["ليلى حداد", "ليلى", "حداد"]
 ];

@@ -30,6 +30,8 @@ const LINES_BY_EXPECTED_ROW = {
     "a) MARTIN Léa",
     "5B MARTIN Léa",
     "**MARTIN Léa** 🏸",
+    "MARTIN Léa 🏃\u200d♀\ufe0f 👩\u200d🔬",
+    "MARTIN Léa *",
     "MARTIN Léa.",
     "MARTIN Léa - dispensée"
   ],

@@ -37,12 +37,15 @@ export function describeRowWarning({
   status,
   originalLineNumber,
   isDoubtful,
+  hasDamagedLetter,
   unreadText
 }: PlayerRosterRow): string {
   return [
     status === "duplicate" &&
       (originalLineNumber ? `Duplicate of line ${originalLineNumber}` : "Duplicate: already in the group"),
     isDoubtful && "This does not look like one player's name. Tick it if it is",
+    hasDamagedLetter &&
+      "An accent is damaged in this list. Save it again as CSV UTF-8, or correct the name later",
     unreadText && `“${formatExcerpt(unreadText)}” is left out. If it is a player, give them their own line`
   ]
     .filter(Boolean)
