@@ -1,7 +1,7 @@
 import { DomainError, memoizeByIdentity, throwIfError } from "../common";
 import type { Group } from "../group/schema";
 import { getPlayerNames } from "../roster/names";
-import { findRosterPlayer } from "../roster/players";
+import { findRosterPlayer, getRosterPlayer } from "../roster/players";
 import { findScoreError, getEntryScoring, type Score } from "../score";
 import { applyChallenge, getLadderRank, swapIfChallengerWon } from "./applyChallenge";
 import { findChallengeError } from "./eligibility";
@@ -23,7 +23,9 @@ export function recordChallenge(group: Group, input: ChallengePair & Score & { d
     scoreB,
     date,
     challengerRank: getLadderRank(rankedPlayerIds, challengerId),
-    defenderRank: getLadderRank(rankedPlayerIds, defenderId)
+    defenderRank: getLadderRank(rankedPlayerIds, defenderId),
+    challengerLevel: getRosterPlayer(group, challengerId).level,
+    defenderLevel: getRosterPlayer(group, defenderId).level
   };
   return {
     ...updateLadder(removeOpenChallenge(group, id), {

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { levelSchema } from "../roster/schema";
 import { scoreSchema, scoringSchema } from "../score";
 
 const rankSchema = z.int().min(1);
@@ -12,13 +13,15 @@ const openChallengeSchema = challengePairSchema.extend({
   liveScore: scoreSchema.optional()
 });
 
-/** A scored challenge, with the two ranks as they were before it. */
+/** A scored challenge, with the ranks and the levels as they were before it. */
 export const challengeSchema = challengePairSchema.extend({
   ...scoreSchema.shape,
   groupId: z.string(),
   date: z.iso.datetime(),
   challengerRank: rankSchema,
-  defenderRank: rankSchema
+  defenderRank: rankSchema,
+  challengerLevel: levelSchema,
+  defenderLevel: levelSchema
 });
 
 /** Roster changes never edit it: `listRankedPlayerIds` and `listOpenChallenges` apply them. */

@@ -13,7 +13,7 @@ export interface GroupStatsRow extends PlayerSummary {
 /** One row for each player who is not deleted, by name. */
 export function getGroupStats(group: Group, scope?: StatsScope): GroupStatsRow[] {
   const { tournaments, challenges } = resolveScope(group, scope);
-  const challengeIndex = indexChallengeMatches(challenges, group.players);
+  const challengeIndex = indexChallengeMatches(challenges);
   return listRosterPlayers(group.players).map((player) => ({
     player,
     ...summarizePlayer(player.id, tournaments, challengeIndex.get(player.id))
@@ -22,5 +22,5 @@ export function getGroupStats(group: Group, scope?: StatsScope): GroupStatsRow[]
 
 export function getScopedPlayerStats(group: Group, playerId: string, scope?: StatsScope): PlayerStats {
   const { tournaments, challenges } = resolveScope(group, scope);
-  return getPlayerStats(playerId, tournaments, challenges, group.players);
+  return getPlayerStats(playerId, tournaments, challenges);
 }

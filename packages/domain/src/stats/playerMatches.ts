@@ -1,9 +1,8 @@
 import { memoizeByIdentity } from "../common";
 import type { Challenge } from "../ladder/schema";
-import type { Level, Player } from "../roster/schema";
 import { getOppositeSide, SIDES, type MatchResult, type Side } from "../score";
 import { getWinnerSide } from "../tournament/outcomes";
-import type { Tournament } from "../tournament/types";
+import type { Entrant, Tournament } from "../tournament/types";
 
 export const OPPONENT_LEVELS = ["higher", "equal", "lower"] as const;
 
@@ -18,8 +17,8 @@ export interface PlayerMatch {
   /** ISO timestamp of the tournament or the challenge. */
   date: string;
   opponentId: string;
-  /** Compares the levels at the draw. A challenge stores none, so it compares the current levels. */
-  opponentLevel?: OpponentLevel;
+  /** Compares the levels at the draw, or at the challenge. */
+  opponentLevel: OpponentLevel;
   /** False for both players of a double forfeit. */
   isWin: boolean;
   /** Undefined for a forfeit. */
@@ -29,20 +28,12 @@ export interface PlayerMatch {
 }
 
 type MatchSource = Pick<PlayerMatch, "id" | "tournamentId" | "date" | "isAbsence">;
-type MatchSides = Record<Side, { playerId: string; level?: Level }>;
 type MatchIndex = Map<string, PlayerMatch[]>;
-
-function compareLevels(
-  level: Level | undefined,
-  opponentLevel: Level | undefined
-): OpponentLevel | undefined {
-  return level && opponentLevel && OPPONENT_LEVELS[1 + Math.sign(level - opponentLevel)];
-}
 
 function indexMatch(
   matchIndex: MatchIndex,
   source: MatchSource,
-  sides: MatchSides,
+  sides: Record<Side, Entrant>,
   outcome: MatchResult
 ): void {
   const { id, tournamentId, date, isAbsence } = source;
@@ -58,7 +49,7 @@ function indexMatch(
       date,
       isAbsence,
       opponentId: sides[opponentSide].playerId,
-      opponentLevel: compareLevels(level, sides[opponentSide].level),
+      opponentLevel: OPPONENT_LEVELS[1 + Math.sign(level - sides[opponentSide].level)],
       isWin: getWinnerSide(outcome) === side,
       score: points && { pointsFor: points[side], pointsAgainst: points[opponentSide] }
     });
@@ -77,16 +68,15 @@ export const indexTournamentMatches = memoizeByIdentity(
   }
 );
 
-/** By player id. `players` gives the levels. */
-export function indexChallengeMatches(
-  challenges: readonly Challenge[],
-  players: readonly Player[]
-): MatchIndex {
-  const levelsById = new Map(players.map(({ id, level }) => [id, level]));
-  const createSide = (playerId: string): MatchSides[Side] => ({ playerId, level: levelsById.get(playerId) });
+/** By player id. */
+export function indexChallengeMatches(challenges: readonly Challenge[]): MatchIndex {
   const matchIndex: MatchIndex = new Map();
-  for (const { id, date, challengerId, defenderId, scoreA, scoreB } of challenges) {
-    const sides = { A: createSide(challengerId), B: createSide(defenderId) };
+  for (const challenge of challenges) {
+    const { id, date, scoreA, scoreB } = challenge;
+    const sides = {
+      A: { playerId: challenge.challengerId, level: challenge.challengerLevel },
+      B: { playerId: challenge.defenderId, level: challenge.defenderLevel }
+    };
     indexMatch(matchIndex, { id, date, isAbsence: false }, sides, { scoreA, scoreB });
   }
   return matchIndex;

@@ -1,6 +1,5 @@
 import { sortByKeys } from "../common";
 import type { Challenge } from "../ladder/schema";
-import type { Player } from "../roster/schema";
 import { isEntrant } from "../tournament/entrants";
 import type { Tournament } from "../tournament/types";
 import { sumMatches, type MatchTotals } from "./matchTotals";
@@ -48,12 +47,10 @@ function listOpponentRecords(matches: readonly PlayerMatch[]): OpponentRecord[] 
   );
 }
 
-/** Without `players`, challenges are left out of `totalsByOpponentLevel`. */
 export function getPlayerStats(
   playerId: string,
   tournaments: readonly Tournament[],
-  challenges: readonly Challenge[],
-  players: readonly Player[] = []
+  challenges: readonly Challenge[]
 ): PlayerStats {
   const participations = sortByKeys(
     tournaments.filter((tournament) => isEntrant(tournament, playerId)),
@@ -64,7 +61,7 @@ export function getPlayerStats(
     playerCount: tournament.entrants.length,
     matches: listTournamentMatches(tournament, playerId)
   }));
-  const challengeMatches = indexChallengeMatches(challenges, players).get(playerId) ?? [];
+  const challengeMatches = indexChallengeMatches(challenges).get(playerId) ?? [];
   const matches = sortByKeys(
     [...participations.flatMap((participation) => participation.matches), ...challengeMatches],
     ({ date }) => [Date.parse(date)]

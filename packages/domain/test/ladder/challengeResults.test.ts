@@ -33,7 +33,9 @@ test("a result stores the previous ranks and the swap, and counts in statistics"
       groupId: GROUP_ID,
       date: CREATED_AT,
       challengerRank: 5,
-      defenderRank: 2
+      defenderRank: 2,
+      challengerLevel: 2,
+      defenderLevel: 4
     }
   ]);
   assert.equal(swappedGroup.lastResultAt, CREATED_AT);

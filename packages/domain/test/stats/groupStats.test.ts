@@ -58,6 +58,8 @@ function createRandomGroup({ playerCount, lessons, challengeCount, randomSeed })
     const sides = {
       defenderRank,
       defenderId: `p${defenderRank}`,
+      defenderLevel: 1 + (index % 4),
+      challengerLevel: 2,
       challengerRank: defenderRank + 1,
       challengerId: `p${defenderRank + 1}`
     };

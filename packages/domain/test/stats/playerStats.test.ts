@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import {
+  deletePlayer,
   getPlayerStats,
   getScopedPlayerStats,
   listMatches,
@@ -20,6 +21,8 @@ const challenge = {
   id: "c1",
   challengerId: "p5",
   defenderId: "p3",
+  challengerLevel: 2,
+  defenderLevel: 3,
   scoreA: 11,
   scoreB: 9,
   date: getJanuaryTimestamp(9)
@@ -68,11 +71,11 @@ test("a player without a match has no win rate and no best position", () => {
   });
 });
 
-test("tournament matches compare the levels at the draw, and challenges the current levels", () => {
+test("a later level change or deletion leaves the records by opponent level as they are", () => {
   const challengeGroup = { ...group, challenges: [challenge] };
   assert.deepEqual(formatLevelRecords(getScopedPlayerStats(challengeGroup, "p3")), ["1-1", "1-0", "1-1"]);
-  const editedGroup = setPlayerLevels(challengeGroup, { p3: 1 });
-  assert.deepEqual(formatLevelRecords(getScopedPlayerStats(editedGroup, "p3")), ["1-2", "1-0", "1-0"]);
+  const editedGroup = deletePlayer(setPlayerLevels(challengeGroup, { p3: 1 }), "p5");
+  assert.deepEqual(formatLevelRecords(getScopedPlayerStats(editedGroup, "p3")), ["1-1", "1-0", "1-1"]);
 });
 
 test("a running tournament counts at once, without a position", () => {

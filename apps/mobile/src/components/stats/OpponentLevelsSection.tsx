@@ -16,7 +16,7 @@ export function OpponentLevelsSection({
   totalsByLevel: PlayerStats["totalsByOpponentLevel"];
 }): ReactElement {
   return (
-    <Section title="By opponent's level" description="Levels at each draw; today's for challenges">
+    <Section title="By opponent's level" description="With the levels that they had at the time">
       <ListCard>
         {OPPONENT_LEVELS.map((level) => (
           <RecordRow key={level} title={TITLES[level]} totals={totalsByLevel[level]} />
