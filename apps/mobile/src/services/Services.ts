@@ -2,7 +2,7 @@ import type { PdfDocument } from "@classcourt/domain/report";
 
 import type { Store } from "../storage/Store";
 
-export interface Clock {
+interface Clock {
   getNow(): Date;
 }
 
@@ -34,7 +34,7 @@ export interface PickedFile {
   readText(): Promise<string>;
 }
 
-export interface TextFile {
+interface TextFile {
   fileName: string;
   mimeType: "text/csv" | "application/json";
   text: string;

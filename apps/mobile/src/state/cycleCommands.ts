@@ -17,7 +17,7 @@ import {
 import type { App } from "./createApp";
 
 /** A session, named by either of its tournaments. `pairScale` applies to a pair split by level only. */
-export interface SessionChoice {
+interface SessionChoice {
   tournamentId: string;
   pairScale: PairScale;
 }

@@ -8,7 +8,7 @@ export interface Toast {
   action?: { label: string; onPress(): void };
 }
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   /** For a destructive action, what will be lost. */
   message: string;

@@ -11,7 +11,7 @@ export const INITIAL_GENERATION = "000000000000";
 const RECORD_KEY_PATTERN = /^(\d{12})\/(settings|group\/.+)$/;
 
 export type UnreadableCause = "corrupt" | "newerVersion";
-export type DecodedRecord<Data> = { data: Data } | { cause: UnreadableCause };
+type DecodedRecord<Data> = { data: Data } | { cause: UnreadableCause };
 
 const envelopeSchema = z.object({ formatVersion: z.int().min(1), data: z.unknown().optional() });
 

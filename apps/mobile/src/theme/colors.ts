@@ -1,4 +1,4 @@
-export type ColorMode = "light" | "dark";
+type ColorMode = "light" | "dark";
 
 /** 0 is lime. 1 is sky blue, for the second of two linked tournaments. */
 export type AccentIndex = 0 | 1;

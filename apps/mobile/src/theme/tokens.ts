@@ -12,7 +12,7 @@ export const MAX_FONT_SCALE = 2;
 
 type FontWeight = "400" | "500" | "600" | "700" | "800";
 
-export interface TextMetrics {
+interface TextMetrics {
   fontSize: number;
   lineHeight: number;
   fontWeight: FontWeight;

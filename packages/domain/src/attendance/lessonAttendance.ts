@@ -12,7 +12,7 @@ import { isEntrant } from "../tournament/entrants";
 import type { Tournament } from "../tournament/types";
 import { listNonEntrants, suggestLateArrivalSide, type LateArrival } from "./latePlayers";
 
-export interface AttendanceChange {
+interface AttendanceChange {
   group: Group;
   withdrawnIds: string[];
   returnedIds: string[];

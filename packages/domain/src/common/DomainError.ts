@@ -20,7 +20,7 @@ export type DomainErrorValues = CourtErrorValues &
   ScoreErrorValues &
   TournamentErrorValues;
 
-export type DomainErrorCode = keyof DomainErrorValues;
+type DomainErrorCode = keyof DomainErrorValues;
 
 export class DomainError<Code extends DomainErrorCode = DomainErrorCode> extends CodedError<
   Code,

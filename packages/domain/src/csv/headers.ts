@@ -6,7 +6,7 @@ import type { RosterField, TableRecord } from "./types";
 /** "name" is a bare "Nom" or "Name", whose field depends on the other headers. */
 export type HeaderKind = RosterField | "name";
 
-export interface HeaderMatch {
+interface HeaderMatch {
   kind: HeaderKind;
   /** Among the headers of one kind, the lowest value wins. */
   priority: number;

@@ -17,7 +17,7 @@ import {
 /** "mean" ranks by points per session attended, so that an absence costs nothing. */
 export type RankingBasis = "total" | "mean";
 
-export interface AtpRecord extends SessionPosition {
+interface AtpRecord extends SessionPosition {
   cycleId: string;
   points: number;
 }

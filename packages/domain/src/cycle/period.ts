@@ -3,7 +3,7 @@ import type { Group } from "../group/schema";
 import type { Tournament } from "../tournament/types";
 import type { Cycle } from "./schema";
 
-export type CycleStatus = "upcoming" | "current" | "ended";
+type CycleStatus = "upcoming" | "current" | "ended";
 
 /** Latest start first, then latest created first. */
 export function listCycles(group: Group): Cycle[] {

@@ -5,7 +5,7 @@ import { getAtpPoints } from "./points";
 import { getPairScale, listPositionRanges } from "./sessions";
 
 /** The ATP points of a tournament's winner in one cycle, before and after a removal. */
-export interface WinnerPointsChange {
+interface WinnerPointsChange {
   cycleName: string;
   tournamentName: string;
   previousPoints: number;

@@ -28,7 +28,7 @@ export function isSplitByLevel(tournaments: readonly Tournament[]): boolean {
 }
 
 /** The positions that one tournament of a session covers. */
-export interface PositionRange {
+interface PositionRange {
   firstPosition: number;
   lastPosition: number;
   playerCount: number;

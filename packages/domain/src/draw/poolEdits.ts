@@ -4,9 +4,9 @@ import { sortByLevel } from "./drawOrder";
 
 type Pools = readonly (readonly Player[])[];
 
-export type PoolDropTarget = { playerId: string } | { poolIndex: number };
+type PoolDropTarget = { playerId: string } | { poolIndex: number };
 
-export interface PoolEdit {
+interface PoolEdit {
   pools: Player[][];
   /** The pool that the player joined. */
   poolIndex: number;

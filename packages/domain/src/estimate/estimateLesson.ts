@@ -14,7 +14,7 @@ interface Estimate {
   durationMin?: number;
 }
 
-export interface SideEstimate extends Estimate {
+interface SideEstimate extends Estimate {
   courtNumbers: number[];
   rotationCount?: number;
 }

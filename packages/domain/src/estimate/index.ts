@@ -1,4 +1,4 @@
-export { estimateLesson, type LessonEstimate, type SideEstimate } from "./estimateLesson";
+export { estimateLesson, type LessonEstimate } from "./estimateLesson";
 export type { LessonChange } from "./lessonChanges";
 export * from "./lessonPlan";
 export { getMatchDurationMin } from "./matchDuration";

@@ -21,7 +21,7 @@ const VALUE_KINDS = {
   grade: { header: "Note", title: "Grades" }
 };
 
-export type SchoolValueKind = keyof typeof VALUE_KINDS;
+type SchoolValueKind = keyof typeof VALUE_KINDS;
 export type ClipboardForm = "namesAndValues" | "valuesOnly";
 
 export interface SchoolExportOptions extends CsvOptions {

@@ -2,7 +2,7 @@ import { formatDayAndMonth, MAX_TITLE_LENGTH } from "../common";
 import type { Group } from "../group/schema";
 import type { SetupDraft } from "./setupDraft";
 
-/** Pupils read these names on the board, so a split by level is named after its accents. */
+/** Players read these names on the board, so a split by level is named after its accents. */
 const SIDE_PREFIXES = { level: ["Green", "Blue"], gender: ["Girls", "Boys"] };
 const MAX_PREFIX_LENGTH = MAX_TITLE_LENGTH - " 28 Feb (999)".length;
 

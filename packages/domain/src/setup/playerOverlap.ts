@@ -4,7 +4,7 @@ import { listRosterPlayers } from "../roster/names";
 import { isActiveEntrant } from "../tournament/entrants";
 import type { SetupSide } from "./resolveSetup";
 
-export interface PlayerOverlap {
+interface PlayerOverlap {
   tournamentNames: string[];
   playerIds: string[];
 }

@@ -3,7 +3,7 @@ import type { Player } from "../roster/schema";
 import type { SetupSide } from "./resolveSetup";
 import type { SideDraft } from "./setupDraft";
 
-export interface PoolPreview extends PoolDraw {
+interface PoolPreview extends PoolDraw {
   isEdited: boolean;
 }
 

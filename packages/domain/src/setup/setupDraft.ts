@@ -46,7 +46,7 @@ export interface SetupDraft {
   changeoverMin: number;
 }
 
-export interface SetupEnvironment {
+interface SetupEnvironment {
   defaultPointsToWin: number;
   createId(): string;
   createRandomSeed(): number;

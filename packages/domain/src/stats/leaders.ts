@@ -3,7 +3,7 @@ import type { Group } from "../group/schema";
 import type { Player } from "../roster/schema";
 import { getGroupStats } from "./groupStats";
 
-export interface WinLeader {
+interface WinLeader {
   player: Player;
   /** Players with the same `winCount` share a rank. */
   rank: number;

@@ -13,7 +13,7 @@ export interface StatsScope {
   tournamentId?: string;
 }
 
-export interface ResolvedScope {
+interface ResolvedScope {
   /** "All time", or the name of the cycle or tournament. */
   name: string;
   cycle?: Cycle;

@@ -37,7 +37,7 @@ export interface Seed {
 }
 
 /** The order in which the pools feed the final phase. */
-export interface SeedOrder {
+interface SeedOrder {
   /** Every entrant, best first. */
   seeds: Seed[];
   /** The entrants who were withdrawn when the final phase was generated. They rank last in their pool. */
@@ -67,7 +67,7 @@ export interface FinalRanking {
 }
 
 /** One side of a split class. In a split by level, side 0 is the upper side. */
-export interface TournamentSplit {
+interface TournamentSplit {
   criterion: SplitCriterion;
   sideIndex: SideIndex;
 }

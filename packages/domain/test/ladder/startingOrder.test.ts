@@ -27,10 +27,10 @@ test("a new ladder is in level order, then by name", () => {
 });
 
 test("a random order depends on the seed only, and the level order replaces it", () => {
-  const shuffle = (randomSeed) => setStartingOrder(createLadderGroup(), { kind: "random", randomSeed });
-  assert.equal(formatOrder(shuffle(1)), formatOrder(shuffle(1)));
-  assert.notEqual(formatOrder(shuffle(1)), formatOrder(shuffle(2)));
-  assert.equal(formatOrder(setStartingOrder(shuffle(1), { kind: "level" })), "p1 p2 p3 p4 p5 p6 p7 p8");
+  const shuffleLadder = (randomSeed) => setStartingOrder(createLadderGroup(), { kind: "random", randomSeed });
+  assert.equal(formatOrder(shuffleLadder(1)), formatOrder(shuffleLadder(1)));
+  assert.notEqual(formatOrder(shuffleLadder(1)), formatOrder(shuffleLadder(2)));
+  assert.equal(formatOrder(setStartingOrder(shuffleLadder(1), { kind: "level" })), "p1 p2 p3 p4 p5 p6 p7 p8");
 });
 
 test("a move gives the player that rank and shifts those in between", () => {

@@ -14,14 +14,17 @@ import {
 import { reachFinalPhase } from "./scenarios";
 
 test("the draw leaves out absent players, and refuses too few, a duplicate or invalid pools", () => {
-  const draw = (overrides) => drawTestTournament(6, createFormula(), overrides);
-  assert.equal(draw({ players: createPlayers(6, (index) => ({ absent: index < 2 })) }).entrants.length, 4);
-  assert.throws(() => draw({ players: createPlayers(2) }), { code: "tooFewPlayers" });
-  assert.throws(() => draw({ players: createPlayers(4, () => ({ id: "same" })) }), {
+  const drawSixPlayers = (overrides) => drawTestTournament(6, createFormula(), overrides);
+  assert.equal(
+    drawSixPlayers({ players: createPlayers(6, (index) => ({ absent: index < 2 })) }).entrants.length,
+    4
+  );
+  assert.throws(() => drawSixPlayers({ players: createPlayers(2) }), { code: "tooFewPlayers" });
+  assert.throws(() => drawSixPlayers({ players: createPlayers(4, () => ({ id: "same" })) }), {
     code: "entrantDuplicated"
   });
   for (const pools of ["p1 p2,p3 p4 p5 p6", "p1 p2 p3,p4 p5 p5", "p1 p2 p3"]) {
-    assert.throws(() => draw({ poolPlayerIds: pools.split(",").map((pool) => pool.split(" ")) }), {
+    assert.throws(() => drawSixPlayers({ poolPlayerIds: pools.split(",").map((pool) => pool.split(" ")) }), {
       code: "poolsInvalid"
     });
   }

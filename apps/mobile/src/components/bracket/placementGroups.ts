@@ -1,6 +1,6 @@
 import type { BracketView, Match } from "@classcourt/domain";
 
-export interface PlacementGroup {
+interface PlacementGroup {
   /** The positions that the group decides: "3rd place", "5th–8th". */
   title: string;
   matches: Match[];

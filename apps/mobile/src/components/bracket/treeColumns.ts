@@ -1,7 +1,7 @@
 import type { BracketSide, BracketSlot, BracketView } from "@classcourt/domain";
 
 /** The vertical part of a connector, by the cell's index among the cells that share its next cell. */
-export type Branch = "only" | "first" | "middle" | "last";
+type Branch = "only" | "first" | "middle" | "last";
 
 export interface TreeCell {
   key: string;

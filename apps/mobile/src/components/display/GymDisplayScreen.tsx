@@ -102,7 +102,7 @@ function GymDisplay(context: TournamentContext): ReactElement {
   );
 }
 
-/** The courts of one tournament or of a pair, in large type. Pupils see it, so it shows no level. */
+/** The courts of one tournament or of a pair, in large type. Players see it, so it shows no level. */
 export function GymDisplayScreen({ tournamentId }: { tournamentId: string }): ReactElement {
   const context = useTournament(tournamentId);
   return context ? <GymDisplay {...context} /> : <MissingRecordScreen recordName="tournament" />;

@@ -1,6 +1,6 @@
 import { getFinalRanking, getPoolName, getPoolStandings, type Tournament } from "@classcourt/domain";
 
-export interface StandingsRow {
+interface StandingsRow {
   playerId: string;
   rank: number;
   poolPoints?: number;

@@ -33,7 +33,7 @@ export interface ScoreDraftOptions {
   onClose(): void;
 }
 
-export interface ScoreDraftControls extends Pick<Action, "runAction" | "isPending" | "error"> {
+interface ScoreDraftControls extends Pick<Action, "runAction" | "isPending" | "error"> {
   draft: ScoreDraft;
   /** Changes the draft without a write. */
   editDraft(nextDraft: ScoreDraft): void;

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { navigateBack } from "../../navigation/navigateBack";
 import { useStepBack } from "../common/useStepBack";
 
-export interface StepHistory {
+interface StepHistory {
   stepIndex: number;
   openStep(stepIndex: number): void;
   /** Returns to the nearest earlier step that was visited, or leaves the screen from the first. */

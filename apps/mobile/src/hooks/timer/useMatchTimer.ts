@@ -2,7 +2,7 @@ import { getTimerState, type TimerState, type Tournament } from "@classcourt/dom
 
 import { useClockValue } from "../common/useClockValue";
 
-export interface MatchTimerReading {
+interface MatchTimerReading {
   status: TimerState["status"];
   /** "4:05". It reads "0:00" only once the timer has expired. */
   remainingText: string;

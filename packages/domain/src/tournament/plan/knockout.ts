@@ -3,7 +3,7 @@ import { addNode } from "./nodes";
 import { getKnockoutNames, type RoundNames } from "./roundNames";
 import type { KnockoutPhase, Plan, PlanBracket, PlanSlot, SlotSource, Source, Tier } from "./types";
 
-export interface RoundOutputs {
+interface RoundOutputs {
   /** One per slot: the winner of its match, or the player who has a bye. */
   winners: Source[];
   /** One per match, in bracket order. */

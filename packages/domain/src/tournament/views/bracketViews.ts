@@ -20,7 +20,7 @@ export interface BracketSlot {
   nextSlotIndex?: number;
 }
 
-export interface BracketRound {
+interface BracketRound {
   /** "Quarter-finals", "Play-in", "5th–8th". */
   name: string;
   slots: BracketSlot[];

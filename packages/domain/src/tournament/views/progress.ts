@@ -2,7 +2,7 @@ import { deriveTournament } from "../derive/deriveTournament";
 import { listReadyMatches } from "../derive/listMatches";
 import type { Tournament } from "../types";
 
-export interface TournamentProgress {
+interface TournamentProgress {
   /** Absence forfeits included. */
   doneCount: number;
   /** Includes the matches of a final phase that is not generated yet. */
