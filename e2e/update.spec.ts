@@ -19,6 +19,7 @@ const LAZY_CHUNK_NAME = "PreviewStep";
 
 /** A static host whose content a test replaces. Like a real one, it answers an unknown path with index.html. */
 const test = baseTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern.
   host: async ({}, runTest) => {
     const host = { directory: BUILD_DIRECTORY, missingChunkName: undefined, port: 0 };
     const server = createServer((request, response) => {
