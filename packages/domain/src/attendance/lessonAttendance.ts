@@ -46,9 +46,12 @@ export function listUnappliedAbsences(group: Group, tournament: Tournament): Pla
   );
 }
 
-/** Records that the attendance of `tournamentId` and of its linked side is right at `timestamp`. */
+/**
+ * Records that the attendance of `tournamentId` and of its linked side is right at `timestamp`. A finished
+ * linked side has not applied it, so it offers attendance again if it is reopened.
+ */
 export function confirmAttendance(group: Group, tournamentId: string, timestamp: string): Group {
-  return listSides(group, tournamentId)
+  return listEditableSides(group, tournamentId)
     .map((side): Tournament => ({ ...side, attendanceAt: timestamp }))
     .reduce(putTournament, group);
 }

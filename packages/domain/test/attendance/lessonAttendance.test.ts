@@ -13,6 +13,7 @@ import {
   listUnappliedAbsences,
   putTournament,
   removeTournaments,
+  reopenTournament,
   setPlayerAbsence
 } from "../../src";
 import { CREATED_AT } from "../support/players";
@@ -128,6 +129,18 @@ test("a finished linked side keeps its results and its ranking", () => {
     assert.deepEqual([results, finalRanking], [finishedSide.results, finishedSide.finalRanking]);
     assert.deepEqual([change.withdrawnIds, listAbsentIds(change.group)], [["p1"], ["p1", "p2"]]);
   }
+});
+
+test("a reopened side reports the absences that were marked while it was finished", () => {
+  const group = createPairLesson(8, "gender");
+  const finishedSide = finalizeTournament(playPools(getTournament(group, "side1"))).tournament;
+  const changedGroup = markAbsent(putTournament(group, finishedSide), "side0", ["p1", "p2"]).group;
+  const { tournament } = reopenTournament(getTournament(changedGroup, "side1"));
+  const players = listUnappliedAbsences(putTournament(changedGroup, tournament), tournament);
+  assert.deepEqual(
+    players.map(({ id }) => id),
+    ["p2"]
+  );
 });
 
 test("a deleted player never returns", () => {
