@@ -1,5 +1,5 @@
 import { DomainError, type DomainErrorValues } from "@classcourt/domain";
-import { z } from "zod";
+import * as v from "valibot";
 
 import { StorageError, type StorageErrorValues } from "../storage/StorageError";
 import { StorageFull } from "../storage/Store";
@@ -33,7 +33,7 @@ const DEFAULT_MESSAGE = "That did not work, and nothing was changed. Try again."
 /** Words any thrown value for the teacher. `defaultMessage` covers errors that have no code. */
 export function getErrorMessage(error: unknown, defaultMessage = DEFAULT_MESSAGE): string {
   if (error instanceof StorageFull) return STORAGE_FULL_MESSAGE;
-  if (error instanceof z.core.$ZodError) return error.issues[0].message;
+  if (v.isValiError(error)) return error.message;
   if (error instanceof DomainError || error instanceof StorageError) {
     const { code, values } = error as DomainError | StorageError;
     return (MESSAGES[code] as (values: unknown) => string)(values);

@@ -1,5 +1,6 @@
 import { DomainError, type Group } from "@classcourt/domain";
 import { createStore, type StoreApi } from "zustand";
+import * as v from "valibot";
 
 import type { Services } from "../services/Services";
 import { isSettingsKey } from "../storage/records";
@@ -84,7 +85,7 @@ export function createApp(services: Services): App {
             { key },
             `record "${key}" is unreadable and must not be overwritten`
           );
-        const settings = settingsSchema.parse({ ...state.getState().settings, ...changes });
+        const settings = v.parse(settingsSchema, { ...state.getState().settings, ...changes });
         await repository.saveSettings(settings);
         state.setState({ settings });
       })

@@ -6,6 +6,7 @@ import {
   type GroupInput,
   type PlayerInput
 } from "@classcourt/domain";
+import * as v from "valibot";
 
 import type { App } from "./createApp";
 import { getTimestamp } from "./getTimestamp";
@@ -27,5 +28,5 @@ export async function saveNewGroup(
 }
 
 export function saveGroupDetails(app: App, groupId: string, input: GroupInput): Promise<Group> {
-  return app.updateGroup(groupId, (group) => ({ ...group, ...groupInputSchema.parse(input) }));
+  return app.updateGroup(groupId, (group) => ({ ...group, ...v.parse(groupInputSchema, input) }));
 }

@@ -14,6 +14,7 @@ import {
   type LateArrival,
   type Tournament
 } from "@classcourt/domain";
+import * as v from "valibot";
 
 import type { App } from "./createApp";
 import { getTimestamp } from "./getTimestamp";
@@ -45,7 +46,10 @@ export async function renameTournament(
   reference: TournamentReference,
   name: string
 ): Promise<void> {
-  await updateTournament(app, reference, (tournament) => ({ ...tournament, name: titleSchema.parse(name) }));
+  await updateTournament(app, reference, (tournament) => ({
+    ...tournament,
+    name: v.parse(titleSchema, name)
+  }));
 }
 
 export async function deleteTournaments(

@@ -1,5 +1,5 @@
-import { groupSchema, loadTournament } from "@classcourt/domain";
-import { z } from "zod";
+import { createIntegerSchema, groupSchema, loadTournament } from "@classcourt/domain";
+import * as v from "valibot";
 
 import { settingsSchema } from "./settings";
 
@@ -13,7 +13,7 @@ const RECORD_KEY_PATTERN = /^(\d{12})\/(settings|group\/.+)$/;
 export type UnreadableCause = "corrupt" | "newerVersion";
 type DecodedRecord<Data> = { data: Data } | { cause: UnreadableCause };
 
-const envelopeSchema = z.object({ formatVersion: z.int().min(1), data: z.unknown().optional() });
+const envelopeSchema = v.object({ formatVersion: createIntegerSchema(1), data: v.optional(v.unknown()) });
 
 export function getSettingsKey(generation: string): string {
   return `${generation}/settings`;
@@ -36,18 +36,24 @@ export function encodeRecord(data: unknown): string {
   return JSON.stringify({ formatVersion: FORMAT_VERSION, data });
 }
 
-export function decodeRecord<Data>(text: string, schema: z.ZodType<Data>): DecodedRecord<Data> {
+export function decodeRecord<Data>(
+  text: string,
+  schema: v.GenericSchema<unknown, Data>
+): DecodedRecord<Data> {
   try {
-    const { formatVersion, data } = envelopeSchema.parse(JSON.parse(text));
-    return formatVersion > FORMAT_VERSION ? { cause: "newerVersion" } : { data: schema.parse(data) };
+    const { formatVersion, data } = v.parse(envelopeSchema, JSON.parse(text));
+    return formatVersion > FORMAT_VERSION ? { cause: "newerVersion" } : { data: v.parse(schema, data) };
   } catch {
     return { cause: "corrupt" };
   }
 }
 
 /** Running tournaments are decoded with their group, because Home shows them. */
-export const groupRecordSchema = groupSchema.refine(({ tournamentEntries }) =>
-  tournamentEntries.every((entry) => entry.status === "done" || loadTournament(entry))
+export const groupRecordSchema = v.pipe(
+  groupSchema,
+  v.check(({ tournamentEntries }) =>
+    tournamentEntries.every((entry) => entry.status === "done" || loadTournament(entry))
+  )
 );
 
 export function isReadableRecord(key: string, text: string): boolean {

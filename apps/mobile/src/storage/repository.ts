@@ -1,5 +1,5 @@
 import { MAX_GROUP_RECORD_BYTES, type Group } from "@classcourt/domain";
-import type { z } from "zod";
+import type * as v from "valibot";
 
 import { getUnusedGeneration, inferGeneration, isGeneration, removeOtherGenerations } from "./generations";
 import {
@@ -69,7 +69,10 @@ export function createRepository(store: Store): Repository {
     ).catch(ignoreFailure);
     const unreadableRecords: UnreadableRecord[] = [];
 
-    async function readRecord<Data>(key: string, schema: z.ZodType<Data>): Promise<Data | undefined> {
+    async function readRecord<Data>(
+      key: string,
+      schema: v.GenericSchema<unknown, Data>
+    ): Promise<Data | undefined> {
       // A failed read affects its own record only, which is then reported as corrupt.
       const text = await store.get(key).catch(() => "");
       if (text === null) return undefined;

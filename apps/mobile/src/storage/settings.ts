@@ -2,19 +2,20 @@ import {
   atpScaleSchema,
   DEFAULT_ATP_SCALE,
   DEFAULT_POINTS_TO_WIN,
-  pointsToWinSchema
+  pointsToWinSchema,
+  timestampSchema
 } from "@classcourt/domain";
-import { z } from "zod";
+import * as v from "valibot";
 
-export const settingsSchema = z.object({
-  theme: z.enum(["system", "light", "dark"]),
+export const settingsSchema = v.object({
+  theme: v.picklist(["system", "light", "dark"]),
   defaultPointsToWin: pointsToWinSchema,
   atpScale: atpScaleSchema,
   /** The latest share that was not known to be cancelled, and the date of the newest snapshot in one. */
-  lastShare: z.object({ sharedAt: z.iso.datetime(), snapshotAt: z.iso.datetime() }).optional()
+  lastShare: v.optional(v.object({ sharedAt: timestampSchema, snapshotAt: timestampSchema }))
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
+export type Settings = v.InferOutput<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = {
   theme: "system",

@@ -1,12 +1,14 @@
 import {
   countRosterPlayers,
+  createIntegerSchema,
   findGroupInconsistency,
   groupSchema,
   hasDuplicates,
   sumBy,
+  timestampSchema,
   type Group
 } from "@classcourt/domain";
-import { z } from "zod";
+import * as v from "valibot";
 
 import { FORMAT_VERSION } from "./records";
 import type { AppData } from "./repository";
@@ -27,11 +29,11 @@ export interface DataCounts {
   tournamentCount: number;
 }
 
-const headerSchema = z.object({ app: z.literal(APP_IDENTIFIER), formatVersion: z.int().min(1) });
-const snapshotSchema = z.object({
-  createdAt: z.iso.datetime(),
+const headerSchema = v.object({ app: v.literal(APP_IDENTIFIER), formatVersion: createIntegerSchema(1) });
+const snapshotSchema = v.object({
+  createdAt: timestampSchema,
   settings: settingsSchema,
-  groups: z.array(groupSchema)
+  groups: v.array(groupSchema)
 });
 
 export function countData(groups: readonly Group[]): DataCounts {
@@ -76,9 +78,9 @@ function assertConsistency(groups: readonly Group[]): void {
 export function decodeSnapshot(text: string): Snapshot {
   // trim also removes a byte order mark.
   const value = parseJson(text.trim());
-  const header = headerSchema.safeParse(value);
-  if (!header.success) throw new StorageError("backupForeign", {}, z.prettifyError(header.error));
-  const { formatVersion } = header.data;
+  const header = v.safeParse(headerSchema, value);
+  if (!header.success) throw new StorageError("backupForeign", {}, v.summarize(header.issues));
+  const { formatVersion } = header.output;
   if (formatVersion > FORMAT_VERSION) {
     throw new StorageError(
       "backupNewer",
@@ -86,8 +88,8 @@ export function decodeSnapshot(text: string): Snapshot {
       `formatVersion ${formatVersion} is above ${FORMAT_VERSION}`
     );
   }
-  const snapshot = snapshotSchema.safeParse(value);
-  if (!snapshot.success) throw new StorageError("backupInconsistent", {}, z.prettifyError(snapshot.error));
-  assertConsistency(snapshot.data.groups);
-  return snapshot.data;
+  const snapshot = v.safeParse(snapshotSchema, value);
+  if (!snapshot.success) throw new StorageError("backupInconsistent", {}, v.summarize(snapshot.issues));
+  assertConsistency(snapshot.output.groups);
+  return snapshot.output;
 }

@@ -1,5 +1,5 @@
 const MONTH_NAMES = ["Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec"];
-const CALENDAR_DATE_LENGTH = "YYYY-MM-DD".length;
+export const CALENDAR_DATE_LENGTH = "YYYY-MM-DD".length;
 
 function padNumber(value: number): string {
   return String(value).padStart(2, "0");

@@ -9,3 +9,4 @@ export * from "./memoizeByIdentity";
 export * from "./random";
 export * from "./text";
 export * from "./titleSchema";
+export * from "./valueSchemas";

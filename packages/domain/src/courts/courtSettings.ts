@@ -1,3 +1,5 @@
+import * as v from "valibot";
+
 import { DomainError } from "../common";
 import type { Group } from "../group/schema";
 import type { Tournament } from "../tournament/types";
@@ -74,7 +76,7 @@ export function applyCourtSettings(group: Group, tournamentId: string, settings:
     throw new DomainError("courtDuplicated", { court }, `courtNumbersBySide lists court ${court} twice`);
   }
   return updateCourtPlans(group, tournamentId, (_, sideIndex) => ({
-    courtNumbers: courtPlanSchema.shape.courtNumbers.parse(courtNumbersBySide[sideIndex]),
+    courtNumbers: v.parse(courtPlanSchema.entries.courtNumbers, courtNumbersBySide[sideIndex]),
     isCourtPerPool,
     hasReferees
   }));

@@ -1,39 +1,39 @@
-import { z } from "zod";
+import * as v from "valibot";
 
-import { MAX_COURT_COUNT } from "../common";
+import { createIntegerSchema, finiteNumberSchema, MAX_COURT_COUNT } from "../common";
 
-const courtNumberSchema = z.int().min(1).max(MAX_COURT_COUNT);
+const courtNumberSchema = createIntegerSchema(1, MAX_COURT_COUNT);
 
-const courtAssignmentSchema = z.object({
-  matchId: z.string(),
+const courtAssignmentSchema = v.object({
+  matchId: v.string(),
   court: courtNumberSchema,
-  refereeId: z.string().optional()
+  refereeId: v.optional(v.string())
 });
 
-export const courtPlanSchema = z.object({
+export const courtPlanSchema = v.object({
   /** Empty when the tournament uses no courts. With `isCourtPerPool`, the index is the pool index. */
-  courtNumbers: z.array(courtNumberSchema),
-  isCourtPerPool: z.boolean().optional(),
-  hasReferees: z.boolean().optional(),
+  courtNumbers: v.array(courtNumberSchema),
+  isCourtPerPool: v.optional(v.boolean()),
+  hasReferees: v.optional(v.boolean()),
   /** Players who do not play and may referee. Linked tournaments never share one. */
-  refereeOnlyIds: z.array(z.string()).optional(),
+  refereeOnlyIds: v.optional(v.array(v.string())),
   /** The referee of each match that ended on a court. An entry outlives its result, which an undo can restore. */
-  refereeIdsByMatchKey: z.record(z.string(), z.string()).optional(),
+  refereeIdsByMatchKey: v.optional(v.record(v.string(), v.string())),
   /** Completed duties by player id: the entries of `refereeIdsByMatchKey` whose match has a score. */
-  dutyCounts: z.record(z.string(), z.int().min(0)).optional(),
+  dutyCounts: v.optional(v.record(v.string(), createIntegerSchema(0))),
   /** Matches that the teacher sent to the back of the queue, earliest first. */
-  deferredMatchIds: z.array(z.string()).optional(),
+  deferredMatchIds: v.optional(v.array(v.string())),
   /** The matches that are on court now. */
-  assignments: z.array(courtAssignmentSchema)
+  assignments: v.array(courtAssignmentSchema)
 });
 
 /** Elapsed time is `elapsedMs`, plus the time since `startedAtMs` (epoch) while the timer runs. */
-export const matchTimerSchema = z.object({
-  elapsedMs: z.number().min(0),
-  startedAtMs: z.number().optional()
+export const matchTimerSchema = v.object({
+  elapsedMs: v.pipe(finiteNumberSchema, v.minValue(0)),
+  startedAtMs: v.optional(finiteNumberSchema)
 });
 
-export type CourtAssignment = z.infer<typeof courtAssignmentSchema>;
-export type CourtPlan = z.infer<typeof courtPlanSchema>;
+export type CourtAssignment = v.InferOutput<typeof courtAssignmentSchema>;
+export type CourtPlan = v.InferOutput<typeof courtPlanSchema>;
 export type CourtOptions = Pick<CourtPlan, "isCourtPerPool" | "hasReferees" | "refereeOnlyIds">;
-export type MatchTimer = z.infer<typeof matchTimerSchema>;
+export type MatchTimer = v.InferOutput<typeof matchTimerSchema>;

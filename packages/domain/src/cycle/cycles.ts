@@ -1,3 +1,5 @@
+import * as v from "valibot";
+
 import { DomainError } from "../common";
 import type { Group } from "../group/schema";
 import { getTournament, listSides } from "../group/tournaments";
@@ -41,16 +43,16 @@ export function addCycle(
   const cycle = {
     id: cycleId,
     groupId: group.id,
-    ...cycleInputSchema.parse(input),
+    ...v.parse(cycleInputSchema, input),
     tournamentIds: [],
-    atpScale: atpScaleSchema.parse(atpScale)
+    atpScale: v.parse(atpScaleSchema, atpScale)
   };
   return { ...group, cycles: [...group.cycles, cycle] };
 }
 
 /** An `input` without `endDate` clears it. */
 export function updateCycle(group: Group, cycleId: string, input: CycleInput): Group {
-  return patchCycle(group, cycleId, { endDate: undefined, ...cycleInputSchema.parse(input) });
+  return patchCycle(group, cycleId, { endDate: undefined, ...v.parse(cycleInputSchema, input) });
 }
 
 /** The cycle's tournaments stay in the group. */
@@ -60,7 +62,7 @@ export function removeCycle(group: Group, cycleId: string): Group {
 }
 
 export function setCycleScale(group: Group, cycleId: string, atpScale: readonly number[]): Group {
-  return patchCycle(group, cycleId, { atpScale: atpScaleSchema.parse(atpScale) });
+  return patchCycle(group, cycleId, { atpScale: v.parse(atpScaleSchema, atpScale) });
 }
 
 /** `tournamentId` is either side of the pair. */

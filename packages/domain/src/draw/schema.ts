@@ -1,28 +1,27 @@
-import { z } from "zod";
+import * as v from "valibot";
+
+import { createIntegerSchema } from "../common";
 
 export const MIN_POOL_SIZE = 3;
 export const MAX_POOL_SIZE = 6;
 export const MAX_QUALIFIERS_PER_POOL = 3;
 export const SPLIT_CRITERIA = ["level", "gender"] as const;
 
-export const fullFormulaSchema = z.object({
-  kind: z.literal("full"),
-  poolSize: z.int().min(MIN_POOL_SIZE).max(MAX_POOL_SIZE),
-  seeding: z.enum(["snake", "level", "random"]),
-  mixedBalancing: z.boolean(),
-  qualifiersPerPool: z.int().min(1).max(MAX_QUALIFIERS_PER_POOL),
-  repechage: z.boolean(),
-  consolation: z.boolean(),
-  placement: z.enum(["none", "third", "all"])
+export const fullFormulaSchema = v.object({
+  kind: v.literal("full"),
+  poolSize: createIntegerSchema(MIN_POOL_SIZE, MAX_POOL_SIZE),
+  seeding: v.picklist(["snake", "level", "random"]),
+  mixedBalancing: v.boolean(),
+  qualifiersPerPool: createIntegerSchema(1, MAX_QUALIFIERS_PER_POOL),
+  repechage: v.boolean(),
+  consolation: v.boolean(),
+  placement: v.picklist(["none", "third", "all"])
 });
 
-export const formulaSchema = z.discriminatedUnion("kind", [
-  z.object({ kind: z.literal("quick") }),
-  fullFormulaSchema
-]);
+export const formulaSchema = v.variant("kind", [v.object({ kind: v.literal("quick") }), fullFormulaSchema]);
 
-export type FullFormula = z.infer<typeof fullFormulaSchema>;
-export type Formula = z.infer<typeof formulaSchema>;
+export type FullFormula = v.InferOutput<typeof fullFormulaSchema>;
+export type Formula = v.InferOutput<typeof formulaSchema>;
 export type SplitCriterion = (typeof SPLIT_CRITERIA)[number];
 
 export const SIDE_INDEXES = [0, 1] as const;

@@ -1,8 +1,10 @@
+import * as v from "valibot";
+
 import { groupInputSchema, type Group, type GroupInput } from "./schema";
 
 export function createGroup(id: string, createdAt: string, input: GroupInput): Group {
   return {
-    ...groupInputSchema.parse(input),
+    ...v.parse(groupInputSchema, input),
     id,
     createdAt,
     players: [],

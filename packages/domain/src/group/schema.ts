@@ -1,41 +1,42 @@
-import { z } from "zod";
+import * as v from "valibot";
 
-import { optionalTitleSchema, titleSchema } from "../common";
+import { optionalTitleSchema, timestampSchema, titleSchema } from "../common";
 import { cycleSchema } from "../cycle/schema";
 import { setupPreferencesSchema } from "../draw/setupPreferences";
 import { challengeSchema, ladderSchema } from "../ladder/schema";
 import { playerSchema } from "../roster/schema";
 
 /** A tournament's header, and its encoded body. `loadTournament` decodes it on first use. */
-const tournamentEntrySchema = z.object({
-  id: z.string(),
-  groupId: z.string(),
-  name: z.string(),
-  createdAt: z.iso.datetime(),
-  status: z.enum(["pools", "final", "done"]),
-  linkedTournamentId: z.string().optional(),
-  body: z.string()
+const tournamentEntrySchema = v.object({
+  id: v.string(),
+  groupId: v.string(),
+  name: v.string(),
+  createdAt: timestampSchema,
+  status: v.picklist(["pools", "final", "done"]),
+  linkedTournamentId: v.optional(v.string()),
+  body: v.string()
 });
 
 /** The fields that a teacher types. `activity` is "" when the group has none. */
-export const groupInputSchema = z.object({ name: titleSchema, activity: optionalTitleSchema });
+export const groupInputSchema = v.object({ name: titleSchema, activity: optionalTitleSchema });
 
 /** A group with everything that belongs to it: the unit of storage. */
-export const groupSchema = groupInputSchema.extend({
-  id: z.string(),
-  createdAt: z.iso.datetime(),
+export const groupSchema = v.object({
+  ...groupInputSchema.entries,
+  id: v.string(),
+  createdAt: timestampSchema,
   /** In order of addition, deleted players included. */
-  players: z.array(playerSchema),
+  players: v.array(playerSchema),
   /** In order of creation. */
-  tournamentEntries: z.array(tournamentEntrySchema),
-  ladder: ladderSchema.optional(),
-  challenges: z.array(challengeSchema),
-  cycles: z.array(cycleSchema),
-  lastSetup: setupPreferencesSchema.optional(),
+  tournamentEntries: v.array(tournamentEntrySchema),
+  ladder: v.optional(ladderSchema),
+  challenges: v.array(challengeSchema),
+  cycles: v.array(cycleSchema),
+  lastSetup: v.optional(setupPreferencesSchema),
   /** ISO timestamp of the latest match or challenge result. */
-  lastResultAt: z.iso.datetime().optional()
+  lastResultAt: v.optional(timestampSchema)
 });
 
-export type TournamentEntry = z.infer<typeof tournamentEntrySchema>;
-export type GroupInput = z.infer<typeof groupInputSchema>;
-export type Group = z.infer<typeof groupSchema>;
+export type TournamentEntry = v.InferOutput<typeof tournamentEntrySchema>;
+export type GroupInput = v.InferOutput<typeof groupInputSchema>;
+export type Group = v.InferOutput<typeof groupSchema>;

@@ -1,3 +1,5 @@
+import * as v from "valibot";
+
 import { sortByLevel } from "../draw/drawOrder";
 import type { Group } from "../group/schema";
 import { listRosterPlayers } from "../roster/names";
@@ -48,5 +50,5 @@ export function updateLadder(group: Group, changes: Partial<Ladder>): Group {
 }
 
 export function setLadderScoring(group: Group, scoring: Scoring): Group {
-  return updateLadder(group, { scoring: scoringSchema.parse(scoring) });
+  return updateLadder(group, { scoring: v.parse(scoringSchema, scoring) });
 }

@@ -1,23 +1,26 @@
-import { z } from "zod";
+import * as v from "valibot";
 
+import { createIntegerSchema, timestampSchema } from "../common";
 import { levelSchema } from "../roster/schema";
 import { scoreSchema, scoringSchema } from "../score";
 
-const rankSchema = z.int().min(1);
+const rankSchema = createIntegerSchema(1);
 
 /** In every score of a challenge, side A is the challenger. */
-const challengePairSchema = z.object({ id: z.string(), challengerId: z.string(), defenderId: z.string() });
+const challengePairSchema = v.object({ id: v.string(), challengerId: v.string(), defenderId: v.string() });
 
-const openChallengeSchema = challengePairSchema.extend({
-  court: z.int().min(1),
-  liveScore: scoreSchema.optional()
+const openChallengeSchema = v.object({
+  ...challengePairSchema.entries,
+  court: createIntegerSchema(1),
+  liveScore: v.optional(scoreSchema)
 });
 
 /** A scored challenge, with the ranks and the levels as they were before it. */
-export const challengeSchema = challengePairSchema.extend({
-  ...scoreSchema.shape,
-  groupId: z.string(),
-  date: z.iso.datetime(),
+export const challengeSchema = v.object({
+  ...challengePairSchema.entries,
+  ...scoreSchema.entries,
+  groupId: v.string(),
+  date: timestampSchema,
   challengerRank: rankSchema,
   defenderRank: rankSchema,
   challengerLevel: levelSchema,
@@ -25,15 +28,15 @@ export const challengeSchema = challengePairSchema.extend({
 });
 
 /** Roster changes never edit it: `listRankedPlayerIds` and `listOpenChallenges` apply them. */
-export const ladderSchema = z.object({
+export const ladderSchema = v.object({
   /** Empty until the first challenge or a chosen starting order. */
-  rankedPlayerIds: z.array(z.string()),
+  rankedPlayerIds: v.array(v.string()),
   scoring: scoringSchema,
-  openChallenges: z.array(openChallengeSchema)
+  openChallenges: v.array(openChallengeSchema)
 });
 
-export type ChallengePair = z.infer<typeof challengePairSchema>;
+export type ChallengePair = v.InferOutput<typeof challengePairSchema>;
 export type ChallengePlayers = Omit<ChallengePair, "id">;
-export type OpenChallenge = z.infer<typeof openChallengeSchema>;
-export type Challenge = z.infer<typeof challengeSchema>;
-export type Ladder = z.infer<typeof ladderSchema>;
+export type OpenChallenge = v.InferOutput<typeof openChallengeSchema>;
+export type Challenge = v.InferOutput<typeof challengeSchema>;
+export type Ladder = v.InferOutput<typeof ladderSchema>;

@@ -1,3 +1,5 @@
+import * as v from "valibot";
+
 import { DomainError, MAX_PLAYER_COUNT, throwIfError } from "../common";
 import type { Group } from "../group/schema";
 import { levelSchema, playerInputSchema, type Level, type Player, type PlayerInput } from "./schema";
@@ -5,7 +7,7 @@ import { levelSchema, playerInputSchema, type Level, type Player, type PlayerInp
 export type NewPlayer = Pick<Player, "id" | keyof PlayerInput>;
 
 function parsePlayerInput(player: Pick<Player, keyof PlayerInput>): PlayerInput {
-  return playerInputSchema.parse({ ...player, lastName: player.lastName ?? "" });
+  return v.parse(playerInputSchema, { ...player, lastName: player.lastName ?? "" });
 }
 
 /** Undefined for an unknown or deleted player. */
@@ -61,6 +63,6 @@ export function updatePlayer(group: Group, playerId: string, changes: Partial<Pl
 export function setPlayerLevels(group: Group, levelsByPlayerId: Readonly<Record<string, Level>>): Group {
   return mapRosterPlayers(group, (player) => {
     const level = levelsByPlayerId[player.id] ?? player.level;
-    return level === player.level ? player : { ...player, level: levelSchema.parse(level) };
+    return level === player.level ? player : { ...player, level: v.parse(levelSchema, level) };
   });
 }

@@ -1,6 +1,6 @@
-import { z } from "zod";
+import * as v from "valibot";
 
-import { MAX_PLAYER_NAME_LENGTH } from "../common";
+import { MAX_PLAYER_NAME_LENGTH, timestampSchema } from "../common";
 import { normalizeText } from "./normalizeText";
 
 export const GENDERS = ["F", "M", "X"] as const;
@@ -10,38 +10,40 @@ export const LEVELS = [1, 2, 3, 4] as const;
 export const DEFAULT_GENDER = "X";
 export const DEFAULT_LEVEL = 2;
 
-const genderSchema = z.enum(GENDERS);
-export const levelSchema = z.literal(LEVELS);
+const genderSchema = v.picklist(GENDERS);
+export const levelSchema = v.picklist(LEVELS);
 
-const storedNameSchema = z.string().max(MAX_PLAYER_NAME_LENGTH);
-const nameSchema = z
-  .string()
-  .overwrite(normalizeText)
-  .max(MAX_PLAYER_NAME_LENGTH, `Use ${MAX_PLAYER_NAME_LENGTH} characters at most`);
+const storedNameSchema = v.pipe(v.string(), v.maxCodePoints(MAX_PLAYER_NAME_LENGTH));
+const nameSchema = v.pipe(
+  v.string(),
+  v.transform(normalizeText),
+  v.maxCodePoints(MAX_PLAYER_NAME_LENGTH, `Use ${MAX_PLAYER_NAME_LENGTH} characters at most`)
+);
 
 /** The fields that a teacher types or imports. `lastName` is "" when the player has none. */
-export const playerInputSchema = z.object({
-  firstName: nameSchema.min(1, "Enter a first name"),
+export const playerInputSchema = v.object({
+  firstName: v.pipe(nameSchema, v.nonEmpty("Enter a first name")),
   lastName: nameSchema,
   gender: genderSchema,
   level: levelSchema
 });
 
-export const playerEditSchema = playerInputSchema.extend({ absent: z.boolean() });
+export const playerEditSchema = v.object({ ...playerInputSchema.entries, absent: v.boolean() });
 
-export const playerSchema = playerEditSchema.extend({
-  id: z.string(),
-  groupId: z.string(),
+export const playerSchema = v.object({
+  ...playerEditSchema.entries,
+  id: v.string(),
+  groupId: v.string(),
   /** Both names are empty for a deleted player. */
   firstName: storedNameSchema,
-  lastName: storedNameSchema.optional(),
+  lastName: v.optional(storedNameSchema),
   /** ISO timestamp at which the absence was last confirmed. */
-  absentAt: z.iso.datetime().optional(),
-  deleted: z.boolean()
+  absentAt: v.optional(timestampSchema),
+  deleted: v.boolean()
 });
 
-export type Gender = z.infer<typeof genderSchema>;
-export type Level = z.infer<typeof levelSchema>;
-export type PlayerInput = z.infer<typeof playerInputSchema>;
-export type PlayerEdit = z.infer<typeof playerEditSchema>;
-export type Player = z.infer<typeof playerSchema>;
+export type Gender = v.InferOutput<typeof genderSchema>;
+export type Level = v.InferOutput<typeof levelSchema>;
+export type PlayerInput = v.InferOutput<typeof playerInputSchema>;
+export type PlayerEdit = v.InferOutput<typeof playerEditSchema>;
+export type Player = v.InferOutput<typeof playerSchema>;

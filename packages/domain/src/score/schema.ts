@@ -1,17 +1,17 @@
-import { z } from "zod";
+import * as v from "valibot";
 
-import { MAX_SCORE, MAX_TIME_LIMIT_MIN } from "../common";
+import { createIntegerSchema, MAX_SCORE, MAX_TIME_LIMIT_MIN } from "../common";
 
-export const pointsToWinSchema = z.int().min(1).max(MAX_SCORE);
-const scoreValueSchema = z.int().min(0).max(MAX_SCORE);
-export const scoreSchema = z.object({ scoreA: scoreValueSchema, scoreB: scoreValueSchema });
-export const scoringSchema = z.union([
-  z.object({ pointsToWin: pointsToWinSchema }),
-  z.object({ timeLimitMin: z.int().min(1).max(MAX_TIME_LIMIT_MIN) })
+export const pointsToWinSchema = createIntegerSchema(1, MAX_SCORE);
+const scoreValueSchema = createIntegerSchema(0, MAX_SCORE);
+export const scoreSchema = v.object({ scoreA: scoreValueSchema, scoreB: scoreValueSchema });
+export const scoringSchema = v.union([
+  v.object({ pointsToWin: pointsToWinSchema }),
+  v.object({ timeLimitMin: createIntegerSchema(1, MAX_TIME_LIMIT_MIN) })
 ]);
 
-export type Score = z.infer<typeof scoreSchema>;
-export type Scoring = z.infer<typeof scoringSchema>;
+export type Score = v.InferOutput<typeof scoreSchema>;
+export type Scoring = v.InferOutput<typeof scoringSchema>;
 export type Side = "A" | "B";
 export type Forfeit = Side | "both";
 export type MatchResult = Score | { forfeit: Forfeit };

@@ -1,3 +1,5 @@
+import * as v from "valibot";
+
 import { DomainError, optionalTitleSchema } from "../common";
 import { getDrawOrder } from "../draw/drawOrder";
 import { findPlayerCountError } from "../draw/playerCount";
@@ -44,7 +46,8 @@ function findSidesError({ kind, splitCriterion }: SetupDraft, sides: SetupSide[]
     splitCriterion === "none"
       ? findPlayerCountError(sides[0].players.length, kind)
       : findSplitError([sides[0].players, sides[1].players], splitCriterion);
-  return countError ?? sides.map(({ name }) => optionalTitleSchema.safeParse(name).error).find(Boolean);
+  const nameIssues = sides.map(({ name }) => v.safeParse(optionalTitleSchema, name).issues).find(Boolean);
+  return countError ?? (nameIssues && new v.ValiError(nameIssues));
 }
 
 function findCourtError(courtCount: number, sideCount: number): Error | undefined {

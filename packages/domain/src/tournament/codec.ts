@@ -1,6 +1,12 @@
-import { z } from "zod";
+import * as v from "valibot";
 
-import { DomainError, MAX_PLAYER_COUNT } from "../common";
+import {
+  createIntegerSchema,
+  DomainError,
+  finiteNumberSchema,
+  MAX_PLAYER_COUNT,
+  timestampSchema
+} from "../common";
 import { matchTimerSchema } from "../courts/schema";
 import { formulaSchema, SIDE_INDEXES, SPLIT_CRITERIA } from "../draw/schema";
 import { levelSchema } from "../roster/schema";
@@ -18,42 +24,44 @@ export type TournamentHeader = Pick<
   "id" | "groupId" | "name" | "createdAt" | "status" | "linkedTournamentId"
 >;
 
-const indexSchema = z.int().min(0);
-const rankedEntrantsSchema = z.array(z.tuple([indexSchema, z.int().min(1)]));
-const targetSchema = z
-  .tuple([indexSchema, indexSchema, z.boolean()])
-  .transform(([challengerIndex, holderIndex, isVacant]) => ({ challengerIndex, holderIndex, isVacant }));
+const indexSchema = createIntegerSchema(0);
+const rankedEntrantsSchema = v.array(v.strictTuple([indexSchema, createIntegerSchema(1)]));
+const targetSchema = v.pipe(
+  v.strictTuple([indexSchema, indexSchema, v.boolean()]),
+  v.transform(([challengerIndex, holderIndex, isVacant]) => ({ challengerIndex, holderIndex, isVacant }))
+);
 
 /** A player id appears once, in `entrants`; the engine's other fields hold entrant indexes. */
-const bodySchema = z.object({
+const bodySchema = v.object({
   formula: formulaSchema,
   scoring: scoringSchema,
-  randomSeed: z.number(),
-  split: z.object({ criterion: z.enum(SPLIT_CRITERIA), sideIndex: z.literal(SIDE_INDEXES) }).optional(),
-  entrants: z
-    .array(z.tuple([z.string(), levelSchema]))
-    .min(2)
-    .max(MAX_PLAYER_COUNT),
-  pools: z.array(z.array(indexSchema)),
+  randomSeed: finiteNumberSchema,
+  split: v.optional(v.object({ criterion: v.picklist(SPLIT_CRITERIA), sideIndex: v.picklist(SIDE_INDEXES) })),
+  entrants: v.pipe(
+    v.array(v.strictTuple([v.string(), levelSchema])),
+    v.minLength(2),
+    v.maxLength(MAX_PLAYER_COUNT)
+  ),
+  pools: v.array(v.array(indexSchema)),
   results: resultsSchema,
-  withdrawnPlayerIds: z.array(indexSchema),
-  liveScores: z.record(z.string(), scoreSchema),
+  withdrawnPlayerIds: v.array(indexSchema),
+  liveScores: v.record(v.string(), scoreSchema),
   courtPlan: storedCourtPlanSchema,
-  timer: matchTimerSchema.optional(),
-  matchDurationMin: z.number().optional(),
-  changeoverMin: z.int().min(0).optional(),
-  attendanceAt: z.iso.datetime().optional(),
-  seedOrder: z
-    .object({
+  timer: v.optional(matchTimerSchema),
+  matchDurationMin: v.optional(finiteNumberSchema),
+  changeoverMin: v.optional(createIntegerSchema(0)),
+  attendanceAt: v.optional(timestampSchema),
+  seedOrder: v.optional(
+    v.object({
       seeds: rankedEntrantsSchema,
-      demotedEntrantIndexes: z.array(indexSchema),
-      isLocked: z.boolean()
+      demotedEntrantIndexes: v.array(indexSchema),
+      isLocked: v.boolean()
     })
-    .optional(),
-  repechageTargets: z.array(targetSchema).optional(),
-  isFinishedEarly: z.boolean().optional(),
-  finalRanking: rankedEntrantsSchema.optional()
-} satisfies Record<Exclude<keyof Tournament, keyof TournamentHeader>, z.ZodType>);
+  ),
+  repechageTargets: v.optional(v.array(targetSchema)),
+  isFinishedEarly: v.optional(v.boolean()),
+  finalRanking: v.optional(rankedEntrantsSchema)
+} satisfies Record<Exclude<keyof Tournament, keyof TournamentHeader>, v.GenericSchema>);
 
 /** Serializes every field outside `TournamentHeader`. */
 export function encodeTournamentBody(tournament: Tournament): string {
@@ -77,11 +85,12 @@ export function encodeTournamentBody(tournament: Tournament): string {
       seeds: seedOrder.seeds.map(({ entrantIndex, poolRank }) => [entrantIndex, poolRank])
     },
     finalRanking: finalRanking?.map(({ playerId, position }) => [getIndex(playerId), position])
-  } satisfies z.input<typeof bodySchema>);
+  } satisfies v.InferInput<typeof bodySchema>);
 }
 
 function parseTournament(header: TournamentHeader, body: string): Tournament {
-  const { entrants, pools, withdrawnPlayerIds, seedOrder, finalRanking, ...fields } = bodySchema.parse(
+  const { entrants, pools, withdrawnPlayerIds, seedOrder, finalRanking, ...fields } = v.parse(
+    bodySchema,
     JSON.parse(body)
   );
 

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import fc from "fast-check";
+import * as v from "valibot";
 
 import { DomainError, playerInputSchema } from "../../src";
 import { parseRoster } from "../../src/csv";
@@ -205,7 +206,7 @@ test("arbitrary bytes give valid rows or a typed error", () => {
     assert.equal(new Set(rows.map(({ id }) => id)).size, rows.length);
     for (const [index, { lineNumber, player, error }] of rows.entries()) {
       assert.ok(lineNumber >= (rows[index - 1]?.lineNumber ?? 1));
-      if (!error) assert.deepEqual(playerInputSchema.parse(player), player);
+      if (!error) assert.deepEqual(v.parse(playerInputSchema, player), player);
     }
   });
   fc.assert(property, { seed: 7, numRuns: 5_000 });

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import fc from "fast-check";
+import * as v from "valibot";
 
 import { addPlayers, GENDERS, LEVELS, listRosterPlayers, playerInputSchema } from "../../src";
 import { parseRoster } from "../../src/csv";
@@ -50,7 +51,7 @@ const playerInput = fc
     gender: fc.constantFrom(...GENDERS),
     level: fc.constantFrom(...LEVELS)
   })
-  .filter((input) => playerInputSchema.safeParse(input).success);
+  .filter((input) => v.safeParse(playerInputSchema, input).success);
 
 test("exported players are imported unchanged", () => {
   const property = fc.property(fc.array(playerInput, { maxLength: 8 }), (inputs) => {

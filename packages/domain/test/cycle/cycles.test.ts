@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import * as v from "valibot";
 
 import {
   addCycle,
@@ -29,7 +30,7 @@ test("a cycle needs a name, real dates, and an end that is not before its start"
   const input = { name: "Spring", startDate: "2027-03-02", endDate: "2027-03-02" };
   assert.equal(addCycle(group, "spring", input).cycles.length, 2);
   for (const changes of [{ name: " " }, { endDate: "2027-03-01" }, { startDate: "2027-02-30" }]) {
-    const hasFieldIssue = (error) => error.issues[0].path[0] in changes;
+    const hasFieldIssue = (error) => error.issues[0].path[0].key in changes;
     assert.throws(() => addCycle(group, "spring", { ...input, ...changes }), hasFieldIssue);
     assert.throws(() => updateCycle(group, CYCLE_ID, { ...input, ...changes }), hasFieldIssue);
   }
@@ -69,7 +70,7 @@ test("a pair is added and removed as one session, through either side", () => {
     [["upper", "lower"]]
   );
   assert.equal(countCycleSessions(group, group.cycles[0]), 1);
-  assert.deepEqual(groupSchema.parse(JSON.parse(JSON.stringify(group))).cycles, group.cycles);
+  assert.deepEqual(v.parse(groupSchema, JSON.parse(JSON.stringify(group))).cycles, group.cycles);
   assert.throws(() => addCycleSession(group, CYCLE_ID, "upper"), { code: "sessionAlreadyInCycle" });
   const [{ tournamentIds, separateScaleIds }] = removeCycleSession(group, CYCLE_ID, "upper").cycles;
   assert.deepEqual([tournamentIds, separateScaleIds], [[], []]);

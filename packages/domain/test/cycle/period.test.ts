@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import * as v from "valibot";
 
 import {
   addCycle,
@@ -48,5 +49,5 @@ test("a suggested name is unused and valid", () => {
     "Badminton cycle 2"
   );
   for (const activity of ["", "x".repeat(40)])
-    assert.equal(titleSchema.parse(suggestCycleName({ ...group, activity })), "Cycle 1");
+    assert.equal(v.parse(titleSchema, suggestCycleName({ ...group, activity })), "Cycle 1");
 });

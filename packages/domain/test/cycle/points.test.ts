@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import fc from "fast-check";
+import * as v from "valibot";
 
 import { atpScaleSchema, DEFAULT_ATP_SCALE, getAtpPoints, getGrade, isSameAtpScale } from "../../src";
 
@@ -22,7 +23,12 @@ test("a custom scale continues from its last value", () => {
 test("on any valid scale, points never increase with the position or fall below 10", () => {
   const scaleArbitrary = fc
     .array(fc.integer({ min: 10, max: 1000 }), { minLength: 1, maxLength: 40 })
-    .map((values) => atpScaleSchema.parse(values.sort((first, second) => second - first)));
+    .map((values) =>
+      v.parse(
+        atpScaleSchema,
+        values.sort((first, second) => second - first)
+      )
+    );
   fc.assert(
     fc.property(scaleArbitrary, fc.integer({ min: 1, max: 60 }), (atpScale, position) => {
       const nextPoints = getAtpPoints(position + 1, atpScale);
@@ -34,10 +40,13 @@ test("on any valid scale, points never increase with the position or fall below 
 
 test("an invalid scale is refused at the index of its position", () => {
   for (const points of [9, 1001, 50.5, NaN, 101]) {
-    assert.deepEqual(atpScaleSchema.safeParse([100, points]).error.issues[0].path, [1]);
+    assert.deepEqual(
+      v.safeParse(atpScaleSchema, [100, points]).issues[0].path.map(({ key }) => key),
+      [1]
+    );
   }
-  assert.equal(atpScaleSchema.safeParse([]).success, false);
-  assert.equal(atpScaleSchema.safeParse(Array(41).fill(10)).success, false);
+  assert.equal(v.safeParse(atpScaleSchema, []).success, false);
+  assert.equal(v.safeParse(atpScaleSchema, Array(41).fill(10)).success, false);
 });
 
 test("scales are compared by the points that they give", () => {

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import fc from "fast-check";
+import * as v from "valibot";
 
 import {
   addPlayers,
@@ -92,7 +93,7 @@ test("ranks stay a permutation of 1..N that equals a replay of the history", () 
           }
           assertInvariants(group);
         }
-        assert.deepEqual(groupSchema.parse(JSON.parse(JSON.stringify(group))), group);
+        assert.deepEqual(v.parse(groupSchema, JSON.parse(JSON.stringify(group))), group);
       }
     ),
     { seed: 6, numRuns: 300 }

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import * as v from "valibot";
 
 import {
   admitLatePlayer,
@@ -31,7 +32,7 @@ const group = [finishedTournament, runningTournament].reduce(
 );
 
 test("deleting a player erases their name from the whole group record", () => {
-  const nextGroup = groupSchema.parse(deletePlayer(group, "p1"));
+  const nextGroup = v.parse(groupSchema, deletePlayer(group, "p1"));
   assert.doesNotMatch(JSON.stringify(nextGroup), /First1|LAST1/);
   assert.equal(getPlayerNames(nextGroup.players).getFullName("p1"), "deleted player");
   assert.throws(() => deletePlayer(nextGroup, "p1"), { code: "playerNotFound" });

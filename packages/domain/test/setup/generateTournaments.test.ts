@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import fc from "fast-check";
+import * as v from "valibot";
 
 import {
   changeDraftAttendance,
@@ -65,7 +66,7 @@ test("the draft's attendance replaces the absent flags and selects the entrants"
   assert.deepEqual(listIds(nextGroup.players.filter(({ absent }) => absent)), ["p2"]);
   assert.deepEqual(listEntrantIds(tournament).sort(), ["p1", "p4", "p5"]);
   assert.deepEqual([tournament.courtPlan.hasReferees, tournament.courtPlan.refereeOnlyIds], [true, ["p3"]]);
-  assert.ok(groupSchema.safeParse(JSON.parse(JSON.stringify(nextGroup))).success);
+  assert.ok(v.safeParse(groupSchema, JSON.parse(JSON.stringify(nextGroup))).success);
 });
 
 test("an invalid draft throws its reason", () => {

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
+import * as v from "valibot";
 
 import {
   createRandomSource,
@@ -157,7 +158,7 @@ test("a player's breakdowns by opponent and by level add up to their row in the 
 test("statistics are the same after the group is stored and loaded", () => {
   assertForAnyGroup((group) => {
     assert.deepEqual(
-      getGroupStats(groupSchema.parse(JSON.parse(JSON.stringify(group)))),
+      getGroupStats(v.parse(groupSchema, JSON.parse(JSON.stringify(group)))),
       getGroupStats(group)
     );
   });

@@ -6,6 +6,7 @@ import {
   MIN_ATP_POINTS
 } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
+import * as v from "valibot";
 
 import { useApp } from "../../providers/AppProvider";
 import { AppText, Button, Grid, Notice, Row, Sheet, SubmitFooter, TextField } from "../ui";
@@ -21,18 +22,21 @@ export function AtpScaleSheet({ atpScale, onClose }: AtpScaleSheetProps): ReactE
   const [texts, setTexts] = useState(() => atpScale.map(String));
   // A scale is often invalid between two edits, so errors appear only after the first attempt to save.
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const draft = atpScaleSchema.safeParse(texts.map(Number));
-  const issues = isSubmitted ? (draft.error?.issues ?? []) : [];
+  const draft = v.safeParse(atpScaleSchema, texts.map(Number));
+  const issues = isSubmitted ? (draft.issues ?? []) : [];
 
   async function saveScale(): Promise<void> {
     setIsSubmitted(true);
     if (!draft.success) return app.services.haptics.signalRefusal();
-    await app.updateSettings({ atpScale: draft.data });
+    await app.updateSettings({ atpScale: draft.output });
     onClose();
   }
 
   function addPosition(): void {
-    setTexts([...texts, String(draft.success ? getAtpPoints(texts.length + 1, draft.data) : MIN_ATP_POINTS)]);
+    setTexts([
+      ...texts,
+      String(draft.success ? getAtpPoints(texts.length + 1, draft.output) : MIN_ATP_POINTS)
+    ]);
   }
 
   return (
@@ -46,7 +50,7 @@ export function AtpScaleSheet({ atpScale, onClose }: AtpScaleSheetProps): ReactE
           {issues.length > 0 && (
             <Notice
               tone="danger"
-              message={`Check the points for ${formatOrdinal(Number(issues[0].path[0]) + 1)}`}
+              message={`Check the points for ${formatOrdinal(Number(v.getDotPath(issues[0])) + 1)}`}
             />
           )}
           <SubmitFooter label="Save scale" onSubmit={saveScale} />
@@ -63,7 +67,7 @@ export function AtpScaleSheet({ atpScale, onClose }: AtpScaleSheetProps): ReactE
             inputMode="numeric"
             returnKeyType="done"
             selectTextOnFocus
-            errorMessage={issues.find(({ path }) => path[0] === index)?.message}
+            errorMessage={issues.find(({ path }) => path?.[0].key === index)?.message}
             onChangeText={(nextText) =>
               setTexts(texts.map((other, otherIndex) => (otherIndex === index ? nextText : other)))
             }

@@ -1,10 +1,10 @@
 import { groupInputSchema, type GroupInput } from "@classcourt/domain";
-import { zodResolver } from "@hookform/resolvers/zod";
+import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
 export function useGroupForm(group?: GroupInput): UseFormReturn<GroupInput> {
   return useForm({
-    resolver: zodResolver(groupInputSchema),
+    resolver: valibotResolver(groupInputSchema),
     defaultValues: { name: group?.name ?? "", activity: group?.activity ?? "" }
   });
 }

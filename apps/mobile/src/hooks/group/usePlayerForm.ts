@@ -5,7 +5,7 @@ import {
   type Player,
   type PlayerEdit
 } from "@classcourt/domain";
-import { zodResolver } from "@hookform/resolvers/zod";
+import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
 const NEW_PLAYER: PlayerEdit = {
@@ -21,7 +21,7 @@ export function usePlayerForm(
 ): UseFormReturn<PlayerEdit> {
   const { firstName, lastName = "", gender, level, absent } = player;
   return useForm({
-    resolver: zodResolver(playerEditSchema),
+    resolver: valibotResolver(playerEditSchema),
     defaultValues: { firstName, lastName, gender, level, absent }
   });
 }

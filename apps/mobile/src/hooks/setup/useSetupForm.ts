@@ -7,11 +7,11 @@ import {
   type ResolvedSetup,
   type SetupDraft
 } from "@classcourt/domain";
-import { zodResolver } from "@hookform/resolvers/zod";
+import { valibotResolver } from "@hookform/resolvers/valibot";
 import { router } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import { useForm, useFormState, useWatch, type Control, type Resolver } from "react-hook-form";
-import { z } from "zod";
+import * as v from "valibot";
 
 import { paths } from "../../navigation/paths";
 import { useApp } from "../../providers/AppProvider";
@@ -40,8 +40,8 @@ export interface SetupForm {
 }
 
 /** Only the names are free text: every other control produces valid values. */
-const namesSchema = z.object({ sides: z.array(z.object({ name: optionalTitleSchema })) });
-const resolver = zodResolver(namesSchema, undefined, { raw: true }) as unknown as Resolver<SetupDraft>;
+const namesSchema = v.object({ sides: v.array(v.object({ name: optionalTitleSchema })) });
+const resolver = valibotResolver(namesSchema, undefined, { raw: true }) as unknown as Resolver<SetupDraft>;
 
 /** The draft belongs to `group`, so the calling component must be keyed by its id. */
 export function useSetupForm(

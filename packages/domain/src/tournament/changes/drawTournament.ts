@@ -1,6 +1,6 @@
-import { z } from "zod";
+import * as v from "valibot";
 
-import { DomainError, hasDuplicates, isJsonEqual, throwIfError } from "../../common";
+import { DomainError, finiteNumberSchema, hasDuplicates, isJsonEqual, throwIfError } from "../../common";
 import { courtPlanSchema } from "../../courts/schema";
 import { getDrawOrder } from "../../draw/drawOrder";
 import { drawPools } from "../../draw/drawPools";
@@ -16,14 +16,18 @@ import { settleChange } from "./settleChange";
 type PoolPlayerIds = readonly (readonly string[])[];
 
 /** The inputs that decide the draw, or that `decodeTournament` would refuse later. */
-const inputSchema = z.object({
-  players: z.array(playerSchema.pick({ id: true, gender: true, level: true })),
+const inputSchema = v.object({
+  players: v.array(v.pick(playerSchema, ["id", "gender", "level"])),
   formula: formulaSchema,
   scoring: scoringSchema,
-  randomSeed: z.number(),
-  courtNumbers: courtPlanSchema.shape.courtNumbers
-    .refine((courts) => !hasDuplicates(courts), "a court is listed twice")
-    .default([])
+  randomSeed: finiteNumberSchema,
+  courtNumbers: v.optional(
+    v.pipe(
+      courtPlanSchema.entries.courtNumbers,
+      v.check((courts) => !hasDuplicates(courts), "a court is listed twice")
+    ),
+    []
+  )
 });
 
 function findDuplicateError(playerIds: readonly string[]): DomainError | undefined {
@@ -84,7 +88,7 @@ export function drawTournament(input: DrawTournamentInput): Tournament {
     results: [],
     withdrawnPlayerIds: [],
     liveScores: {},
-    courtPlan: courtPlanSchema.parse({
+    courtPlan: v.parse(courtPlanSchema, {
       courtNumbers,
       isCourtPerPool,
       hasReferees,

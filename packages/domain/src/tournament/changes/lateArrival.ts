@@ -1,3 +1,5 @@
+import * as v from "valibot";
+
 import { DomainError, throwIfError } from "../../common";
 import { findPlayerCountError } from "../../draw/playerCount";
 import { playerSchema, type Player } from "../../roster/schema";
@@ -10,7 +12,7 @@ import { findFinishedError } from "./guards";
 import { parseInput } from "./parseInput";
 import { settleChange } from "./settleChange";
 
-const latePlayerSchema = playerSchema.pick({ id: true, level: true });
+const latePlayerSchema = v.pick(playerSchema, ["id", "level"]);
 
 /** Returns why nobody can join `tournament` now, or undefined when a player can. */
 export function findLateArrivalError(tournament: Tournament): DomainError | undefined {

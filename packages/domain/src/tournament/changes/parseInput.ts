@@ -1,13 +1,17 @@
-import type { z } from "zod";
+import * as v from "valibot";
 
 import { DomainError } from "../../common";
 
 /** Throws `inputInvalid`, with the path of the first offending field, when `value` does not match `schema`. */
-export function parseInput<Output>(schema: z.ZodType<Output>, value: unknown, parameterName: string): Output {
-  const { data, error } = schema.safeParse(value, { reportInput: true });
-  if (!error) return data;
-  const [{ path, input, message }] = error.issues;
-  const field = [parameterName, ...path].join(".");
+export function parseInput<Output>(
+  schema: v.GenericSchema<unknown, Output>,
+  value: unknown,
+  parameterName: string
+): Output {
+  const { success, output, issues } = v.safeParse(schema, value);
+  if (success) return output;
+  const [{ path = [], input, message }] = issues;
+  const field = [parameterName, ...path.map(({ key }) => key)].join(".");
   throw new DomainError(
     "inputInvalid",
     { field },

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as v from "valibot";
 
 import { DomainError, throwIfError } from "../../common";
 import { findScoreError, getEntryScoring } from "../../score/findScoreError";
@@ -18,7 +18,7 @@ export interface CorrectionOptions {
 }
 
 /** `forfeit` is null beside the scores of a `Match`. `findScoreError` checks the scores. */
-const outcomeSchema = z.object({ forfeit: z.enum(["A", "B", "both"]).nullish() });
+const outcomeSchema = v.object({ forfeit: v.nullish(v.picklist(["A", "B", "both"])) });
 
 function createPlayedResult(tournament: Tournament, state: MatchState, outcome: MatchResult): StoredResult {
   throwIfError(state.result ? findAbsenceError(tournament, state) : findFinishedError(tournament));

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as v from "valibot";
 
 import type { Forfeit } from "../../score/schema";
 import type { StoredResult } from "../types";
@@ -40,7 +40,8 @@ export function formatResults(results: readonly StoredResult[]): string {
 }
 
 /** Parses the output of `formatResults`. */
-export const resultsSchema = z
-  .string()
-  .transform((text) => (text === "" ? [] : text.split(RESULT_SEPARATOR)))
-  .pipe(z.array(z.string().regex(RESULT_PATTERN).transform(parseResult)));
+export const resultsSchema = v.pipe(
+  v.string(),
+  v.transform((text) => (text === "" ? [] : text.split(RESULT_SEPARATOR))),
+  v.array(v.pipe(v.string(), v.regex(RESULT_PATTERN), v.transform(parseResult)))
+);

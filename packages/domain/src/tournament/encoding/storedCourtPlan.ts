@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as v from "valibot";
 
 import { countDuties, getMatchKey } from "../../courts/recordDuties";
 import { courtPlanSchema, type CourtPlan } from "../../courts/schema";
@@ -7,21 +7,20 @@ import type { Tournament } from "../types";
 const INDEX_SEPARATOR = ",";
 
 /** A `CourtPlan` with `referees` in place of `refereeIdsByMatchKey`. `dutyCounts` is derived. */
-export const storedCourtPlanSchema = courtPlanSchema
-  .omit({ refereeIdsByMatchKey: true, dutyCounts: true })
-  .extend({
-    referees: z
-      .object({
-        /** "4,,12": for each result, the index of its referee in the entrants followed by `otherIds`. */
-        indexes: z.string().regex(/^[\d,]*$/),
-        otherIds: z.array(z.string()).optional(),
-        /** Referee ids by match key, for the matches whose result was cleared or discarded. */
-        cleared: z.record(z.string(), z.string()).optional()
-      })
-      .optional()
-  });
+export const storedCourtPlanSchema = v.object({
+  ...v.omit(courtPlanSchema, ["refereeIdsByMatchKey", "dutyCounts"]).entries,
+  referees: v.optional(
+    v.object({
+      /** "4,,12": for each result, the index of its referee in the entrants followed by `otherIds`. */
+      indexes: v.pipe(v.string(), v.regex(/^[\d,]*$/)),
+      otherIds: v.optional(v.array(v.string())),
+      /** Referee ids by match key, for the matches whose result was cleared or discarded. */
+      cleared: v.optional(v.record(v.string(), v.string()))
+    })
+  )
+});
 
-type StoredCourtPlan = z.infer<typeof storedCourtPlanSchema>;
+type StoredCourtPlan = v.InferOutput<typeof storedCourtPlanSchema>;
 
 export function encodeCourtPlan({ courtPlan, entrants, results }: Tournament): StoredCourtPlan {
   const { refereeIdsByMatchKey, dutyCounts, ...fields } = courtPlan;

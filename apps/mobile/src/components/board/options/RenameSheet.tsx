@@ -1,8 +1,8 @@
 import { titleSchema } from "@classcourt/domain";
-import { zodResolver } from "@hookform/resolvers/zod";
+import { valibotResolver } from "@hookform/resolvers/valibot";
 import type { ReactElement } from "react";
 import { useForm, useFormState } from "react-hook-form";
-import { z } from "zod";
+import * as v from "valibot";
 
 import { useAction } from "../../../hooks/common/useAction";
 import type { TournamentSheetProps } from "../../../hooks/common/useTournament";
@@ -11,13 +11,13 @@ import { renameTournament } from "../../../state/tournamentCommands";
 import { Button, ErrorNotice, Sheet } from "../../ui";
 import { FormTextField } from "../../ui/FormTextField";
 
-const renameFormSchema = z.object({ name: titleSchema });
+const renameFormSchema = v.object({ name: titleSchema });
 
 export function RenameSheet({ tournament, onClose }: TournamentSheetProps): ReactElement {
   const app = useApp();
   const { runAction, isPending, error } = useAction("inline");
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(renameFormSchema),
+    resolver: valibotResolver(renameFormSchema),
     mode: "onChange",
     defaultValues: { name: tournament.name }
   });

@@ -60,7 +60,7 @@ export function FinalPhaseStep({ editor }: { editor: SideEditor }): ReactElement
         </Column>
       </Section>
       <OptionGroup title="Placement matches">
-        {fullFormulaSchema.shape.placement.options.map((placement) => (
+        {fullFormulaSchema.entries.placement.options.map((placement) => (
           <FormulaOption
             key={placement}
             editor={editor}

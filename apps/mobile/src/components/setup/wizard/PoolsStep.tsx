@@ -41,7 +41,7 @@ export function PoolsStep({ editor }: { editor: SideEditor }): ReactElement {
         </AppText>
       </Section>
       <OptionGroup title="Seeding">
-        {fullFormulaSchema.shape.seeding.options.map((seeding) => (
+        {fullFormulaSchema.entries.seeding.options.map((seeding) => (
           <FormulaOption
             key={seeding}
             editor={editor}
