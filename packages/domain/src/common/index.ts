@@ -8,5 +8,6 @@ export * from "./limits";
 export * from "./memoizeByIdentity";
 export * from "./random";
 export * from "./text";
+export * from "./textMetrics";
 export * from "./titleSchema";
 export * from "./valueSchemas";

@@ -1,4 +1,4 @@
-import type { GymCourt, PlayerNames, ReadyMatch } from "@classcourt/domain";
+import type { GymCourt, PlayerNames, ReadyMatch, Size } from "@classcourt/domain";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -8,7 +8,7 @@ import { createStyleHook, radius, solidBorder } from "../../theme";
 import { Touchable } from "../ui";
 import { FreeContent, MatchContent } from "./CourtTileContent";
 import { DisplayText } from "./DisplayText";
-import { fitFontSize, type Size } from "./fitText";
+import { fitFontSize } from "./fitText";
 
 const BORDER_WIDTH = 2;
 const NUMBER_WIDTH_FRACTION = 0.16;

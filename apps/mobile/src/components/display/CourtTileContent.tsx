@@ -1,11 +1,11 @@
-import { SIDES, type PlayerNames, type ReadyMatch, type Tournament } from "@classcourt/domain";
+import { SIDES, type PlayerNames, type ReadyMatch, type Size, type Tournament } from "@classcourt/domain";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { bindInitial, formatMatchOrigin } from "../../messages/courtMessages";
 import { createStyleHook, spacing } from "../../theme";
 import { DisplayText } from "./DisplayText";
-import { fitFontSize, type Size } from "./fitText";
+import { fitFontSize } from "./fitText";
 
 /** Fractions of the content's height (captions), of its width (score) and of one player's half (name). */
 const FRACTIONS = { oneLineCaption: 0.2, twoLineCaption: 0.3, score: 0.2, name: 0.72 };

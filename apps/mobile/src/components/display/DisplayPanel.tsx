@@ -1,10 +1,10 @@
+import type { Size } from "@classcourt/domain";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { createStyleHook, radius, spacing, touchSize } from "../../theme";
 import { Row } from "../ui";
 import { DisplayText } from "./DisplayText";
-import type { Size } from "./fitText";
 
 const HEADER_HEIGHT = touchSize.standard;
 const BORDER_WIDTH = 1;

@@ -1,4 +1,10 @@
-import { listNextMatches, type PlayerNames, type QueueEntry, type Tournament } from "@classcourt/domain";
+import {
+  listNextMatches,
+  type PlayerNames,
+  type QueueEntry,
+  type Size,
+  type Tournament
+} from "@classcourt/domain";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -6,7 +12,7 @@ import { formatMatchOrigin, formatPairing } from "../../messages/courtMessages";
 import { AccentProvider, createStyleHook, spacing } from "../../theme";
 import { DisplayPanel, getPanelContentSize, ROW_FONT_FRACTION } from "./DisplayPanel";
 import { DisplayText } from "./DisplayText";
-import { fitFontSize, type Size } from "./fitText";
+import { fitFontSize } from "./fitText";
 
 const MARKER_WIDTH = 4;
 /** The height of an entry's caption, in rows. Its pairing takes one row. */

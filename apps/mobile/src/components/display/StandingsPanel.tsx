@@ -1,4 +1,4 @@
-import type { PlayerNames, Tournament } from "@classcourt/domain";
+import type { PlayerNames, Size, Tournament } from "@classcourt/domain";
 import { useEffect, useState, type ReactElement } from "react";
 import { View } from "react-native";
 
@@ -6,7 +6,7 @@ import { AccentProvider, createStyleHook, spacing } from "../../theme";
 import { IconButton, Row } from "../ui";
 import { DisplayPanel, getPanelContentSize, ROW_FONT_FRACTION } from "./DisplayPanel";
 import { DisplayText } from "./DisplayText";
-import { fitFontSize, type Size } from "./fitText";
+import { fitFontSize } from "./fitText";
 import { listStandingsColumns, type StandingsBlock } from "./standingsColumns";
 
 const PAGE_DURATION_MS = 8_000;

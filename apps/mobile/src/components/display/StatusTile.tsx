@@ -1,4 +1,4 @@
-import { getTournamentProgress, listTimedSides, type Tournament } from "@classcourt/domain";
+import { getTournamentProgress, listTimedSides, type Size, type Tournament } from "@classcourt/domain";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -9,7 +9,7 @@ import { TimerControls } from "../timer/TimerControls";
 import { TIMER_STATUSES } from "../timer/timerStatuses";
 import { Column, ProgressBar, Row, useToneStyles } from "../ui";
 import { DisplayText } from "./DisplayText";
-import { fitFontSize, type Size } from "./fitText";
+import { fitFontSize } from "./fitText";
 
 const CAPTION_FRACTION = 0.22;
 

@@ -1,6 +1,7 @@
+import type { Size } from "@classcourt/domain";
+
 import type { Layout } from "../../layout/useLayout";
 import { spacing } from "../../theme";
-import type { Size } from "./fitText";
 
 export const DISPLAY_GAP = spacing.md;
 

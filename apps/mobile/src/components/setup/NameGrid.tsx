@@ -3,9 +3,11 @@ import type { ReactElement } from "react";
 
 import { useNameWidth } from "../../hooks/setup/useNameWidth";
 import { useLayout } from "../../layout/useLayout";
+import { spacing } from "../../theme";
 import { Grid } from "../ui";
 
-const CHIP_FRAME_WIDTH = 44;
+/** The border, the padding, the icon, and the gap between chips. */
+const CHIP_FRAME_WIDTH = 42;
 const VISIBLE_ROW_COUNTS = { phone: 4, tablet: 12 };
 
 interface NameGridProps {
@@ -19,9 +21,10 @@ interface NameGridProps {
 export function NameGrid({ players, names, width, renderChip }: NameGridProps): ReactElement {
   const sortedPlayers = sortByKeys(players, ({ id }) => [foldText(names.getShortName(id))]);
   const chipWidth = CHIP_FRAME_WIDTH + useNameWidth(players, names);
+  const columnCount = Math.max(1, Math.floor((width + spacing.sm) / chipWidth));
   const initialRowCount = VISIBLE_ROW_COUNTS[useLayout().isTablet ? "tablet" : "phone"];
   return (
-    <Grid columnCount={Math.max(1, Math.floor(width / chipWidth))} gap="sm" initialRowCount={initialRowCount}>
+    <Grid columnCount={columnCount} gap="sm" initialRowCount={initialRowCount}>
       {sortedPlayers.map((player) => renderChip(player, names.getShortName(player.id)))}
     </Grid>
   );

@@ -1,23 +1,14 @@
-import type { Player, PlayerNames } from "@classcourt/domain";
+import { estimateTwoLineWidth, type Player, type PlayerNames } from "@classcourt/domain";
 
 import { useLayout } from "../../layout/useLayout";
 
-const CHARACTER_WIDTH = 7;
-const MIN_LINE_LENGTH = 9;
-const MAX_LINE_LENGTH = 14;
-/** Allows for a name of wide letters. */
-const MARGIN_LENGTH = 2;
+/** Of `typography.label`, at the default text size. */
+const FONT_SIZE = 14;
+const MIN_WIDTH = 63;
+const MAX_WIDTH = 98;
 
-/** The characters per line that fit `name` on two lines without breaking a word. */
-function getLineLength(name: string): number {
-  return Math.max(name.length / 2, ...name.split(/[ -]/).map((word) => word.length)) + MARGIN_LENGTH;
-}
-
-/** An estimate of the width that the longest short name of `players` needs. */
+/** The width that holds every short name of `players` on two lines, up to a limit past which they take more. */
 export function useNameWidth(players: readonly Player[], names: PlayerNames): number {
-  const lineLength = Math.max(
-    MIN_LINE_LENGTH,
-    ...players.map(({ id }) => getLineLength(names.getShortName(id)))
-  );
-  return Math.min(lineLength, MAX_LINE_LENGTH) * CHARACTER_WIDTH * useLayout().fontScale;
+  const nameWidths = players.map(({ id }) => estimateTwoLineWidth(names.getShortName(id), FONT_SIZE));
+  return Math.min(MAX_WIDTH, Math.max(MIN_WIDTH, ...nameWidths)) * useLayout().fontScale;
 }

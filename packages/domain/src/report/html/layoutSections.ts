@@ -1,6 +1,6 @@
+import type { Size } from "../../common";
 import { selectColumns } from "../table";
 import type { ReportSection, TableSection } from "../types";
-import type { Size } from "./page";
 import type { Block } from "./paginate";
 import { splitTree } from "./splitTree";
 import { createFiguresBlock, createPodiumBlock } from "./summaryBlocks";

@@ -1,12 +1,11 @@
+import type { Size } from "../../common";
+
 export type PageOrientation = "portrait" | "landscape";
 
-/** In CSS pixels, like every length of this directory. */
-export interface Size {
-  width: number;
-  height: number;
-}
-
-/** A4 less 8 px of height, so that a print engine's rounding never adds an empty page. */
+/**
+ * In CSS pixels, like every length of this directory. A4 less 8 px of height, so that a print engine's rounding
+ * never adds an empty page.
+ */
 export const PAGE_SIZES: Record<PageOrientation, Size> = {
   portrait: { width: 793, height: 1114 },
   landscape: { width: 1122, height: 785 }

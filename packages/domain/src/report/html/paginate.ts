@@ -1,5 +1,5 @@
+import type { Size } from "../../common";
 import { markup, type Markup } from "./markup";
-import type { Size } from "./page";
 
 /** Content of a known size that a page break never divides. */
 export interface Block extends Size {

@@ -1,8 +1,8 @@
-import { formatSigned, sumBy } from "../../common";
+import { formatSigned, sumBy, type Size } from "../../common";
 import type { Cell, CellStyle, TableSection } from "../types";
 import { renderFittedText } from "./fitText";
 import { markup, type Markup } from "./markup";
-import { COLUMN_HEADER_HEIGHT, SECTION_GAP, SECTION_TITLE_HEIGHT, type Size } from "./page";
+import { COLUMN_HEADER_HEIGHT, SECTION_GAP, SECTION_TITLE_HEIGHT } from "./page";
 import { createBlock, type Block } from "./paginate";
 
 export const CELL_PADDING = 6;
