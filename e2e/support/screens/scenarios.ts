@@ -35,7 +35,12 @@ export const SCENARIOS: Record<string, Scenario> = {
     "no backup": [loadApp(paths.backups, createHistoryGroup)],
     list: [pressButton("Save now")],
     restore: [pressButton(/^Restore the backup/)],
-    "old tournaments": [closeSheet, pressButton("Delete old tournaments")]
+    "old tournaments": [closeSheet, pressButton("Delete old tournaments")],
+    "offer on Home": [
+      (page) => page.evaluate(() => localStorage.clear()),
+      visitPath(paths.home),
+      (page) => page.getByText("This device has a backup").waitFor()
+    ]
   },
   "corrupt data": {
     "crash page": [loadApp(paths.toBoard(getNextTournamentId(rosterGroup)), createCorruptGroup)],

@@ -36,7 +36,8 @@ export function createApp(services: Services): App {
     pendingWriteCount: 0,
     settings: DEFAULT_SETTINGS,
     groups: [],
-    unreadableRecords: []
+    unreadableRecords: [],
+    isErased: false
   }));
   const enqueueWrite = createWriteQueue((pendingWriteCount) => state.setState({ pendingWriteCount }));
 

@@ -13,7 +13,8 @@ async function replaceData(app: App, data: Partial<AppData>, erasesUnreadable = 
   app.state.setState({
     settings: data.settings ?? DEFAULT_SETTINGS,
     groups: data.groups ?? [],
-    unreadableRecords: []
+    unreadableRecords: [],
+    isErased: data.settings === undefined
   });
 }
 
@@ -80,14 +81,6 @@ export function eraseAndRestoreSnapshot(app: App, snapshot: Snapshot): Promise<v
       throw error;
     }
   });
-}
-
-/**
- * True when `data` is what `eraseAndRestoreSnapshot` leaves between its two steps. A restore that completes
- * stores settings, and only their absence loads as the `DEFAULT_SETTINGS` instance.
- */
-export function isRestoreInterrupted(data: AppData, newestBackup: Backup): boolean {
-  return newestBackup.kind === "automatic" && data.groups.length === 0 && data.settings === DEFAULT_SETTINGS;
 }
 
 /** Erases the records last, so that the app never looks empty while a backup or a cached export remains. */

@@ -30,6 +30,8 @@ export interface AppData {
 
 export interface StoredData extends AppData {
   unreadableRecords: readonly UnreadableRecord[];
+  /** True when the last `replaceData` stored nothing. A new install or a reset `Store` is not erased. */
+  isErased: boolean;
 }
 
 export interface Repository {
@@ -85,7 +87,8 @@ export function createRepository(store: Store): Repository {
     const groupKeys = keys.filter((key) => key.startsWith(getGroupKey(generation, "")));
     const groups = await Promise.all(groupKeys.map((key) => readRecord(key, groupRecordSchema)));
     const settings = (await readRecord(getSettingsKey(generation), settingsSchema)) ?? DEFAULT_SETTINGS;
-    return { settings, groups: groups.filter((group) => group !== undefined), unreadableRecords };
+    const isErased = generation !== INITIAL_GENERATION && !keys.includes(getSettingsKey(generation));
+    return { settings, groups: groups.filter((group) => group !== undefined), unreadableRecords, isErased };
   }
 
   async function replaceData(

@@ -1,7 +1,6 @@
 import { act, screen } from "expo-router/testing-library";
 
 import { createClass } from "../../../../dev/demo/createClass";
-import { saveBackup } from "../../src/state/backupCommands";
 import { eraseAndRestoreSnapshot } from "../../src/state/restoreCommands";
 import { DEFAULT_SETTINGS } from "../../src/storage/settings";
 import { pressControl } from "../support/pressControl";
@@ -43,7 +42,7 @@ test("after a kill during erase and restore, Home says so and leads to the earli
 
   await renderApp(services);
   await screen.findByText("A restore did not finish");
-  expect(screen.getByText(/backup of 8 Jan 2027, 09:00: 1 group · 12 players/)).toBeOnTheScreen();
+  expect(screen.getByText(/backup of 8 Jan 2027, 09:00 \(1 group · 12 players/)).toBeOnTheScreen();
   for (const label of ["Open Backups", /^Restore the backup/, "Restore"]) await pressControl(label);
   expect(screen.getByText("5B · 12")).toBeOnTheScreen();
   expect(screen.queryByLabelText("Open Backups")).toBeNull();
@@ -59,9 +58,10 @@ test("after a completed restore, a Home without groups reports no interruption",
 
 test("when the system has reset the Store, Home offers the backup until it is deleted", async () => {
   const services = createTestServices([createClass()]);
-  await saveBackup(await startApp(services));
+  await eraseAndRestoreSnapshot(await startApp(services), snapshot);
   services.store.values.clear();
   await renderApp(services);
+  await screen.findByText("This device has a backup");
   for (const label of ["Open Backups", /^Delete the backup/, "Delete backup", "Go back"])
     await pressControl(label);
   expect(screen.getByText("Create your first group")).toBeOnTheScreen();
