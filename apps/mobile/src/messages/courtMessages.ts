@@ -37,9 +37,9 @@ export const COURT_OPTION_TEXTS = {
   }
 };
 
-/** Binds the end of "Léa M." or "Pool A" to the word before it, so that it is never alone on a line. */
-export function bindInitial(text: string): string {
-  return text.replace(/ (\S+\.|\S)$/, "\u00a0$1");
+/** Binds each initial ("Léa M.") and a final letter ("Pool A") to the word before it, so that none starts a line. */
+export function bindInitials(text: string): string {
+  return text.replace(/ (\S+\.(?=[\s,]|$)|\S$)/g, "\u00a0$1");
 }
 
 /** "Léa M. – Noé B.". */

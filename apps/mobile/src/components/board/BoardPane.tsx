@@ -15,12 +15,12 @@ import { PositionsTab } from "./PositionsTab";
 import type { BoardSide, SelectTab } from "./useBoardSides";
 
 function TabContent({ tournament, tabKey }: { tournament: Tournament; tabKey: string }): ReactElement {
-  const { onOpenMatch } = useBoard();
+  const { contentWidth, onOpenMatch } = useBoard();
   switch (tabKey) {
     case "courts":
       return (
         <BoardList viewKey="courts">
-          <CourtsPanel tournamentId={tournament.id} onOpenMatch={onOpenMatch} />
+          <CourtsPanel tournamentId={tournament.id} width={contentWidth} onOpenMatch={onOpenMatch} />
         </BoardList>
       );
     case "overview":

@@ -2,6 +2,7 @@ import type { Match } from "@classcourt/domain";
 import { memo, type ReactElement } from "react";
 
 import { useLayout } from "../../layout/useLayout";
+import { bindInitials } from "../../messages/courtMessages";
 import { createStyleHook, spacing, touchSize } from "../../theme";
 import { AppText, Touchable } from "../ui";
 import { useBoard } from "./BoardContext";
@@ -27,7 +28,7 @@ export const MatchLine = memo(function MatchLine({ match }: { match: Match }): R
       align={index === 0 ? "right" : undefined}
       flex
     >
-      {name}
+      {bindInitials(name)}
     </AppText>
   ));
   return (
@@ -45,7 +46,9 @@ export const MatchLine = memo(function MatchLine({ match }: { match: Match }): R
         align="center"
         style={{ width: OUTCOME_WIDTH * fontScale }}
       >
-        {match.status === "done" ? outcome : [getStatusLabel(match), score].filter(Boolean).join(" ")}
+        {match.status === "done"
+          ? outcome
+          : [getStatusLabel(match).replace(" · ", "\n"), score].filter(Boolean).join(" ")}
       </AppText>
       {nameB}
     </Touchable>

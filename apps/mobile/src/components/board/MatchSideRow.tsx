@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { bindInitial } from "../../messages/courtMessages";
+import { bindInitials } from "../../messages/courtMessages";
 import { spacing, typography } from "../../theme";
 import { AppText, Icon } from "../ui";
 import type { SideText } from "./matchText";
@@ -31,7 +31,7 @@ export function MatchSideRow({
   return (
     <View style={[styles.row, isLarge && styles.largeRow]}>
       <AppText variant={isMuted ? variants.mutedName : variants.name} color={color} flex>
-        {bindInitial(name)}
+        {bindInitials(name)}
       </AppText>
       {score !== undefined && (
         <AppText variant={variants.score} color={isWinner ? "accentText" : color} style={styles.outcome}>

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { useLayout } from "../../layout/useLayout";
 import { paths } from "../../navigation/paths";
 import { AccentProvider } from "../../theme";
 import { Button, Row, type ButtonProps } from "../ui";
@@ -15,7 +16,7 @@ function getNextStep({ tournament, tabs, selectedTab }: BoardSide, selectTab: Se
   const nextTab = findNextTab(tabs, selectedTab);
   return nextTab
     ? {
-        label: `Continue in ${nextTab.label}`,
+        label: `Continue in ${nextTab.key === "overview" ? "the pools" : nextTab.label}`,
         icon: "arrow-forward",
         onPress: () => selectTab(tournament.id, nextTab.key)
       }
@@ -34,6 +35,7 @@ interface NextStepFooterProps {
 
 /** Leads from a tab with nothing to play to the next matches, or to the ranking. */
 export function NextStepFooter({ sides, onSelectTab }: NextStepFooterProps): ReactElement {
+  const { isShort } = useLayout();
   return (
     <Row>
       {sides.filter(hasNextStep).map((side) => {
@@ -45,6 +47,7 @@ export function NextStepFooter({ sides, onSelectTab }: NextStepFooterProps): Rea
               {...step}
               label={sides.length > 1 ? `${name}: ${step.label}` : step.label}
               variant="primary"
+              size={isShort ? "standard" : "large"}
               flex
             />
           </AccentProvider>

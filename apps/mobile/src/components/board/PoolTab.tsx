@@ -2,6 +2,7 @@ import { getPoolStandings, listPoolMatches, type Tournament } from "@classcourt/
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useLayout } from "../../layout/useLayout";
 import { spacing } from "../../theme";
 import { Card, Column, Row, ScrollPane } from "../ui";
 import { useBoard } from "./BoardContext";
@@ -19,11 +20,12 @@ interface PoolTabProps {
 
 export function PoolTab({ tournament, poolId }: PoolTabProps): ReactElement {
   const { contentWidth } = useBoard();
+  const { isShort } = useLayout();
   const isSideBySide = contentWidth >= SIDE_BY_SIDE_MIN_WIDTH;
   const standingsWidth = isSideBySide ? Math.round(contentWidth * STANDINGS_FRACTION) : contentWidth;
   const renderMatches = useMatchGrid(
     isSideBySide ? contentWidth - standingsWidth - spacing.lg : contentWidth,
-    isSideBySide
+    isSideBySide && !isShort
   );
   const matchRows = renderMatches(listPoolMatches(tournament, poolId));
   const standingsCard = (

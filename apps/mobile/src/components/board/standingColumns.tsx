@@ -1,7 +1,7 @@
 import { formatSigned, type PlayerNames, type PoolStanding, type Tiebreak } from "@classcourt/domain";
 import type { ReactElement } from "react";
 
-import { bindInitial } from "../../messages/courtMessages";
+import { bindInitials } from "../../messages/courtMessages";
 import { createStyleHook, radius } from "../../theme";
 import { AppText, type TableColumn } from "../ui";
 
@@ -56,7 +56,7 @@ export function listStandingColumns(names: PlayerNames, isCompact: boolean): Tab
         [names.getShortName(standing.playerId), getNote(standing)].filter(Boolean).join(", "),
       renderCell: (standing) => (
         <>
-          <AppText variant="label">{bindInitial(names.getShortName(standing.playerId))}</AppText>
+          <AppText variant="label">{bindInitials(names.getShortName(standing.playerId))}</AppText>
           {getNote(standing) !== "" && (
             <AppText variant="caption" color={standing.isWithdrawn ? "warning" : "muted"}>
               {getNote(standing)}

@@ -11,7 +11,8 @@ import { RoundPager } from "./RoundPager";
 import { Subtree, type TreeMetrics } from "./Subtree";
 import { getCurrentColumnIndex, listTreeColumns, listTreeRoots, type TreeColumn } from "./treeColumns";
 
-const MAX_CARD_WIDTH = 320;
+/** With more rounds, the large cards of the first one would not fit a tablet's height. */
+const MAX_LARGE_COLUMN_COUNT = 2;
 
 interface BracketTabProps {
   tournament: Tournament;
@@ -24,15 +25,22 @@ function listPhaseColumns({ tournament, phase }: BracketTabProps): TreeColumn[] 
   return views.filter((view) => view.phase === phase).flatMap((view) => listTreeColumns(view, repechage));
 }
 
+/** The visible columns share the whole width, so a bracket of few rounds gets large cards on a tablet. */
 function useTreeLayout(columnCount: number): TreeMetrics & { visibleCount: number } {
-  const { isTablet, fontScale } = useLayout();
-  const connectorWidth = isTablet ? spacing.md : spacing.sm;
+  const { isTablet, isShort } = useLayout();
+  const { contentWidth } = useBoard();
+  const minWidths = { standard: useMinCardWidth(), large: useMinCardWidth(true) };
+  const isLarge =
+    isTablet &&
+    !isShort &&
+    columnCount <= MAX_LARGE_COLUMN_COUNT &&
+    contentWidth / columnCount >= minWidths.large + 2 * spacing.xl;
+  const connectorWidth = isLarge ? spacing.xl : isTablet ? spacing.md : spacing.sm;
   const gap = 2 * connectorWidth;
   // The first column has no incoming connector.
-  const width = useBoard().contentWidth + connectorWidth;
-  const visibleCount = Math.min(columnCount, Math.max(1, Math.floor(width / (useMinCardWidth() + gap))));
-  const cardWidth = Math.floor(Math.min(MAX_CARD_WIDTH * fontScale, width / visibleCount - gap));
-  return { visibleCount, cardWidth, connectorWidth };
+  const width = contentWidth + connectorWidth;
+  const visibleCount = Math.min(columnCount, Math.max(1, Math.floor(width / (minWidths.standard + gap))));
+  return { visibleCount, cardWidth: Math.floor(width / visibleCount - gap), connectorWidth, isLarge };
 }
 
 /**

@@ -9,6 +9,7 @@ export interface TreeMetrics {
   cardWidth: number;
   /** Half the gap between two columns. */
   connectorWidth: number;
+  isLarge: boolean;
 }
 
 interface SubtreeProps extends TreeMetrics {
@@ -21,7 +22,7 @@ interface SubtreeProps extends TreeMetrics {
  * A cell, centred beside its feeders. Each connector is anchored at 50% of its subtree's height, so the tree
  * needs no measurement and a card can grow with its text.
  */
-export function Subtree({ cell, depth, cardWidth, connectorWidth }: SubtreeProps): ReactElement {
+export function Subtree({ cell, depth, cardWidth, connectorWidth, isLarge }: SubtreeProps): ReactElement {
   const styles = useStyles();
   const { content, feeders, branch } = cell;
   return (
@@ -36,6 +37,7 @@ export function Subtree({ cell, depth, cardWidth, connectorWidth }: SubtreeProps
                 depth={depth - 1}
                 cardWidth={cardWidth}
                 connectorWidth={connectorWidth}
+                isLarge={isLarge}
               />
             ))}
           </View>
@@ -43,7 +45,7 @@ export function Subtree({ cell, depth, cardWidth, connectorWidth }: SubtreeProps
         </>
       )}
       <View style={styles.cell}>
-        <TreeCellContent content={content} width={cardWidth} />
+        <TreeCellContent content={content} width={cardWidth} isLarge={isLarge} />
       </View>
       {branch && <View style={[styles.connector, styles[branch], { width: connectorWidth }]} />}
     </View>

@@ -15,8 +15,9 @@ function formatSide(side: BracketSide, names: PlayerNames): string {
 
 export function TreeCellContent({
   content,
-  width
-}: Pick<TreeCell, "content"> & { width: number }): ReactElement {
+  width,
+  isLarge
+}: Pick<TreeCell, "content"> & { width: number; isLarge: boolean }): ReactElement {
   const styles = useStyles();
   const { names } = useBoard();
   if ("kind" in content)
@@ -29,7 +30,7 @@ export function TreeCellContent({
         <View style={styles.pathLine} />
       </View>
     );
-  if (content.match) return <MatchCard match={content.match} width={width} />;
+  if (content.match) return <MatchCard match={content.match} width={width} isLarge={isLarge} />;
   const [sideA, sideB] = content.sides;
   const side = sideA.kind === "bye" ? sideB : sideA;
   const name = formatSide(side, names);

@@ -2,7 +2,7 @@ import { SIDES, type GymCourt, type PlayerNames, type Tournament } from "@classc
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { bindInitial, describeCourtMatch, formatMatchOrigin } from "../../messages/courtMessages";
+import { bindInitials, describeCourtMatch, formatMatchOrigin } from "../../messages/courtMessages";
 import { createStyleHook, radius, solidBorder, spacing, touchSize } from "../../theme";
 import { AppText, IconButton, Row, Touchable } from "../ui";
 import type { MatchHandlers } from "./MatchHandlers";
@@ -74,7 +74,7 @@ export function CourtCard({
           {SIDES.map((side) => (
             <Row key={side}>
               <AppText variant="section" flex>
-                {bindInitial(names.getShortName(match[`player${side}Id`]))}
+                {bindInitials(names.getShortName(match[`player${side}Id`]))}
               </AppText>
               {liveScore && (
                 <AppText variant="section" color="accentText" style={styles.score}>

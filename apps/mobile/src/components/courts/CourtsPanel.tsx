@@ -15,16 +15,17 @@ import type { MatchHandlers } from "./MatchHandlers";
 import { MoveMatchSheet } from "./MoveMatchSheet";
 import { QueueSection } from "./QueueSection";
 
-const MIN_COLUMN_WIDTH = 340;
+const MIN_COLUMN_WIDTH = 328;
 
 interface CourtsPanelProps extends Pick<MatchHandlers, "onOpenMatch"> {
   tournamentId: string;
+  width: number;
 }
 
 /** The content of the Courts tab. For a pair it covers the whole gym. The parent scrolls it. */
-export function CourtsPanel({ tournamentId, onOpenMatch }: CourtsPanelProps): ReactElement | null {
+export function CourtsPanel({ tournamentId, width, onOpenMatch }: CourtsPanelProps): ReactElement | null {
   const context = useTournament(tournamentId);
-  const { width, fontScale } = useLayout();
+  const { fontScale } = useLayout();
   const [isSettingsOpen, setIsSettingsOpen] = useState(false);
   const [movedMatch, setMovedMatch] = useState<{ sideId: string; matchId: string }>();
   if (!context) return null;

@@ -8,7 +8,7 @@ import {
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { bindInitial, formatPairing } from "../../messages/courtMessages";
+import { bindInitials, formatPairing } from "../../messages/courtMessages";
 import { spacing, touchSize } from "../../theme";
 import { AppText, Button, Column, IconButton, ListCard, Row, Section, Touchable } from "../ui";
 import type { MatchHandlers } from "./MatchHandlers";
@@ -58,7 +58,7 @@ export function QueueSection({
                     {index + 1}
                   </AppText>
                   <Column gap="none" flex>
-                    <AppText variant="cardTitle">{bindInitial(pairing)}</AppText>
+                    <AppText variant="cardTitle">{bindInitials(pairing)}</AppText>
                     <AppText variant="caption" color="muted">
                       {caption}
                     </AppText>

@@ -5,8 +5,8 @@ import type { ReactElement, ReactNode } from "react";
 import { useLayout } from "../../layout/useLayout";
 import { paths } from "../../navigation/paths";
 import { PlayerTable } from "../stats/PlayerTable";
-import { Notice } from "../ui";
-import { listAtpColumns } from "./atpColumns";
+import { AppText, Notice } from "../ui";
+import { selectAtpColumns } from "./atpColumns";
 import { ScaleOfferNotice } from "./ScaleOfferNotice";
 
 interface AtpTableViewProps {
@@ -15,17 +15,15 @@ interface AtpTableViewProps {
   basis: RankingBasis;
   /** Shown above the table. */
   controls?: ReactNode;
-  /** In one column of a `SplitView`, the table takes the columns of the next narrower layout. */
-  isInPane?: boolean;
+  paneWidth: number;
 }
 
-export function AtpTableView({ cycle, table, basis, controls, isInPane }: AtpTableViewProps): ReactElement {
-  const layout = useLayout();
-  const tableLayout = isInPane ? { ...layout, isTablet: layout.isWide, isWide: false } : layout;
+export function AtpTableView({ cycle, table, basis, controls, paneWidth }: AtpTableViewProps): ReactElement {
   const { sessions, rows, unrankedPlayers } = table;
+  const { columns, sessionCount } = selectAtpColumns(sessions, basis, paneWidth, useLayout());
   return (
     <PlayerTable
-      columns={listAtpColumns(sessions, basis, tableLayout)}
+      columns={columns}
       rows={rows}
       onPress={({ player }) =>
         router.push(paths.toPlayerStats(cycle.groupId, player.id, { cycleId: cycle.id }))
@@ -37,9 +35,20 @@ export function AtpTableView({ cycle, table, basis, controls, isInPane }: AtpTab
         </>
       }
       footer={
-        unrankedPlayers.length > 0 && (
-          <Notice title="No result in this cycle" message={formatList(unrankedPlayers.map(formatFullName))} />
-        )
+        <>
+          {sessionCount > 0 && sessionCount < sessions.length && (
+            <AppText
+              variant="caption"
+              color="muted"
+            >{`The latest ${sessionCount} of ${sessions.length} sessions are shown. Tap a player to see them all.`}</AppText>
+          )}
+          {unrankedPlayers.length > 0 && (
+            <Notice
+              title="No result in this cycle"
+              message={formatList(unrankedPlayers.map(formatFullName))}
+            />
+          )}
+        </>
       }
     />
   );

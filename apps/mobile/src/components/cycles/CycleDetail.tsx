@@ -10,7 +10,7 @@ import { Button, CONTENT_PADDING, EmptyState, Section } from "../ui";
 import { AtpTableView } from "./AtpTableView";
 
 /** A cycle's ATP table, in the right column of a tablet. */
-export function CycleDetail({ group, cycle }: CycleContext): ReactElement {
+export function CycleDetail({ group, cycle, paneWidth }: CycleContext & { paneWidth: number }): ReactElement {
   const table = getAtpTable(group, cycle);
   return (
     <>
@@ -22,7 +22,7 @@ export function CycleDetail({ group, cycle }: CycleContext): ReactElement {
         />
       </View>
       {table.rows.length > 0 ? (
-        <AtpTableView isInPane cycle={cycle} table={table} basis="total" />
+        <AtpTableView cycle={cycle} table={table} basis="total" paneWidth={paneWidth} />
       ) : (
         <EmptyState
           icon="podium-outline"

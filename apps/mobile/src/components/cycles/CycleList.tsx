@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useDeferredValue, useState, type ReactElement } from "react";
 
 import { useLayout } from "../../layout/useLayout";
+import { useSafeWidth } from "../../layout/useSafeWidth";
 import { paths } from "../../navigation/paths";
 import { Column, ScrollPane, SplitView } from "../ui";
 import { CycleCard } from "./CycleCard";
@@ -13,6 +14,7 @@ export const CYCLE_LIST_FRACTION = 0.38;
 /** The cycles of `group`, which has at least one. A tablet shows the selected one beside them. */
 export function CycleList({ group }: { group: Group }): ReactElement {
   const { isTablet } = useLayout();
+  const detailWidth = useSafeWidth() * (1 - CYCLE_LIST_FRACTION);
   const cycles = listCycles(group);
   const [selectedId, setSelectedId] = useState<string>();
   const selectedCycle = isTablet ? (findCycle(group, selectedId) ?? cycles[0]) : undefined;
@@ -45,7 +47,11 @@ export function CycleList({ group }: { group: Group }): ReactElement {
     <SplitView
       listFraction={CYCLE_LIST_FRACTION}
       list={list}
-      detail={detailCycle && <CycleDetail key={detailCycle.id} group={group} cycle={detailCycle} />}
+      detail={
+        detailCycle && (
+          <CycleDetail key={detailCycle.id} group={group} cycle={detailCycle} paneWidth={detailWidth} />
+        )
+      }
     />
   );
 }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 
 import { useCycle, type CycleContext } from "../../hooks/cycles/useCycle";
 import { useLayout } from "../../layout/useLayout";
+import { useSafeWidth } from "../../layout/useSafeWidth";
 import { ExportButton } from "../export";
 import { CycleSchoolSheet } from "../export/CycleSchoolSheet";
 import { UpdateLevelsSheet } from "../stats/UpdateLevelsSheet";
@@ -35,6 +36,7 @@ export function CycleScreen({ cycleId }: { cycleId: string }): ReactElement {
 
 function LoadedCycleScreen({ group, cycle }: CycleContext): ReactElement {
   const { isTablet, fontScale } = useLayout();
+  const paneWidth = useSafeWidth();
   const [tabKey, setTabKey] = useState<"ranking" | "sessions">("ranking");
   const [selectedBasis, setSelectedBasis] = useState<RankingBasis>("total");
   const [openSheet, setOpenSheet] = useState<"edit" | "sessions" | "levels" | "grades" | "help">();
@@ -109,7 +111,13 @@ function LoadedCycleScreen({ group, cycle }: CycleContext): ReactElement {
       }
     >
       {isRankingShown ? (
-        <AtpTableView cycle={cycle} table={table} basis={basis} controls={!isTablet && basisToggle} />
+        <AtpTableView
+          cycle={cycle}
+          table={table}
+          basis={basis}
+          paneWidth={paneWidth}
+          controls={!isTablet && basisToggle}
+        />
       ) : (
         <ScrollPane>
           {!hasRanking && (

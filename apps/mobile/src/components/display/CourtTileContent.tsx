@@ -2,7 +2,7 @@ import { SIDES, type PlayerNames, type ReadyMatch, type Size, type Tournament } 
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { bindInitial, formatMatchOrigin } from "../../messages/courtMessages";
+import { bindInitials, formatMatchOrigin } from "../../messages/courtMessages";
 import { createStyleHook, spacing } from "../../theme";
 import { DisplayText } from "./DisplayText";
 import { fitFontSize } from "./fitText";
@@ -51,7 +51,7 @@ export function MatchContent({ tournament, match, names, size }: MatchContentPro
   const captionHeight = size.height * (refereeId ? FRACTIONS.twoLineCaption : FRACTIONS.oneLineCaption);
   const height = (size.height - captionHeight) / 2 - spacing.sm;
   const scoreBox = { width: liveScore ? width * FRACTIONS.score : 0, height };
-  const playerNames = SIDES.map((side) => bindInitial(names.getShortName(match[`player${side}Id`])));
+  const playerNames = SIDES.map((side) => bindInitials(names.getShortName(match[`player${side}Id`])));
   const nameFontSize = Math.min(
     ...playerNames.map((name) =>
       fitFontSize(name, { width: width - scoreBox.width, height }, height * FRACTIONS.name)

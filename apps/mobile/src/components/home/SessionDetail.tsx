@@ -1,5 +1,6 @@
 import {
   formatCount,
+  formatMatchCount,
   getPlayerNames,
   listReadyMatches,
   sortByKeys,
@@ -34,7 +35,7 @@ function SideDetail({ group, tournament, matchCount }: SideDetailProps): ReactEl
   return (
     <Section
       title={name}
-      description={`${formatCount(entrants.length, "player")} · ${isDone ? "finished" : `${readyMatches.length} ready to play`}`}
+      description={`${formatCount(entrants.length, "player")} · ${isDone ? "finished" : `${formatMatchCount(readyMatches.length)} ready`}`}
       action={
         <Button
           variant="primary"

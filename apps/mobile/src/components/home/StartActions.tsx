@@ -18,16 +18,21 @@ interface StartTileProps {
 
 function StartTile({ icon, title, description, path, isPrimary }: StartTileProps): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useLayout();
+  const { fontScale, hasLargeText } = useLayout();
   return (
     <PressableCard
       label={title}
       padding="compact"
       onPress={() => router.navigate(path)}
-      style={[styles.tile, { flexBasis: TILE_MIN_WIDTH * fontScale }, isPrimary && styles.primary]}
+      style={[
+        styles.tile,
+        { flexBasis: TILE_MIN_WIDTH * fontScale },
+        hasLargeText && styles.inline,
+        isPrimary && styles.primary
+      ]}
     >
       <Icon name={icon} size={28} color={isPrimary ? "onAccent" : "accentText"} />
-      <Column gap="none">
+      <Column gap="none" flex={hasLargeText}>
         <AppText variant="cardTitle" color={isPrimary ? "onAccent" : "text"}>
           {title}
         </AppText>
@@ -67,5 +72,6 @@ export function StartActions({ groupId, isProminent }: StartActionsProps): React
 
 const useStyles = createStyleHook((colors) => ({
   tile: { flexGrow: 1 },
+  inline: { flexDirection: "row", alignItems: "center" },
   primary: { backgroundColor: colors.accent, borderColor: colors.accent }
 }));

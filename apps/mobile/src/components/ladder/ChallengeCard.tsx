@@ -9,6 +9,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { useLayout } from "../../layout/useLayout";
+import { bindInitials } from "../../messages/courtMessages";
 import { describeRankChange, getChallengeSideNames } from "../../messages/ladderMessages";
 import { describeResult } from "../../messages/scoreMessages";
 import { spacing } from "../../theme";
@@ -29,14 +30,19 @@ function PlayerLine({ name, previousRank, movement, score, isWinner }: PlayerLin
   const color = isWinner ? "text" : "muted";
   return (
     <Row>
-      <AppText variant="cardTitle" color={color} flex>
-        {name}
+      <AppText variant={isWinner ? "cardTitle" : "body"} color={color} flex>
+        {bindInitials(name)}
       </AppText>
       <TrendArrow
         rankChange={movement}
         text={movement === 0 ? formatOrdinal(previousRank) : `${previousRank} to ${previousRank - movement}`}
       />
-      <AppText variant="section" color={color} align="right" style={{ width: SCORE_WIDTH * fontScale }}>
+      <AppText
+        variant="section"
+        color={isWinner ? "accentText" : color}
+        align="right"
+        style={{ width: SCORE_WIDTH * fontScale }}
+      >
         {score}
       </AppText>
     </Row>

@@ -1,5 +1,5 @@
 import type { LadderRow } from "@classcourt/domain";
-import { useEffect, useState, type ReactElement } from "react";
+import { createContext, use, useEffect, useState, type ReactElement } from "react";
 import { Animated, Easing, Platform, type CellRendererProps } from "react-native";
 
 import { useReducedMotion } from "../../hooks/common/useReducedMotion";
@@ -9,8 +9,11 @@ const MOVE_DURATION_MS = 550;
 const ROW_TEXT_HEIGHT = 40;
 const ROW_SPACING_HEIGHT = 24;
 
-/** Every row has this height, so that a change of index is a known distance. */
-export function getRowHeight(fontScale: number): number {
+/** The measured height of each rendered row, by player id. */
+export const RowHeightsContext = createContext(new Map<string, number>());
+
+/** The height of a row whose name takes one line. */
+export function getMinRowHeight(fontScale: number): number {
   return Math.round(ROW_SPACING_HEIGHT + ROW_TEXT_HEIGHT * Math.max(1, fontScale));
 }
 
@@ -20,8 +23,15 @@ interface CellMove {
 }
 
 /** A list cell that slides from its previous index to its new one. */
-export function LadderCell({ index, style, onLayout, children }: CellRendererProps<LadderRow>): ReactElement {
-  const height = getRowHeight(useLayout().fontScale);
+export function LadderCell({
+  item,
+  index,
+  style,
+  onLayout,
+  children
+}: CellRendererProps<LadderRow>): ReactElement {
+  const minHeight = getMinRowHeight(useLayout().fontScale);
+  const rowHeights = use(RowHeightsContext);
   const isMotionReduced = useReducedMotion();
   const [previousIndex, setPreviousIndex] = useState(index);
   const [move, setMove] = useState<CellMove>();
@@ -31,7 +41,7 @@ export function LadderCell({ index, style, onLayout, children }: CellRendererPro
     setPreviousIndex(index);
     // A rising row passes over a falling one, and both pass over the rows between them.
     const zIndex = rowDistance > 0 ? 2 : 1;
-    if (!isMotionReduced) setMove({ offset: new Animated.Value(rowDistance * height), zIndex });
+    if (!isMotionReduced) setMove({ offset: new Animated.Value(rowDistance * minHeight), zIndex });
   }
 
   useEffect(() => {
@@ -48,8 +58,11 @@ export function LadderCell({ index, style, onLayout, children }: CellRendererPro
 
   return (
     <Animated.View
-      onLayout={onLayout}
-      style={[style, { height, zIndex: move?.zIndex, transform: [{ translateY: move?.offset ?? 0 }] }]}
+      onLayout={(event) => {
+        rowHeights.set(item.player.id, event.nativeEvent.layout.height);
+        onLayout?.(event);
+      }}
+      style={[style, { minHeight, zIndex: move?.zIndex, transform: [{ translateY: move?.offset ?? 0 }] }]}
     >
       {children}
     </Animated.View>

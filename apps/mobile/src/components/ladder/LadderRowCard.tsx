@@ -5,7 +5,17 @@ import { View } from "react-native";
 
 import { paths } from "../../navigation/paths";
 import { createStyleHook, radius, solidBorder, spacing } from "../../theme";
-import { AppText, Column, describeTrend, Icon, IconButton, PODIUM_SIZE, Touchable, TrendArrow } from "../ui";
+import {
+  AppText,
+  Column,
+  describeTrend,
+  Icon,
+  IconButton,
+  PODIUM_SIZE,
+  Row,
+  Touchable,
+  TrendArrow
+} from "../ui";
 
 /** The fields of the row are separate props, so that a save renders only the rows that it changed. */
 interface LadderRowCardProps extends LadderRow {
@@ -70,15 +80,17 @@ export const LadderRowCard = memo(function LadderRowCard({
           {rank}
         </AppText>
         <Column gap="none" flex>
-          <AppText variant="cardTitle" color={textColor} numberOfLines={1}>
+          <AppText variant="cardTitle" color={textColor}>
             {fullName}
           </AppText>
-          <AppText color={detailColor} numberOfLines={1}>
-            {`${statusText ? `${statusText} · ` : ""}${winCount} W · ${lossCount} L`}
-          </AppText>
+          <Row gap="xs">
+            {isOpponent && <Icon name="flash" size={16} color="accentText" />}
+            <AppText color={detailColor} numberOfLines={1} flex>
+              {`${statusText ? `${statusText} · ` : ""}${winCount} W · ${lossCount} L`}
+            </AppText>
+            {movement !== 0 && <TrendArrow rankChange={movement} color={selectedColor} />}
+          </Row>
         </Column>
-        {movement !== 0 && <TrendArrow rankChange={movement} color={selectedColor} />}
-        {isOpponent && <Icon name="flash" color="accentText" />}
       </Touchable>
       <IconButton
         icon="stats-chart-outline"
@@ -92,7 +104,7 @@ export const LadderRowCard = memo(function LadderRowCard({
 
 const useStyles = createStyleHook((colors) => ({
   card: {
-    flex: 1,
+    flexGrow: 1,
     flexDirection: "row",
     alignItems: "center",
     marginBottom: 6,
@@ -110,7 +122,8 @@ const useStyles = createStyleHook((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    paddingLeft: spacing.sm
+    paddingLeft: spacing.sm,
+    paddingVertical: spacing.sm
   },
   rank: { minWidth: 36, flexShrink: 0 }
 }));

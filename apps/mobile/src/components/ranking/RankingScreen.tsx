@@ -24,11 +24,13 @@ function Ranking({ group, tournament, names }: TournamentContext): ReactElement 
   const { isTablet } = useLayout();
   const tournaments = listLinkedTournaments(group, tournament);
   const isDone = tournament.status === "done";
+  // Without a podium, the summary would leave its column empty.
+  const isSplit = isTablet && isDone;
   const summary = <RankingSummary group={group} tournament={tournament} names={names} />;
   const rows = usePositionRows(tournament, names);
   const list = (
     <RowList key={tournament.id} playerCount={tournament.entrants.length}>
-      {!isTablet && summary}
+      {!isSplit && summary}
       {rows}
     </RowList>
   );
@@ -48,7 +50,7 @@ function Ranking({ group, tournament, names }: TournamentContext): ReactElement 
       }
       footer={<RankingFooter group={group} tournament={tournament} />}
     >
-      {isTablet ? <SplitView list={<ScrollPane>{summary}</ScrollPane>} detail={list} /> : list}
+      {isSplit ? <SplitView list={<ScrollPane>{summary}</ScrollPane>} detail={list} /> : list}
     </Screen>
   );
 }

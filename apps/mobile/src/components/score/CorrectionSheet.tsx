@@ -9,8 +9,9 @@ import {
 import type { ReactElement } from "react";
 
 import { useAction } from "../../hooks/common/useAction";
+import { bindInitials } from "../../messages/courtMessages";
 import { describeResult, formatSideNames, getSideNames } from "../../messages/scoreMessages";
-import { AppText, Button, ErrorNotice, ListCard, ListRow, Notice, Row, Sheet } from "../ui";
+import { Button, ErrorNotice, ListCard, ListRow, Notice, Row, Sheet } from "../ui";
 
 interface CorrectionSheetProps {
   /** The change, in the teacher's words. */
@@ -26,8 +27,8 @@ function DiscardedResultRow({ match, names }: { match: Match; names: PlayerNames
   const result = getMatchResult(match);
   return (
     <ListRow
-      title={`${match.label}: ${formatSideNames(sideNames)}`}
-      description={result && describeResult(result, sideNames)}
+      title={bindInitials(formatSideNames(sideNames))}
+      description={result && `${match.label} · ${describeResult(result, sideNames)}`}
     />
   );
 }
@@ -71,9 +72,18 @@ export function CorrectionSheet({
   );
   return (
     <Sheet title="Later matches are already played" subtitle={description} onClose={onCancel} footer={footer}>
+      {canKeepBracket && (
+        <Notice
+          tone="accent"
+          message="Keep the bracket to change only this score and the pool table. The qualifiers and later results stay, even after other pool corrections."
+        />
+      )}
       {hasDiscards ? (
         <>
-          <Notice tone="warning" message={`This correction discards ${resultCountText}:`} />
+          <Notice
+            tone="warning"
+            message={`${canKeepBracket ? "Otherwise, this" : "This"} correction discards ${resultCountText}:`}
+          />
           <ListCard>
             {discardedMatches.map((match) => (
               <DiscardedResultRow key={match.id} match={match} names={names} />
@@ -82,12 +92,6 @@ export function CorrectionSheet({
         </>
       ) : (
         <Notice tone="success" message="No result will be discarded: the same players still meet." />
-      )}
-      {canKeepBracket && (
-        <AppText color="muted">
-          Keep the bracket to change this score and the pool table only. The qualifiers and every later result
-          then stay as they are, also through further pool corrections.
-        </AppText>
       )}
     </Sheet>
   );

@@ -19,9 +19,6 @@ import { ATTENDANCE_APPEARANCES, AttendanceChip } from "./AttendanceChip";
 import { NameGrid } from "./NameGrid";
 import { usePaneWidths } from "./SetupPanes";
 
-/** The content width of a tablet's dialog, which can also hold this grid. */
-const MAX_GRID_WIDTH = 488;
-
 const MARKING_OPTIONS = [
   { status: "absent", label: "Absent" },
   { status: "refereeOnly", label: "Referee only" }
@@ -33,13 +30,16 @@ interface AttendanceGridProps {
   onChange(attendance: Attendance): void;
   /** Offers "Referee only" beside "Absent". */
   hasRefereeOption?: boolean;
+  /** For a container that is narrower than the setup's main pane. */
+  maxWidth?: number;
 }
 
 export function AttendanceGrid({
   group,
   attendance,
   onChange,
-  hasRefereeOption
+  hasRefereeOption,
+  maxWidth = Infinity
 }: AttendanceGridProps): ReactElement {
   const app = useApp();
   const { mainWidth } = usePaneWidths();
@@ -71,6 +71,7 @@ export function AttendanceGrid({
         <Button
           variant="ghost"
           label="Everyone present"
+          isDisabled={absentCount === 0}
           onPress={() => changeStatus(attendance.absentPlayerIds, "present")}
         />
       }
@@ -101,7 +102,7 @@ export function AttendanceGrid({
       <NameGrid
         players={players}
         names={names}
-        width={Math.min(MAX_GRID_WIDTH, mainWidth)}
+        width={Math.min(maxWidth, mainWidth)}
         renderChip={({ id }, name) => (
           <AttendanceChip
             key={id}

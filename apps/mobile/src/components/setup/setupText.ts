@@ -15,8 +15,8 @@ export const PLACEMENT_LABELS: Record<FullFormula["placement"], string> = {
 };
 
 /** (4, 7) → "4–7"; (4, 4) → "4". */
-export function formatRange(min: number, max: number, separator = "–"): string {
-  return min === max ? String(min) : `${min}${separator}${max}`;
+export function formatRange(min: number, max: number): string {
+  return min === max ? String(min) : `${min}–${max}`;
 }
 
 /** [4, 3, 3] → "1 pool of 4 and 2 pools of 3". */

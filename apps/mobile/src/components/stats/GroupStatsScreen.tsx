@@ -4,6 +4,7 @@ import { useDeferredValue, useState, type ReactElement } from "react";
 
 import { useGroup } from "../../hooks/common/useGroups";
 import { useLayout } from "../../layout/useLayout";
+import { useSafeWidth } from "../../layout/useSafeWidth";
 import { paths } from "../../navigation/paths";
 import { ExportButton } from "../export";
 import { AppText, EmptyState, IconButton, MissingRecordScreen, Screen, ScrollPane, SplitView } from "../ui";
@@ -21,7 +22,8 @@ export function GroupStatsScreen({ groupId }: { groupId: string }): ReactElement
 }
 
 function LoadedGroupStatsScreen({ group }: { group: Group }): ReactElement {
-  const { isTablet, width } = useLayout();
+  const { isTablet } = useLayout();
+  const width = useSafeWidth();
   const [scope, setScope] = useState<StatsScope>({});
   const [sort, setSort] = useState(DEFAULT_SORT);
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);

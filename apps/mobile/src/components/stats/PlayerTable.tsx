@@ -1,6 +1,6 @@
 import { sumBy, type Player } from "@classcourt/domain";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { FlatList, ScrollView, View } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { useLayout, type Layout } from "../../layout/useLayout";
 import { createStyleHook, radius, spacing } from "../../theme";
@@ -32,7 +32,7 @@ interface PlayerTableProps<Item, ItemColumn extends TableColumn<Item>> {
   footer?: ReactNode;
 }
 
-/** A virtualized table with one row per player. On a tablet it scrolls sideways when `columns` do not fit. */
+/** A virtualized table with one row per player. `columns` must fit its pane: see `getMinTableWidth`. */
 export function PlayerTable<Item extends { player: Player }, ItemColumn extends TableColumn<Item>>({
   columns,
   rows,
@@ -59,8 +59,9 @@ export function PlayerTable<Item extends { player: Player }, ItemColumn extends 
       <TableHeader columns={columns} sort={sort} />
     </View>
   );
-  const table = (
+  return (
     <>
+      {isHeaderFixed && controlsView}
       {isHeaderFixed && headings}
       {/* FlashList would measure the rows two at a time before the first paint. */}
       <FlatList
@@ -89,29 +90,15 @@ export function PlayerTable<Item extends { player: Player }, ItemColumn extends 
         ListFooterComponent={
           <>
             <View style={[styles.frame, styles.bottom]} />
-            <View style={CONTENT_PADDING}>{footer}</View>
+            <Column style={CONTENT_PADDING}>{footer}</Column>
           </>
         }
       />
     </>
   );
-  return (
-    <>
-      {isHeaderFixed && controlsView}
-      {isTablet ? (
-        <ScrollView horizontal bounces={false} style={styles.fill} contentContainerStyle={styles.grow}>
-          <View style={[styles.grow, { width: getMinTableWidth(columns, layout) }]}>{table}</View>
-        </ScrollView>
-      ) : (
-        table
-      )}
-    </>
-  );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  fill: { flex: 1 },
-  grow: { flexGrow: 1 },
   controls: { paddingHorizontal: spacing.lg },
   frame: {
     marginHorizontal: spacing.lg,

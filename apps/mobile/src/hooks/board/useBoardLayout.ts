@@ -1,8 +1,8 @@
 import { listTimedSides, type Tournament } from "@classcourt/domain";
 import { useState } from "react";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLayout } from "../../layout/useLayout";
+import { useSafeWidth } from "../../layout/useSafeWidth";
 
 export const SIDEBAR_WIDTH = 310;
 
@@ -17,7 +17,7 @@ interface BoardLayout {
 
 export function useBoardLayout(tournaments: readonly Tournament[]): BoardLayout {
   const { width, isShort, isWide } = useLayout();
-  const { left, right } = useSafeAreaInsets();
+  const safeWidth = useSafeWidth();
   const [prefersSideBySide, setPrefersSideBySide] = useState(false);
   const isPair = tournaments.length > 1;
   // In a short window, a switch or a timer above the tabs would leave no height for the matches.
@@ -29,6 +29,6 @@ export function useBoardLayout(tournaments: readonly Tournament[]): BoardLayout 
     hasSidebar,
     isSideBySide,
     setSideBySide: canShowBoth ? setPrefersSideBySide : undefined,
-    paneWidth: (width - left - right - (hasSidebar ? SIDEBAR_WIDTH : 0)) / (isSideBySide ? 2 : 1)
+    paneWidth: (safeWidth - (hasSidebar ? SIDEBAR_WIDTH : 0)) / (isSideBySide ? 2 : 1)
   };
 }

@@ -9,6 +9,8 @@ import { saveAttendance } from "../../../state/tournamentCommands";
 import { AttendanceGrid } from "../../setup/AttendanceGrid";
 import { AppText, Notice, Sheet, SubmitFooter } from "../../ui";
 
+const DIALOG_CONTENT_WIDTH = 488;
+
 export function AttendanceSheet({ group, tournament, names, onClose }: TournamentSheetProps): ReactElement {
   const app = useApp();
   const [openedAt] = useState(() => getTimestamp(app));
@@ -58,6 +60,7 @@ export function AttendanceSheet({ group, tournament, names, onClose }: Tournamen
         hasRefereeOption={
           initialAttendance.refereeOnlyIds.length > 0 || sides.some(({ courtPlan }) => courtPlan.hasReferees)
         }
+        maxWidth={DIALOG_CONTENT_WIDTH}
         onChange={setAttendance}
       />
       {change.nonEntrantIds.length > 0 && (

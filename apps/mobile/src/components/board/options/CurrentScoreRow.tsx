@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { useLayout } from "../../../layout/useLayout";
+import { bindInitials } from "../../../messages/courtMessages";
 import { getSideNames } from "../../../messages/scoreMessages";
 import { spacing, touchSize } from "../../../theme";
 import { AppText, Column, Input, Row } from "../../ui";
@@ -17,7 +18,7 @@ interface CurrentScoreRowProps {
 }
 
 export function CurrentScoreRow({ match, names, onChange }: CurrentScoreRowProps): ReactElement {
-  const { fontScale } = useLayout();
+  const { fontScale, hasLargeText } = useLayout();
   const { court, label, liveScore } = match;
   const [texts, setTexts] = useState({
     A: String(liveScore?.scoreA ?? ""),
@@ -32,33 +33,45 @@ export function CurrentScoreRow({ match, names, onChange }: CurrentScoreRowProps
     onChange({ scoreA: Number(nextTexts.A), scoreB: Number(nextTexts.B) });
   }
 
+  const inputs = SIDES.map((side) => (
+    <Input
+      key={side}
+      label={`Current score of ${sideNames[side]}`}
+      value={texts[side]}
+      placeholder="0"
+      inputMode="numeric"
+      returnKeyType="done"
+      maxLength={String(MAX_SCORE).length}
+      selectTextOnFocus
+      onChangeText={(text) => changeText(side, text)}
+      style={[styles.input, { width: Math.max(touchSize.standard, TWO_DIGIT_WIDTH * fontScale) }]}
+    />
+  ));
   return (
     <Column gap="xs" style={styles.row}>
       <AppText variant="caption" color={isTied ? "warning" : "muted"} align="center">
         {`${court === undefined ? label : `Court ${court}`}${isTied ? " · a tied score is not taken" : ""}`}
       </AppText>
-      <Row>
-        <AppText variant="label" align="right" flex>
-          {sideNames.A}
-        </AppText>
-        {SIDES.map((side) => (
-          <Input
-            key={side}
-            label={`Current score of ${sideNames[side]}`}
-            value={texts[side]}
-            placeholder="0"
-            inputMode="numeric"
-            returnKeyType="done"
-            maxLength={String(MAX_SCORE).length}
-            selectTextOnFocus
-            onChangeText={(text) => changeText(side, text)}
-            style={[styles.input, { width: Math.max(touchSize.standard, TWO_DIGIT_WIDTH * fontScale) }]}
-          />
-        ))}
-        <AppText variant="label" flex>
-          {sideNames.B}
-        </AppText>
-      </Row>
+      {hasLargeText ? (
+        SIDES.map((side, index) => (
+          <Row key={side}>
+            <AppText variant="label" flex>
+              {bindInitials(sideNames[side])}
+            </AppText>
+            {inputs[index]}
+          </Row>
+        ))
+      ) : (
+        <Row>
+          <AppText variant="label" align="right" flex>
+            {bindInitials(sideNames.A)}
+          </AppText>
+          {inputs}
+          <AppText variant="label" flex>
+            {bindInitials(sideNames.B)}
+          </AppText>
+        </Row>
+      )}
     </Column>
   );
 }

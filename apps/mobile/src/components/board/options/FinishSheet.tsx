@@ -10,6 +10,7 @@ import {
 import { useState, type ReactElement } from "react";
 
 import type { TournamentSheetProps } from "../../../hooks/common/useTournament";
+import { bindInitials } from "../../../messages/courtMessages";
 import { getErrorMessage } from "../../../messages/getErrorMessage";
 import { useApp } from "../../../providers/AppProvider";
 import { finishTournament } from "../../../state/tournamentCommands";
@@ -48,7 +49,7 @@ export function FinishSheet({ tournament, names, onClose }: TournamentSheetProps
             <Notice tone="warning" message={getErrorMessage(refusal)} />
           ) : (
             <AppText variant="label" align="center">
-              {describePodium({ rows, names })}
+              {bindInitials(describePodium({ rows, names }))}
             </AppText>
           )}
           <SubmitFooter

@@ -2,7 +2,7 @@ import type { Player } from "@classcourt/domain";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { bindInitial } from "../../../messages/courtMessages";
+import { bindInitials } from "../../../messages/courtMessages";
 import { spacing, touchSize } from "../../../theme";
 import { AppText } from "../../ui";
 
@@ -18,7 +18,7 @@ export function PlayerLabel({ player, name, isOnAccent }: PlayerLabelProps): Rea
   return (
     <>
       <AppText variant="label" color={isOnAccent ? "onAccent" : "text"} flex style={rowStyles.name}>
-        {bindInitial(name)}
+        {bindInitials(name)}
       </AppText>
       <AppText
         variant="caption"

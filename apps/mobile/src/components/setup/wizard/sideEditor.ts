@@ -43,5 +43,5 @@ export function describeMatchesPerPlayer({
   minMatchesPerPlayer: min,
   maxMatchesPerPlayer: max
 }: FormulaSummary): string {
-  return `each player plays ${formatRange(min, max, " to ")} matches`;
+  return `${formatRange(min, max)} matches each`;
 }
