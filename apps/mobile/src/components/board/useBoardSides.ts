@@ -22,10 +22,12 @@ export function useBoardSides(
       tournaments.map((tournament) => [tournament.id, getDefaultTab(listBoardTabs(tournament, options)).key])
     )
   );
+  const selectTab: SelectTab = (tournamentId, tabKey) =>
+    setTabKeys((keys) => ({ ...keys, [tournamentId]: tabKey }));
   const sides = tournaments.map((tournament) => {
     const tabs = listBoardTabs(tournament, options);
     const selectedTab = tabs.find(({ key }) => key === tabKeys[tournament.id]) ?? getDefaultTab(tabs);
     return { tournament, tabs, selectedTab };
   });
-  return [sides, (tournamentId, tabKey) => setTabKeys((keys) => ({ ...keys, [tournamentId]: tabKey }))];
+  return [sides, selectTab];
 }

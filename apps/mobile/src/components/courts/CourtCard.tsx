@@ -1,4 +1,4 @@
-import { SIDES, type GymCourt, type PlayerNames, type Tournament } from "@classcourt/domain";
+import { SIDES, type GymCourt, type PlayerNames, type ReadyMatch, type Tournament } from "@classcourt/domain";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -27,49 +27,50 @@ function describeFreeCourt({ name, status, linkedTournamentId }: Tournament): st
   return linkedTournamentId ? `${name} · no match for it yet` : "No match for it yet";
 }
 
-type CourtCardProps = GymCourt & MatchHandlers & { names: PlayerNames };
+function FreeCourtCard({ court, tournament }: Pick<GymCourt, "court" | "tournament">): ReactElement {
+  const styles = useStyles();
+  return (
+    <View accessible role="group" aria-label={`Court ${court}: free`} style={[styles.card, styles.freeCard]}>
+      <CourtNumber court={court} isFree />
+      <View style={styles.details}>
+        <AppText variant="section" color="muted">
+          Free
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {describeFreeCourt(tournament)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
 
-export function CourtCard({
+interface MatchCourtCardProps extends MatchHandlers {
+  court: number;
+  match: ReadyMatch;
+  names: PlayerNames;
+  label: string;
+  origin: string;
+}
+
+/** It takes texts in place of the tournament, so that a score renders only the court that it frees. */
+function MatchCourtCard({
   court,
-  tournament,
   match,
   names,
+  label,
+  origin,
   onOpenMatch,
   onMoveMatch
-}: CourtCardProps): ReactElement {
+}: MatchCourtCardProps): ReactElement {
   const styles = useStyles();
-  if (!match) {
-    return (
-      <View
-        accessible
-        role="group"
-        aria-label={`Court ${court}: free`}
-        style={[styles.card, styles.freeCard]}
-      >
-        <CourtNumber court={court} isFree />
-        <View style={styles.details}>
-          <AppText variant="section" color="muted">
-            Free
-          </AppText>
-          <AppText variant="caption" color="muted">
-            {describeFreeCourt(tournament)}
-          </AppText>
-        </View>
-      </View>
-    );
-  }
   const { liveScore, refereeId } = match;
   return (
     <View style={styles.card}>
-      <Touchable
-        label={describeCourtMatch(tournament, match, names)}
-        onPress={() => onOpenMatch(match.tournamentId, match.id)}
-        style={styles.match}
-      >
+      <Touchable label={label} onPress={() => onOpenMatch(match.tournamentId, match.id)} style={styles.match}>
         <CourtNumber court={court} />
         <View style={styles.details}>
           <AppText variant="caption" color="accentText">
-            {formatMatchOrigin(tournament, match) + (liveScore ? " · Live" : "")}
+            {origin + (liveScore ? " · Live" : "")}
           </AppText>
           {SIDES.map((side) => (
             <Row key={side}>
@@ -95,6 +96,30 @@ export function CourtCard({
         onPress={() => onMoveMatch(match.tournamentId, match.id)}
       />
     </View>
+  );
+}
+
+type CourtCardProps = GymCourt & MatchHandlers & { names: PlayerNames };
+
+export function CourtCard({
+  court,
+  tournament,
+  match,
+  names,
+  onOpenMatch,
+  onMoveMatch
+}: CourtCardProps): ReactElement {
+  if (!match) return <FreeCourtCard court={court} tournament={tournament} />;
+  return (
+    <MatchCourtCard
+      court={court}
+      match={match}
+      names={names}
+      label={describeCourtMatch(tournament, match, names)}
+      origin={formatMatchOrigin(tournament, match)}
+      onOpenMatch={onOpenMatch}
+      onMoveMatch={onMoveMatch}
+    />
   );
 }
 

@@ -3,6 +3,7 @@ import {
   listWaitingMatches,
   type PlayerNames,
   type QueueEntry,
+  type ReadyMatch,
   type Tournament
 } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
@@ -21,18 +22,57 @@ function describeWait(entry: QueueEntry | undefined): string {
   return entry.isBlocked ? "after their current match" : "get ready";
 }
 
+interface QueueRowProps extends MatchHandlers {
+  match: ReadyMatch;
+  names: PlayerNames;
+  position: number;
+  waitText: string;
+}
+
+function QueueRow({
+  match,
+  names,
+  position,
+  waitText,
+  onOpenMatch,
+  onMoveMatch
+}: QueueRowProps): ReactElement {
+  const pairing = formatPairing(match, names);
+  const caption = `${match.label} · ${waitText}`;
+  return (
+    <Row gap="none">
+      <Touchable
+        label={`Next ${position}: ${pairing}, ${caption}`}
+        onPress={() => onOpenMatch(match.tournamentId, match.id)}
+        style={styles.match}
+      >
+        <AppText variant="section" color="accentText" align="center" style={styles.position}>
+          {position}
+        </AppText>
+        <Column gap="none" flex>
+          <AppText variant="cardTitle">{bindInitials(pairing)}</AppText>
+          <AppText variant="caption" color="muted">
+            {caption}
+          </AppText>
+        </Column>
+      </Touchable>
+      <IconButton
+        icon="enter-outline"
+        color="muted"
+        label={`Put ${pairing} on a court`}
+        onPress={() => onMoveMatch(match.tournamentId, match.id)}
+      />
+    </Row>
+  );
+}
+
 interface QueueSectionProps extends MatchHandlers {
   tournament: Tournament;
   names: PlayerNames;
 }
 
 /** The next rotation of one side and, on request, the matches that wait behind it. */
-export function QueueSection({
-  tournament,
-  names,
-  onOpenMatch,
-  onMoveMatch
-}: QueueSectionProps): ReactElement {
+export function QueueSection({ tournament, names, ...handlers }: QueueSectionProps): ReactElement {
   const [laterRowCount, setLaterRowCount] = useState(0);
   const entries = listNextMatches(tournament);
   const queue = [...new Set([...entries.map(({ match }) => match), ...listWaitingMatches(tournament)])];
@@ -44,35 +84,16 @@ export function QueueSection({
     >
       {queue.length > 0 && (
         <ListCard>
-          {visibleMatches.map((match, index) => {
-            const pairing = formatPairing(match, names);
-            const caption = `${match.label} · ${describeWait(entries.at(index))}`;
-            return (
-              <Row key={match.id} gap="none">
-                <Touchable
-                  label={`Next ${index + 1}: ${pairing}, ${caption}`}
-                  onPress={() => onOpenMatch(match.tournamentId, match.id)}
-                  style={styles.match}
-                >
-                  <AppText variant="section" color="accentText" align="center" style={styles.position}>
-                    {index + 1}
-                  </AppText>
-                  <Column gap="none" flex>
-                    <AppText variant="cardTitle">{bindInitials(pairing)}</AppText>
-                    <AppText variant="caption" color="muted">
-                      {caption}
-                    </AppText>
-                  </Column>
-                </Touchable>
-                <IconButton
-                  icon="enter-outline"
-                  color="muted"
-                  label={`Put ${pairing} on a court`}
-                  onPress={() => onMoveMatch(match.tournamentId, match.id)}
-                />
-              </Row>
-            );
-          })}
+          {visibleMatches.map((match, index) => (
+            <QueueRow
+              key={match.id}
+              {...handlers}
+              match={match}
+              names={names}
+              position={index + 1}
+              waitText={describeWait(entries.at(index))}
+            />
+          ))}
         </ListCard>
       )}
       {queue.length > visibleMatches.length && (

@@ -5,12 +5,12 @@ import {
   getAtpTable,
   getCycleStatus
 } from "@classcourt/domain";
-import { useDeferredValue, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { useToday } from "../../hooks/common/useToday";
 import type { CycleContext } from "../../hooks/cycles/useCycle";
 import { LeaderRow } from "../stats/LeaderRow";
-import { AppText, Badge, Column, Divider, Icon, PODIUM_SIZE, PressableCard, Row } from "../ui";
+import { AppText, Badge, Column, Divider, Icon, PODIUM_SIZE, PressableCard, Row, useIsPainted } from "../ui";
 import { formatCyclePeriod } from "./cycleText";
 
 const STATUS_LABELS = { upcoming: "Upcoming", current: "Current", ended: "Ended" };
@@ -23,7 +23,7 @@ interface CycleCardProps extends CycleContext {
 export function CycleCard({ group, cycle, isSelected, onPress }: CycleCardProps): ReactElement {
   const status = getCycleStatus(group, cycle, useToday());
   // The leaders need every tournament of the cycle decoded, so they follow in a background render.
-  const hasLeaders = useDeferredValue(true, false);
+  const hasLeaders = useIsPainted();
   const leaders = hasLeaders ? getAtpTable(group, cycle).rows.slice(0, PODIUM_SIZE) : [];
   const sessionsLabel = formatCount(countCycleSessions(group, cycle), "session");
   const period = formatCyclePeriod(cycle);

@@ -1,4 +1,4 @@
-import { listRunningSessions } from "@classcourt/domain";
+import { listRunningSessions, type Group } from "@classcourt/domain";
 import { router } from "expo-router";
 import { useDeferredValue, useState, type ReactElement } from "react";
 
@@ -21,11 +21,22 @@ import { Welcome } from "./Welcome";
 /** The other rows mount after the first paint. */
 const INITIAL_GROUP_ROW_COUNT = 8;
 
+/** `useGroups` renders its caller on every change of focus, so the content is a separate component. */
 export function HomeScreen(): ReactElement {
-  const { isTablet } = useLayout();
   const groups = useGroups();
-  const groupRowCount = useDeferredValue(Infinity, INITIAL_GROUP_ROW_COUNT);
   const [recentGroup] = useSelectedGroup();
+  return <HomeContent groups={groups} recentGroup={recentGroup} />;
+}
+
+function HomeContent({
+  groups,
+  recentGroup
+}: {
+  groups: readonly Group[];
+  recentGroup?: Group;
+}): ReactElement {
+  const { isTablet } = useLayout();
+  const groupRowCount = useDeferredValue(Infinity, INITIAL_GROUP_ROW_COUNT);
   const sessions = listRunningSessions(groups);
   /** The id of the group or tournament that a tablet shows in its right column. */
   const [selectedId, setSelectedId] = useState<string>();

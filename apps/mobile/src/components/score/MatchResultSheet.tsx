@@ -2,10 +2,10 @@ import {
   getEntryScoring,
   getMatchResult,
   listCourtCalls,
-  previewCorrection,
   type CorrectionOptions,
   type CorrectionPreview,
   type Match,
+  type MatchResult,
   type ScoreEntry
 } from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
@@ -24,10 +24,12 @@ const FORFEIT_REASONS = ["forfeit", "absent"] as const;
 /** A withdrawal leaves earlier results as they are, so it is not a correction. */
 const CORRECTION_FORFEIT_REASONS = ["forfeit"] as const;
 
-interface MatchResultSheetProps extends Pick<SheetProps, "title" | "subtitle" | "badge" | "onClose"> {
+export interface MatchSheetProps {
   context: TournamentContext;
-  /** Ready or done. */
   match: Match;
+  /** What replacing the match's result by `result` does to the current tournament. */
+  getPreview(result?: MatchResult): CorrectionPreview | undefined;
+  onClose(): void;
 }
 
 interface PendingCorrection {
@@ -40,8 +42,9 @@ interface PendingCorrection {
 export function MatchResultSheet({
   context: { tournament, names },
   match,
+  getPreview,
   ...sheetProps
-}: MatchResultSheetProps): ReactElement {
+}: MatchSheetProps & Pick<SheetProps, "title" | "subtitle" | "badge">): ReactElement {
   const app = useApp();
   const [correction, setCorrection] = useState<PendingCorrection>();
   const sideNames = getSideNames(match, names);
@@ -62,7 +65,7 @@ export function MatchResultSheet({
   }
 
   async function submitEntry(entry?: ScoreEntry): Promise<void> {
-    const preview = isDone ? previewCorrection(tournament, match.id, entry?.result) : undefined;
+    const preview = isDone ? getPreview(entry?.result) : undefined;
     if (preview && (preview.hasPlayedDependent || preview.discardedMatches.length > 0)) {
       setCorrection({ entry, preview });
     } else {

@@ -1,12 +1,19 @@
-import { findMatch, listAbsentPlayerIds, type Match } from "@classcourt/domain";
+import {
+  findMatch,
+  listAbsentPlayerIds,
+  previewCorrection,
+  type Match,
+  type MatchResult
+} from "@classcourt/domain";
 import { useState, type ReactElement } from "react";
 
+import { useStableCallback } from "../../hooks/common/useStableCallback";
 import { useTournament, type TournamentContext } from "../../hooks/common/useTournament";
 import { describeScoring, formatSideNames, getSideNames } from "../../messages/scoreMessages";
 import { AccentProvider } from "../../theme";
 import { Badge, Notice, Sheet } from "../ui";
 import { AbsenceSheet } from "./AbsenceSheet";
-import { MatchResultSheet } from "./MatchResultSheet";
+import { MatchResultSheet, type MatchSheetProps } from "./MatchResultSheet";
 
 interface MatchScoreSheetProps {
   tournamentId: string;
@@ -25,21 +32,9 @@ function getSubtitle({ status, court, refereeId }: Match, { tournament, names }:
     .join(" · ");
 }
 
-function MatchStatusSheet({ tournamentId, matchId, onClose }: MatchScoreSheetProps): ReactElement {
-  const context = useTournament(tournamentId);
-  // A save changes the match just before the sheet closes; the sheet keeps showing the one that it opened on.
-  const [initialTournament] = useState(context?.tournament);
-  const match = initialTournament && findMatch(initialTournament, matchId);
-  if (!context || !match) {
-    return (
-      <Sheet title="Match not found" onClose={onClose}>
-        <Notice message="This match no longer exists. Close this sheet and pick another." />
-      </Sheet>
-    );
-  }
-
-  const { name, split, isFinishedEarly } = initialTournament;
-  const absentPlayerIds = listAbsentPlayerIds(initialTournament, match);
+function MatchStatusSheet({ context, match, getPreview, onClose }: MatchSheetProps): ReactElement {
+  const { name, split, isFinishedEarly } = context.tournament;
+  const absentPlayerIds = listAbsentPlayerIds(context.tournament, match);
   const sideNames = getSideNames(match, context.names);
   const sheetProps = {
     title: match.label,
@@ -67,13 +62,31 @@ function MatchStatusSheet({ tournamentId, matchId, onClose }: MatchScoreSheetPro
           subtitle={getSubtitle(match, context)}
           context={context}
           match={match}
+          getPreview={getPreview}
         />
       )}
     </AccentProvider>
   );
 }
 
+/** A save changes the match just before the sheet closes, so the sheet renders the state that it opened on. */
+function SnapshotSheet({ tournamentId, matchId, onClose }: MatchScoreSheetProps): ReactElement {
+  const context = useTournament(tournamentId);
+  const [initialContext] = useState(context);
+  const getPreview = useStableCallback(
+    (result?: MatchResult) => context && previewCorrection(context.tournament, matchId, result)
+  );
+  const match = initialContext && findMatch(initialContext.tournament, matchId);
+  return context && match ? (
+    <MatchStatusSheet context={initialContext} match={match} getPreview={getPreview} onClose={onClose} />
+  ) : (
+    <Sheet title="Match not found" onClose={onClose}>
+      <Notice message="This match no longer exists. Close this sheet and pick another." />
+    </Sheet>
+  );
+}
+
 /** The sheet of a tournament match in any status. It calls `onClose` after each successful save. */
 export function MatchScoreSheet(props: MatchScoreSheetProps): ReactElement {
-  return <MatchStatusSheet key={`${props.tournamentId}/${props.matchId}`} {...props} />;
+  return <SnapshotSheet key={`${props.tournamentId}/${props.matchId}`} {...props} />;
 }

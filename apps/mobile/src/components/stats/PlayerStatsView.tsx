@@ -9,9 +9,9 @@ import {
   type Player,
   type StatsScope
 } from "@classcourt/domain";
-import { useDeferredValue, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
-import { Column, EmptyState, Row } from "../ui";
+import { Column, EmptyState, Row, useIsPainted } from "../ui";
 import { CycleStandingCard } from "./CycleStandingCard";
 import { HistorySection } from "./HistorySection";
 import { OpponentLevelsSection } from "./OpponentLevelsSection";
@@ -36,7 +36,7 @@ export function PlayerStatsView({
   onOpenPlayer
 }: PlayerStatsViewProps): ReactElement {
   // The cards in the first viewport paint first; the sections below follow in a background render.
-  const isFullyRendered = useDeferredValue(true, false);
+  const isFullyRendered = useIsPainted();
   const stats = getScopedPlayerStats(group, player.id, scope);
   const { name, cycle, tournament } = resolveScope(group, scope);
 

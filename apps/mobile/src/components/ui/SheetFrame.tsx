@@ -13,7 +13,7 @@ import { ModalLayer } from "./ModalLayer";
 import { IsTopOverlayContext } from "./overlays";
 import { Column, Row } from "./Stacks";
 import { TapBlocker, useDoubleTapGuard } from "./TapBlocker";
-import { ToastView } from "./ToastView";
+import { SheetToast } from "./ToastView";
 
 const ENTRY_OFFSET = 32;
 const ENTRY_DURATION_MS = 160;
@@ -104,7 +104,7 @@ export function SheetFrame({
           </ScrollView>
           {footer ? <KeyboardAwareFooter style={styles.footer}>{footer}</KeyboardAwareFooter> : null}
         </Animated.View>
-        {isTop && <ToastView style={{ top: insets.top + spacing.sm }} />}
+        {isTop && <SheetToast style={{ top: insets.top + spacing.sm }} />}
         <TapBlocker />
       </View>
     </ModalLayer>

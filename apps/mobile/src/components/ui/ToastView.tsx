@@ -1,8 +1,8 @@
 import { useIsFocused } from "expo-router";
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 
-import { dismissToast, runToastAction, useFeedback } from "../../state/feedback";
+import { dismissToast, runToastAction, useFeedback, type Toast } from "../../state/feedback";
 import { createStyleHook, radius, spacing } from "../../theme";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
@@ -11,10 +11,13 @@ import { IconButton } from "./IconButton";
 import { useHasOverlay } from "./overlays";
 import { Row } from "./Stacks";
 
-/** The current toast. `style` sets its `top` or `bottom`. */
-export function ToastView({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
+interface ToastProps {
+  /** Sets the toast's `top` or `bottom`. */
+  style: StyleProp<ViewStyle>;
+}
+
+function ToastView({ toast, style }: ToastProps & { toast: Toast | undefined }): ReactElement {
   const styles = useStyles();
-  const toast = useFeedback((state) => state.toast);
   const isError = toast?.tone === "danger";
 
   return (
@@ -68,8 +71,16 @@ const useStyles = createStyleHook((colors) => ({
   error: { borderColor: colors.danger }
 }));
 
-/** The `ToastView` of a screen. It renders only while no other screen or sheet covers that screen. */
-export function ScreenToast({ style }: { style: StyleProp<ViewStyle> }): ReactElement | null {
+/** Renders only while no other screen or sheet covers its screen. */
+export function ScreenToast({ style }: ToastProps): ReactElement | null {
   const isFocused = useIsFocused();
-  return !useHasOverlay() && isFocused ? <ToastView style={style} /> : null;
+  const isVisible = !useHasOverlay() && isFocused;
+  const toast = useFeedback((state) => state.toast);
+  return isVisible ? <ToastView toast={toast} style={style} /> : null;
+}
+
+/** Deferred, so that a sheet that closes on a save does not mount the toast of that save. */
+export function SheetToast({ style }: ToastProps): ReactElement {
+  const toast = useDeferredValue(useFeedback((state) => state.toast));
+  return <ToastView toast={toast} style={style} />;
 }

@@ -66,6 +66,7 @@ export function useSetupForm(
   // The group editor can open above the setup, and the draft must not overwrite an absence that is set there.
   const previousPlayersRef = useRef(group.players);
   useEffect(() => {
+    if (previousPlayersRef.current === group.players) return;
     setValues({
       attendance: mergeAbsenceChanges(getValues("attendance"), previousPlayersRef.current, group.players)
     });
