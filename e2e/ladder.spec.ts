@@ -166,7 +166,7 @@ test("roster changes reach the ladder, and a long history filters by player", as
   expect(await getHistoryCards(page).count()).toBeLessThan(30);
   await getButton(page, "Filter: All players").click();
   await page.getByRole("radio", { name: "Ada A." }).click();
-  await expect(getHistoryCards(page)).toHaveText([/Ada A\..*8 to 7/]);
+  await expect(getHistoryCards(page)).toHaveText([/Ada\sA\..*8 to 7/]);
   await showPane(page, "Ladder");
   await getButton(page, "Statistics of Ada Abel").click();
   await expect(page).toHaveURL(/\/stats\/newPlayer$/);
@@ -181,20 +181,24 @@ test("selecting a challenger scrolls their opponents into view", async ({ page }
   await expect(getRow(page, 7)).toBeInViewport({ ratio: 0.9 });
 });
 
-for (const reducedMotion of ["no-preference", "reduce"] as const) {
-  test(`the swap follows the motion preference "${reducedMotion}"`, async ({ page }) => {
-    await page.emulateMedia({ reducedMotion });
-    await page.clock.install({ time: LESSON_TIMESTAMP });
-    await openApp(page, [group], "/challenges");
-    await tapRows(page, 3, 1);
-    await selectLosingScore(page, "B", 7);
-    await page.clock.pauseAt(Date.parse(LESSON_TIMESTAMP) + test.info().timeout);
-    await getButton(page, "Validate").click();
-    await expect(getRow(page, 1)).toHaveAccessibleName(/up 2$/);
-    const isWinnerOnTop = async () =>
-      (await getRow(page, 1).boundingBox()).y < (await getRow(page, 3).boundingBox()).y;
-    expect(await isWinnerOnTop()).toBe(reducedMotion === "reduce");
-    await page.clock.runFor(1_000);
-    await expect.poll(isWinnerOnTop).toBe(true);
-  });
-}
+test.describe("with a paused clock", () => {
+  test.use({ isDateShifted: false });
+
+  for (const reducedMotion of ["no-preference", "reduce"] as const) {
+    test(`the swap follows the motion preference "${reducedMotion}"`, async ({ page }) => {
+      await page.emulateMedia({ reducedMotion });
+      await page.clock.install({ time: LESSON_TIMESTAMP });
+      await openApp(page, [group], "/challenges");
+      await tapRows(page, 3, 1);
+      await selectLosingScore(page, "B", 7);
+      await page.clock.pauseAt(Date.parse(LESSON_TIMESTAMP) + test.info().timeout);
+      await getButton(page, "Validate").click();
+      await expect(getRow(page, 1)).toHaveAccessibleName(/up 2$/);
+      const isWinnerOnTop = async () =>
+        (await getRow(page, 1).boundingBox()).y < (await getRow(page, 3).boundingBox()).y;
+      expect(await isWinnerOnTop()).toBe(reducedMotion === "reduce");
+      await page.clock.runFor(1_000);
+      await expect.poll(isWinnerOnTop).toBe(true);
+    });
+  }
+});

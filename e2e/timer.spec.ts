@@ -16,6 +16,8 @@ async function openPairBoard(page, scoring) {
   await openBoard(page, group);
 }
 
+test.use({ isDateShifted: false });
+
 test("points mode has a projected finish and no timer", async ({ page }) => {
   await openPairBoard(page, { pointsToWin: 11 });
   await expect(getCourt(page)).toHaveCount(7);

@@ -38,8 +38,8 @@ function suspendLongTimeouts(minDelayMs) {
  * at `LESSON_TIMESTAMP`, and a toast or a page of standings expires only through `runSuspendedTimeouts`.
  * Unlike `context.clock`, it leaves animation frames and short timeouts to the browser.
  */
-export async function installTestClock(context: BrowserContext): Promise<void> {
-  await context.addInitScript(shiftDate, Date.parse(LESSON_TIMESTAMP) - Date.now());
+export async function installTestClock(context: BrowserContext, isDateShifted = true): Promise<void> {
+  if (isDateShifted) await context.addInitScript(shiftDate, Date.parse(LESSON_TIMESTAMP) - Date.now());
   await context.addInitScript(suspendLongTimeouts, MIN_SUSPENDED_DELAY_MS);
 }
 

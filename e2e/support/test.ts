@@ -3,9 +3,11 @@ import { test as baseTest, expect } from "@playwright/test";
 import { installTestClock } from "./clock";
 
 /** Every test fails on an uncaught exception, and on any request that leaves the app's origin. */
-export const test = baseTest.extend<{ pageGuard: void }>({
-  context: async ({ context }, runTest) => {
-    await installTestClock(context);
+export const test = baseTest.extend<{ isDateShifted: boolean; pageGuard: void }>({
+  // Must be false with `page.clock`, which would count the shift as elapsed time.
+  isDateShifted: [true, { option: true }],
+  context: async ({ context, isDateShifted }, runTest) => {
+    await installTestClock(context, isDateShifted);
     await runTest(context);
   },
   pageGuard: [
