@@ -59,7 +59,7 @@ test("a correction lists the results that it discards, and Undo restores them", 
 
   await match.click();
   await enterWin(page, loserSide);
-  await expect(getSheet(page).getByText(/^Semi-final \d · .+/)).toHaveCount(2);
+  await expect(getSheet(page).getByText(/^Semi-final \d\s.+ wins /)).toHaveCount(2);
   await getButton(page, "Cancel").click();
   expect(await readOutcomes(page)).toEqual(outcomes);
   // The second tap lands where the warning puts its confirmation.

@@ -67,7 +67,7 @@ test("two presses of Validate write once, and an absent player can be brought ba
 test("clearing a pool result after the final warns, and lists the final", async () => {
   const services = await openFirstMatch({ resultCount: Infinity });
   await pressControl("Clear result");
-  expect(screen.getByText(/^Final · .+/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Final\s.+ wins /)).toBeOnTheScreen();
   expect((await readTournament(services)).results).toHaveLength(7);
   await pressControl("Discard 1 result");
   expect((await readTournament(services)).results).toHaveLength(5);

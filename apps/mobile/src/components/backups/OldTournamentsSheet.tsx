@@ -59,7 +59,7 @@ export function OldTournamentsSheet({ onClose }: { onClose(): void }): ReactElem
         <Button
           variant="danger"
           size="large"
-          label={`Delete ${selectionText}`}
+          label={selectedIds.length === 0 ? "Choose a tournament" : `Delete ${selectionText}`}
           isDisabled={selectedIds.length === 0}
           isPending={isPending}
           onPress={() => deleteSelection(group.id)}

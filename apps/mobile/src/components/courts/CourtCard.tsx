@@ -73,7 +73,7 @@ function MatchCourtCard({
             {origin + (liveScore ? " · Live" : "")}
           </AppText>
           {SIDES.map((side) => (
-            <Row key={side}>
+            <Row key={side} style={side === "B" && styles.secondPlayer}>
               <AppText variant="section" flex>
                 {bindInitials(names.getShortName(match[`player${side}Id`]))}
               </AppText>
@@ -147,5 +147,7 @@ const useStyles = createStyleHook((colors) => ({
   },
   freeNumber: { backgroundColor: colors.accentTint },
   details: { flex: 1, paddingLeft: spacing.md, paddingVertical: spacing.sm },
+  // The line tells two players from one name that wraps.
+  secondPlayer: { marginTop: 2, paddingTop: 2, borderTopWidth: 1, borderTopColor: colors.divider },
   score: { flexShrink: 0 }
 }));

@@ -47,7 +47,7 @@ export function NewGroupScreen(): ReactElement {
       <GroupFields form={form} autoFocus onSubmit={submitForm} />
       <Notice
         icon="people-outline"
-        message="Players come next: type them, paste your class list, or import your school’s CSV file."
+        message="Players come next: type them, paste your class list, or import your school's CSV file."
       />
     </Screen>
   );

@@ -34,7 +34,7 @@ export function PlayerList({ group }: { group: Group }): ReactElement {
         <EmptyState
           icon="people-outline"
           title="No players yet"
-          message="Paste your class list, add players one by one, or import your school’s CSV file."
+          message="Paste your class list, add players one by one, or import your school's CSV file."
         >
           <Button
             icon="document-text-outline"

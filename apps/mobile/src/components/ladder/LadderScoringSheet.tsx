@@ -24,7 +24,7 @@ export function LadderScoringSheet({ groupId, scoring, onClose }: LadderScoringS
   return (
     <Sheet
       title="Scoring"
-      subtitle="For this group’s challenges, from now on"
+      subtitle="For this group's challenges, from now on"
       hasUnsavedChanges={!isJsonEqual(draft, scoring)}
       onClose={onClose}
       footer={<SubmitFooter label="Save" onSubmit={saveScoring} />}

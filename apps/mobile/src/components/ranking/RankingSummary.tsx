@@ -31,7 +31,7 @@ export function RankingSummary({ group, tournament, names }: TournamentContext):
       <Column style={styles.summary}>
         <Notice
           title={`${rows.length} of ${entrants.length} positions decided`}
-          message={`${unplayedMatches} left. Play on, or choose Finish now in the board’s options.`}
+          message={`${unplayedMatches} left. Play on, or choose Finish now in the board's options.`}
         />
       </Column>
     );

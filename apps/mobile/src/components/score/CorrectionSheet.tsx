@@ -28,7 +28,7 @@ function DiscardedResultRow({ match, names }: { match: Match; names: PlayerNames
   return (
     <ListRow
       title={bindInitials(formatSideNames(sideNames))}
-      description={result && `${match.label} · ${describeResult(result, sideNames)}`}
+      description={result && `${match.label}\n${describeResult(result, sideNames)}`}
     />
   );
 }

@@ -61,7 +61,7 @@ export function ScoreSheet({
   const outcome = describeDraftEntry(entry, sideNames, scoring, isKnockout);
   const hint = isKeypadVisible
     ? `Type the score of ${sideNames[draft.activeSide]}`
-    : "Tap the loser’s score under their name";
+    : "Tap the loser's score under their name";
 
   function openKeypad(side: Side): void {
     setIsKeypadRequested(true);

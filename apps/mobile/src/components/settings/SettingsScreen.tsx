@@ -33,7 +33,7 @@ export function SettingsScreen(): ReactElement {
           onChange={(theme) => saveSettings({ theme })}
         />
       </Section>
-      <Section title="Matches" description="The default for a group’s first tournament">
+      <Section title="Matches" description="The default for a group's first tournament">
         <Card>
           <Stepper
             label="Points to win"

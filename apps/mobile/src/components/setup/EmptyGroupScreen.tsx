@@ -14,6 +14,7 @@ export function EmptyGroupScreen({
     <Screen
       title={title}
       subtitle={group.name}
+      layout="wide"
       toolbar={<GroupPicker groupId={group.id} onChange={onSelectGroup} />}
     >
       <EmptyState
