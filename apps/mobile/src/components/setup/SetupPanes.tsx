@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { useLayout } from "../../layout/useLayout";
+import { useSafeWidth } from "../../layout/useSafeWidth";
 import { CONTENT_PADDING, Deferred, ScrollPane, SplitView } from "../ui";
 
 const MAIN_PANE_FRACTION = 0.58;
@@ -25,7 +26,8 @@ export function SetupPanes({ renderMainPane, children }: SetupPanesProps): React
 
 /** The content width of each pane. */
 export function usePaneWidths(): { mainWidth: number; secondaryWidth: number } {
-  const { width, isTablet } = useLayout();
+  const { isTablet } = useLayout();
+  const width = useSafeWidth();
   const getWidth = (fraction: number): number =>
     width * (isTablet ? fraction : 1) - 2 * CONTENT_PADDING.paddingHorizontal;
   return { mainWidth: getWidth(MAIN_PANE_FRACTION), secondaryWidth: getWidth(1 - MAIN_PANE_FRACTION) };

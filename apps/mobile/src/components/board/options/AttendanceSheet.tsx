@@ -9,7 +9,8 @@ import { saveAttendance } from "../../../state/tournamentCommands";
 import { AttendanceGrid } from "../../setup/AttendanceGrid";
 import { AppText, Notice, Sheet, SubmitFooter } from "../../ui";
 
-const DIALOG_CONTENT_WIDTH = 488;
+/** The width from which the grid counts its columns on a tablet. They then stretch to fill the dialog. */
+const MAX_GRID_WIDTH = 488;
 
 export function AttendanceSheet({ group, tournament, names, onClose }: TournamentSheetProps): ReactElement {
   const app = useApp();
@@ -60,7 +61,7 @@ export function AttendanceSheet({ group, tournament, names, onClose }: Tournamen
         hasRefereeOption={
           initialAttendance.refereeOnlyIds.length > 0 || sides.some(({ courtPlan }) => courtPlan.hasReferees)
         }
-        maxWidth={DIALOG_CONTENT_WIDTH}
+        maxWidth={MAX_GRID_WIDTH}
         onChange={setAttendance}
       />
       {change.nonEntrantIds.length > 0 && (
